@@ -1,0 +1,4 @@
+export interface AppInfo {
+  version: string;
+  platform: 'ios' | 'android';
+}

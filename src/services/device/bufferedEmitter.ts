@@ -1,0 +1,26 @@
+export interface BufferedEmitter<Event> {
+  emit(event: Event): void;
+  subscribe(listener: (event: Event) => void): () => void;
+}
+
+/** Creates an emitter that buffers events while it has no listener and replays them to the next. */
+export function createBufferedEmitter<Event>(): BufferedEmitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  const bufferedEvents: Event[] = [];
+
+  return {
+    emit(event) {
+      if (listeners.size === 0) {
+        bufferedEvents.push(event);
+      }
+      listeners.forEach(listener => listener(event));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      bufferedEvents.splice(0).forEach(event => listener(event));
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,37 @@
+export type NotificationData = Record<string, string>;
+
+export interface NotificationContent {
+  /** Displaying an id again replaces that notification. */
+  id: string;
+  title: string;
+  body: string;
+  data: NotificationData;
+}
+
+export interface LocalNotification extends NotificationContent {
+  isSilent?: boolean;
+}
+
+export interface IncomingCallNotification extends NotificationContent {
+  /** Android removes the notification after this duration. */
+  timeoutMs: number;
+}
+
+export interface NotificationPress {
+  notificationId: string;
+  action: 'open' | 'answer' | 'decline';
+  data: NotificationData;
+}
+
+export interface Notifier {
+  display(notification: LocalNotification): Promise<void>;
+  /** Rings full screen with Answer and Decline actions. Answer brings the app to the foreground. */
+  displayIncomingCall(notification: IncomingCallNotification): Promise<void>;
+  cancel(notificationId: string): Promise<void>;
+  cancelAll(): Promise<void>;
+  /**
+   * Reports presses in the foreground, in the background and at a cold start. A press that occurs
+   * with no listener goes to the next one that subscribes. Returns the unsubscriber.
+   */
+  watchPresses(listener: (press: NotificationPress) => void): () => void;
+}

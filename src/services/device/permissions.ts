@@ -1,0 +1,11 @@
+export type Permission = 'camera' | 'microphone' | 'notifications';
+
+/** `undetermined`: request shows the system prompt. `blocked`: only system settings can grant it. */
+export type PermissionStatus = 'granted' | 'undetermined' | 'blocked';
+
+export interface Permissions {
+  getStatus(permission: Permission): Promise<PermissionStatus>;
+  /** Shows the system prompt. Android stays `undetermined` after a first refusal. */
+  request(permission: Permission): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}

@@ -1,0 +1,8 @@
+/** Persistent key-value storage. Android cannot read a value larger than about 2 MB. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+  removeMany(keys: string[]): Promise<void>;
+}

@@ -1,0 +1,25 @@
+import type { Permission, PermissionStatus } from '../../../../src/services/device/permissions';
+
+/** Each permission starts undetermined, and a request grants it unless setResponse says otherwise. */
+export function createFakePermissions() {
+  const statuses = new Map<Permission, PermissionStatus>();
+  const responses = new Map<Permission, PermissionStatus>();
+  const getStatus = async (permission: Permission) => statuses.get(permission) ?? 'undetermined';
+
+  return {
+    getStatus,
+    request: jest.fn(async (permission: Permission) => {
+      if ((await getStatus(permission)) === 'undetermined') {
+        statuses.set(permission, responses.get(permission) ?? 'granted');
+      }
+      return getStatus(permission);
+    }),
+    openSettings: jest.fn(async () => {}),
+    setStatus: (permission: Permission, status: PermissionStatus) => {
+      statuses.set(permission, status);
+    },
+    setResponse: (permission: Permission, status: PermissionStatus) => {
+      responses.set(permission, status);
+    },
+  };
+}
