@@ -1,4 +1,9 @@
 import type { FaqMatcher, MatchableFaq } from '../../ports/faqMatcher';
+import { isComplaint } from './rules/complaint';
+import { isOwnCase } from './rules/ownCase';
+import { isPersonRequest } from './rules/personRequest';
+import { classifySmallTalk } from './rules/smallTalk';
+import { splitSentences } from './text/splitSentences';
 
 export type ReplyDecision =
   | { kind: 'faq'; faqId: string }
@@ -6,27 +11,28 @@ export type ReplyDecision =
   | { kind: 'thanks' }
   | { kind: 'handoff'; reason: 'requested' | 'complaint' | 'unsure' };
 
-const PERSON_REQUEST = /\b(human|real person|agent|(speak|talk|chat) (to|with))\b/i;
-const COMPLAINT = /\b(complain|complaint|disappointed|unacceptable|rude|terrible|awful)\b/i;
-const GREETING = /^\W*(hi|hello|hey|good (morning|afternoon|evening))( there)?\W*$/i;
-const THANKS = /^\W*(thanks|thank you|cheers)\W*$/i;
+/** The rules read this many characters. A longer message always goes to a person. */
+const MAX_TEXT_LENGTH = 2000;
 
+/** Decides how the AI responds to a customer's text. Rejects only if matcher rejects. */
 export async function decideReply(
   text: string,
   faqs: readonly MatchableFaq[],
   matcher: FaqMatcher,
 ): Promise<ReplyDecision> {
-  if (PERSON_REQUEST.test(text)) {
+  const sentences = splitSentences(text.slice(0, MAX_TEXT_LENGTH));
+  if (sentences.some(isPersonRequest)) {
     return { kind: 'handoff', reason: 'requested' };
   }
-  if (COMPLAINT.test(text)) {
+  if (sentences.some(isComplaint)) {
     return { kind: 'handoff', reason: 'complaint' };
   }
-  if (GREETING.test(text)) {
-    return { kind: 'greeting' };
+  if (text.length > MAX_TEXT_LENGTH || isOwnCase(sentences)) {
+    return { kind: 'handoff', reason: 'unsure' };
   }
-  if (THANKS.test(text)) {
-    return { kind: 'thanks' };
+  const smallTalkKind = classifySmallTalk(sentences.map(sentence => sentence.text).join(' '));
+  if (smallTalkKind) {
+    return { kind: smallTalkKind };
   }
   const faqId = await matcher.findFaqId(text, faqs);
   return faqId === undefined ? { kind: 'handoff', reason: 'unsure' } : { kind: 'faq', faqId };
