@@ -1,7 +1,8 @@
 import { compilePhrases, matchAny, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 
-const DISSATISFACTION = matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, terrible, awful,
+const DISSATISFACTION =
+  matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, terrible, awful,
   horrible, disgust\\w*, disgrace\\w*, appal+\\w*, worst, ridiculous, furious, angry, upset, annoyed,
   unhappy, frustrat\\w*, unprofessional, useless, rubbish, pathetic, outrageous, shocking, scam\\w*,
   fraud\\w*, cheated, rip(?:ped)? (?:me )?off, ripoff, fuck\\w*, shit\\w*, crap, wtf, sucks, fed up,
@@ -9,13 +10,16 @@ const DISSATISFACTION = matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, r
   not (?:\\w+ )?(?:happy|satisfied|impressed|acceptable|good enough|what i (?:ordered|wanted)),
   (?:poor|bad) (?:service|quality|experience|job|review)`);
 
-const DEFECT = matchAny(`broken, broke, damaged, faulty, defective, cracked, scratched, torn, ripped,
+const DEFECT =
+  matchAny(`broken, broke, damaged, faulty, defective, cracked, scratched, torn, ripped,
   leaking, leaked, stained, dirty, filthy, mou?ldy, stale, cold, burnt, raw, dead, died, wilt\\w+,
   crushed, smashed, ruined, missing, wrong, incorrect, declined, rejected, blocked, locked, expired,
   down, slow, late, delayed, overdue, uneven, a hole, falling (?:off|out|apart), fell (?:off|out|apart),
   stopped working, not (?:\\w+ )?work(?:ing|ed)?, out of order`);
 
-const PURCHASE = matchAny(`order, parcel, package, delivery, refund, voucher, gift card, code, payment`);
+const PURCHASE = matchAny(
+  `order, parcel, package, delivery, refund, voucher, gift card, code, payment`,
+);
 const TRANSACTION = matchAny(`arrived, came, delivered, received, bought, ordered, turned up,
   you (?:fixed|repaired|sold|sent|fitted|replaced|did|made|serviced)`);
 

@@ -5,7 +5,9 @@ import { removeHypothetical } from './complaint';
 const RECORD = matchAny(`orders?, booking, reservation, appointment, slot, table, parcel, package,
   delivery, refund, deposit, payment, repair, subscription`);
 const OWN_RECORD = `(?:my|our)${skipWords(2)}${RECORD}`;
-const DAY = matchAny(`today, tonight, tomorrow, (?:mon|tues|wednes|thurs|fri|satur|sun)day, \\d\\w*`);
+const DAY = matchAny(
+  `today, tonight, tomorrow, (?:mon|tues|wednes|thurs|fri|satur|sun)day, \\d\\w*`,
+);
 const CHANGE = matchAny('cancel, change, move, reschedule, amend, update, confirm, check, add');
 
 const OWN_CASE = compilePhrases([

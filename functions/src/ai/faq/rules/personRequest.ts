@@ -16,13 +16,17 @@ const KNOWN_WORDS = new Set([
 /** Returns normalizedText with misspelt and run-together words of a request corrected. */
 function correctRequestSpelling(normalizedText: string): string {
   const separated = normalizedText
-    .replace(/\b(to|a|an|with|live|real)(talk|speak|chat|contact|agent|person|human|operator|someone|live)\b/g, '$1 $2')
+    .replace(
+      /\b(to|a|an|with|live|real)(talk|speak|chat|contact|agent|person|human|operator|someone|live)\b/g,
+      '$1 $2',
+    )
     .replace(/\b(talk|speak|chat|contact)(to|with|an?)\b/g, '$1 $2')
     .replace(/\b(?:sum|some) ?(?:one|body|1)\b/g, 'someone');
   return correctSpelling(separated, SPELLING_TARGETS, KNOWN_WORDS, 3);
 }
 
-const STAFF = matchAny(`humans?(?! hair| consumption| grade| food), (?<!estate |travel |cleaning )agents?,
+const STAFF =
+  matchAny(`humans?(?! hair| consumption| grade| food), (?<!estate |travel |cleaning )agents?,
   operators?, representatives?, reps?, managers?, management, supervisors?, owner, boss, staff,
   employees?, assistants?, advis[eo]rs?, colleagues?, receptionist, customer (?:service|support|care)s?`);
 const PERSON = matchAny(`${STAFF}, (?<!in |per )persons?, people, someone, somebody, anyone, team,

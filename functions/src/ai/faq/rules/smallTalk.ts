@@ -3,7 +3,8 @@ import { compilePhrases, matchAny } from '../text/patterns';
 const GREETING = matchAny(`hi+, hiya, hel+o+, hallo, he+y+a?, howdy, yo, greetings,
   good (?:morning|afternoon|evening|day), ^(?:morning|afternoon|evening),
   how are you(?: doing)?(?: today)?, how is it going, hope you are well`);
-const THANKS = matchAny(`(?:many )?(?:thanks?|thankyou|thanx|thnx|thnks|thx|tnx|tysm|ty)(?: you)?, cheers, ta,
+const THANKS =
+  matchAny(`(?:many )?(?:thanks?|thankyou|thanx|thnx|thnks|thx|tnx|tysm|ty)(?: you)?, cheers, ta,
   (?:much )?appreciated, (?:i )?appreciate (?:it|that)`);
 const ADDRESSEE = matchAny('there, all, guys, team, folks, everyone, mate, sir, madam, again');
 const INTENSIFIER = matchAny(`(?:so|very) much, a (?:lot|million|bunch), in advance, anyway,

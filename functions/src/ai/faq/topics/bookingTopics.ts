@@ -1,17 +1,173 @@
 import type { Topic } from './topic';
 
 /** Bookings and appointments. */
-export const BOOKING_TOPICS: Topic[] = [{
-id:'booking',keywords:"book booking reserve reservation appointment schedule slot table",examples:["How do I make a booking?","Can I book an appointment?","Can I reserve a table?","I would like to book","Is there online booking?","How can I schedule a visit?","Can I make a reservation for four?","Where do I book a slot?","Can you book me in?","Can I book ahead?","Could you hold a table for us?","Do I need to book?","I want to get an appointment","Can I book by phone?"]},{
-id:'walk_ins',keywords:"walkin walk turn pop drop without appointment booking",examples:["Do you accept walk-ins?","Do I need an appointment?","Can I come without booking?","Is it appointment only?","Can I just walk in?","Is it okay to just show up?","Can I drop in on the day?","Do I have to book in advance?","Could I just come by and wait?"]},{
-id:'cancellation',keywords:"cancel cancellation cancelling reschedule rearrange notice postpone noshow",examples:["What is the cancellation policy?","How do I cancel a booking?","Can I reschedule an appointment?","Do you charge for cancelling?","How late can I cancel?","Is there a no-show fee?","What if I cannot make it?","How do I change or move a booking?","Will I lose money if I call it off?","Can I cancel or change my appointment?"]},{
-id:'late_arrival',keywords:"late lateness delayed grace",examples:["What happens if I am late?","What is your policy on late arrivals?","Will you still see me if I arrive late?","How long do you hold a booking?"]},{
-id:'deposit',keywords:"deposit upfront prepay advance",examples:["Do you take a deposit?","Do I have to pay upfront?","How much is the deposit?","Do I pay anything in advance?","Is a booking fee required?"]},{
-id:'groups',keywords:"group party private venue function",examples:["Can I hire the venue for a private event?","Do you take large groups?","Can I hold a birthday party there?","Is there a private room?","Can you fit a group of twenty?","Do you host events?"]},{
-id:'duration',keywords:"long duration turnaround quickly fast soon wait take",examples:["How long does it take?","What is your turnaround time?","How long will a repair take?","How quickly can you do it?","Can it be done the same day?","How long is an appointment?","How much time should I allow?","When would it be ready?","How many days does the work take?","Is there an express service?","How long will you need to keep it?"]},{
-id:'consultation',keywords:"quote estimate consultation diagnostic diagnosis assessment inspection",examples:["Do you give free quotes?","Can I get an estimate first?","Do you offer a consultation?","Is there a diagnostic fee?","Do you charge to take a look?","Will you tell me the cost before you start?"]},{
-id:'home_visits',keywords:"mobile home house callout onsite",examples:["Do you do home visits?","Can you come to my house?","Do you offer a mobile service?","Do you do call-outs?","Will you travel to me?"]},{
-id:'classes',keywords:"class workshop course lesson teach learn tuition",examples:["Do you run classes?","Are there any workshops?","Do you offer lessons?","Can I take a course with you?","Can you teach me how to do it?","Do you have sessions for beginners?"]},{
-id:'weddings',keywords:"wedding bridal bride bridesmaid groom married marriage",examples:["Do you do weddings?","Do you have bridal packages?","We are getting married next year, can you help?","Can I book you for my big day?","Do you work with brides and bridesmaids?"]},{
-id:'funerals',keywords:"funeral sympathy memorial condolence bereavement tribute casket",examples:["Do you do funerals?","Can you arrange something for a memorial service?","Do you have sympathy arrangements?","My aunt passed away, can you make a tribute?"]},{
-id:'rental',keywords:"rent rental hire borrow loan lend courtesy",examples:["Do you rent out equipment?","Can I hire one for the day?","Do you do rentals?","Can I borrow one in the meantime?","Do you lend a replacement?"]}];
+export const BOOKING_TOPICS: Topic[] = [
+  {
+    id: 'booking',
+    keywords: 'book booking reserve reservation appointment schedule slot table',
+    examples: [
+      'How do I make a booking?',
+      'Can I book an appointment?',
+      'Can I reserve a table?',
+      'I would like to book',
+      'Is there online booking?',
+      'How can I schedule a visit?',
+      'Can I make a reservation for four?',
+      'Where do I book a slot?',
+      'Can you book me in?',
+      'Can I book ahead?',
+      'Could you hold a table for us?',
+      'Do I need to book?',
+      'I want to get an appointment',
+      'Can I book by phone?',
+    ],
+  },
+  {
+    id: 'walk_ins',
+    keywords: 'walkin walk turn pop drop without appointment booking',
+    examples: [
+      'Do you accept walk-ins?',
+      'Do I need an appointment?',
+      'Can I come without booking?',
+      'Is it appointment only?',
+      'Can I just walk in?',
+      'Is it okay to just show up?',
+      'Can I drop in on the day?',
+      'Do I have to book in advance?',
+      'Could I just come by and wait?',
+    ],
+  },
+  {
+    id: 'cancellation',
+    keywords: 'cancel cancellation cancelling reschedule rearrange notice postpone noshow',
+    examples: [
+      'What is the cancellation policy?',
+      'How do I cancel a booking?',
+      'Can I reschedule an appointment?',
+      'Do you charge for cancelling?',
+      'How late can I cancel?',
+      'Is there a no-show fee?',
+      'What if I cannot make it?',
+      'How do I change or move a booking?',
+      'Will I lose money if I call it off?',
+      'Can I cancel or change my appointment?',
+    ],
+  },
+  {
+    id: 'late_arrival',
+    keywords: 'late lateness delayed grace',
+    examples: [
+      'What happens if I am late?',
+      'What is your policy on late arrivals?',
+      'Will you still see me if I arrive late?',
+      'How long do you hold a booking?',
+    ],
+  },
+  {
+    id: 'deposit',
+    keywords: 'deposit upfront prepay advance',
+    examples: [
+      'Do you take a deposit?',
+      'Do I have to pay upfront?',
+      'How much is the deposit?',
+      'Do I pay anything in advance?',
+      'Is a booking fee required?',
+    ],
+  },
+  {
+    id: 'groups',
+    keywords: 'group party private venue function',
+    examples: [
+      'Can I hire the venue for a private event?',
+      'Do you take large groups?',
+      'Can I hold a birthday party there?',
+      'Is there a private room?',
+      'Can you fit a group of twenty?',
+      'Do you host events?',
+    ],
+  },
+  {
+    id: 'duration',
+    keywords: 'long duration turnaround quickly fast soon wait take',
+    examples: [
+      'How long does it take?',
+      'What is your turnaround time?',
+      'How long will a repair take?',
+      'How quickly can you do it?',
+      'Can it be done the same day?',
+      'How long is an appointment?',
+      'How much time should I allow?',
+      'When would it be ready?',
+      'How many days does the work take?',
+      'Is there an express service?',
+      'How long will you need to keep it?',
+    ],
+  },
+  {
+    id: 'consultation',
+    keywords: 'quote estimate consultation diagnostic diagnosis assessment inspection',
+    examples: [
+      'Do you give free quotes?',
+      'Can I get an estimate first?',
+      'Do you offer a consultation?',
+      'Is there a diagnostic fee?',
+      'Do you charge to take a look?',
+      'Will you tell me the cost before you start?',
+    ],
+  },
+  {
+    id: 'home_visits',
+    keywords: 'mobile home house callout onsite',
+    examples: [
+      'Do you do home visits?',
+      'Can you come to my house?',
+      'Do you offer a mobile service?',
+      'Do you do call-outs?',
+      'Will you travel to me?',
+    ],
+  },
+  {
+    id: 'classes',
+    keywords: 'class workshop course lesson teach learn tuition',
+    examples: [
+      'Do you run classes?',
+      'Are there any workshops?',
+      'Do you offer lessons?',
+      'Can I take a course with you?',
+      'Can you teach me how to do it?',
+      'Do you have sessions for beginners?',
+    ],
+  },
+  {
+    id: 'weddings',
+    keywords: 'wedding bridal bride bridesmaid groom married marriage',
+    examples: [
+      'Do you do weddings?',
+      'Do you have bridal packages?',
+      'We are getting married next year, can you help?',
+      'Can I book you for my big day?',
+      'Do you work with brides and bridesmaids?',
+    ],
+  },
+  {
+    id: 'funerals',
+    keywords: 'funeral sympathy memorial condolence bereavement tribute casket',
+    examples: [
+      'Do you do funerals?',
+      'Can you arrange something for a memorial service?',
+      'Do you have sympathy arrangements?',
+      'My aunt passed away, can you make a tribute?',
+    ],
+  },
+  {
+    id: 'rental',
+    keywords: 'rent rental hire borrow loan lend courtesy',
+    examples: [
+      'Do you rent out equipment?',
+      'Can I hire one for the day?',
+      'Do you do rentals?',
+      'Can I borrow one in the meantime?',
+      'Do you lend a replacement?',
+    ],
+  },
+];

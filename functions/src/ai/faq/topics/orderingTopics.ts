@@ -1,22 +1,225 @@
 import type { Topic } from './topic';
 
 /** Orders, delivery and after-sales. */
-export const ORDERING_TOPICS: Topic[] = [{
-id:'delivery',keywords:"deliver delivery ship send courier deliveroo ubereats doordash",examples:["Do you deliver?","Is delivery available?","Can I get it delivered?","Do you offer home delivery?","Can you bring it to my house?","Can you send it to an address?","Can you drop it round to my work?","Are you on Uber Eats or Just Eat?","Can you post it to me?","Do you deliver locally?"]},{
-id:'delivery_area',keywords:"area radius far zone postcode deliver",examples:["Where do you deliver?","Which areas do you cover?","How far do you deliver?","Do you deliver to my postcode?","What is your delivery radius?","Do you deliver to the next town?"]},{
-id:'delivery_cost',keywords:"postage shipping delivery fee free charge cost",examples:["How much does delivery cost?","Is shipping free?","What is the delivery charge?","How much is postage and packing?","Is there a minimum spend for free delivery?","Do you charge for shipping?","What does it cost to have it sent?"]},{
-id:'delivery_time',keywords:"arrive dispatch shipping delivery days long",examples:["How long does delivery take?","When will an order arrive?","What are your shipping times?","How soon do you dispatch?","How many days until I get it?","How quick is delivery?","Will it get here by Friday?","How long does it take to come in the post?"]},{
-id:'same_day_delivery',keywords:"sameday today express urgent overnight nextday",examples:["Do you offer same-day delivery?","Can you deliver today?","Is next-day delivery available?","Do you have express shipping?","I need it delivered urgently","What is the latest I can order to get it today?"]},{
-id:'international_delivery',keywords:"international abroad overseas worldwide europe eu usa america canada australia ireland germany france spain country",examples:["Do you ship internationally?","Do you deliver abroad?","Can you post overseas?","Which countries do you ship to?","Do you send orders to Europe?","Can I order from the USA?","Do you offer worldwide shipping?","I live in another country, can I order?"]},{
-id:'tracking',keywords:"track tracking trace status",examples:["How do I track an order?","Will I get a tracking number?","Can I track my package?","How can I see where my parcel is?","Do you provide tracking?","Where do I check the status of a delivery?"]},{
-id:'click_and_collect',keywords:"collect collection pickup",examples:["Do you offer click and collect?","Can I pick up my order in store?","Can I order ahead and collect?","Can I collect instead of having it delivered?","Is pickup available?"]},{
-id:'collection_service',keywords:"collect pickup fetch",examples:["Do you offer a collection service?","Can you pick it up from my home?","Will you collect it and bring it back?","Could you fetch it from me?"]},{
-id:'ordering',keywords:"order ordering preorder purchase",examples:["How do I place an order?","Can I order online?","Do you take orders by phone?","Where can I order?","Can I pre-order?","How do I buy from you?"]},{
-id:'order_notice',keywords:"notice advance ahead lead",examples:["How much notice do you need for an order?","How far in advance should I order?","What is the lead time?","How early do I need to order?","Do you take last-minute orders?"]},{
-id:'order_changes',keywords:"cancel amend change edit order",examples:["Can I change or cancel an order?","How do I cancel an order?","Is it possible to amend an order after paying?","Can I edit an order once it is placed?"]},{
-id:'custom_orders',keywords:"custom bespoke personalised personalized customise commission engrave",examples:["Do you take custom orders?","Can you personalise it?","Do you make bespoke pieces?","Can you make something to my own design?","Can I have a name put on it?","Do you make birthday cakes to order?","Do you take commissions?"]},{
-id:'returns',keywords:"return refund exchange swap",examples:["What is your return policy?","Can I return an item?","How do I get a refund?","Can I exchange it for another size?","Can I get my money back if I change my mind?","How long do I have to send it back?","Are returns free?","Do you accept returns?","What if I do not like it?","Can I bring it back and swap it?","What if it does not fit?"]},{
-id:'damaged_items',keywords:"damaged faulty defective broken",examples:["What if my order arrives damaged?","What do I do if an item is faulty?","What happens if it breaks in the post?"]},{
-id:'warranty',keywords:"warranty guarantee guaranteed covered",examples:["Do you offer a warranty?","Is your work guaranteed?","How long is the guarantee?","What does the warranty cover?","What if it breaks again afterwards?","Am I covered if the problem returns?","Does it come with a guarantee?"]},{
-id:'gift_wrapping',keywords:"wrap wrapping wrapped giftwrap packaging",examples:["Do you gift wrap?","Can it be wrapped?","Does it come in a gift box?","Can you wrap a present for me?"]},{
-id:'gift_message',keywords:"note message card handwritten",examples:["Can I include a gift message?","Can you add a personal note?","Can you write a card to go with it?","Does it come with a greeting card?"]}];
+export const ORDERING_TOPICS: Topic[] = [
+  {
+    id: 'delivery',
+    keywords: 'deliver delivery ship send courier deliveroo ubereats doordash',
+    examples: [
+      'Do you deliver?',
+      'Is delivery available?',
+      'Can I get it delivered?',
+      'Do you offer home delivery?',
+      'Can you bring it to my house?',
+      'Can you send it to an address?',
+      'Can you drop it round to my work?',
+      'Are you on Uber Eats or Just Eat?',
+      'Can you post it to me?',
+      'Do you deliver locally?',
+    ],
+  },
+  {
+    id: 'delivery_area',
+    keywords: 'area radius far zone postcode deliver',
+    examples: [
+      'Where do you deliver?',
+      'Which areas do you cover?',
+      'How far do you deliver?',
+      'Do you deliver to my postcode?',
+      'What is your delivery radius?',
+      'Do you deliver to the next town?',
+    ],
+  },
+  {
+    id: 'delivery_cost',
+    keywords: 'postage shipping delivery fee free charge cost',
+    examples: [
+      'How much does delivery cost?',
+      'Is shipping free?',
+      'What is the delivery charge?',
+      'How much is postage and packing?',
+      'Is there a minimum spend for free delivery?',
+      'Do you charge for shipping?',
+      'What does it cost to have it sent?',
+    ],
+  },
+  {
+    id: 'delivery_time',
+    keywords: 'arrive dispatch shipping delivery days long',
+    examples: [
+      'How long does delivery take?',
+      'When will an order arrive?',
+      'What are your shipping times?',
+      'How soon do you dispatch?',
+      'How many days until I get it?',
+      'How quick is delivery?',
+      'Will it get here by Friday?',
+      'How long does it take to come in the post?',
+    ],
+  },
+  {
+    id: 'same_day_delivery',
+    keywords: 'sameday today express urgent overnight nextday',
+    examples: [
+      'Do you offer same-day delivery?',
+      'Can you deliver today?',
+      'Is next-day delivery available?',
+      'Do you have express shipping?',
+      'I need it delivered urgently',
+      'What is the latest I can order to get it today?',
+    ],
+  },
+  {
+    id: 'international_delivery',
+    keywords:
+      'international abroad overseas worldwide europe eu usa america canada australia ireland germany france spain country',
+    examples: [
+      'Do you ship internationally?',
+      'Do you deliver abroad?',
+      'Can you post overseas?',
+      'Which countries do you ship to?',
+      'Do you send orders to Europe?',
+      'Can I order from the USA?',
+      'Do you offer worldwide shipping?',
+      'I live in another country, can I order?',
+    ],
+  },
+  {
+    id: 'tracking',
+    keywords: 'track tracking trace status',
+    examples: [
+      'How do I track an order?',
+      'Will I get a tracking number?',
+      'Can I track my package?',
+      'How can I see where my parcel is?',
+      'Do you provide tracking?',
+      'Where do I check the status of a delivery?',
+    ],
+  },
+  {
+    id: 'click_and_collect',
+    keywords: 'collect collection pickup',
+    examples: [
+      'Do you offer click and collect?',
+      'Can I pick up my order in store?',
+      'Can I order ahead and collect?',
+      'Can I collect instead of having it delivered?',
+      'Is pickup available?',
+    ],
+  },
+  {
+    id: 'collection_service',
+    keywords: 'collect pickup fetch',
+    examples: [
+      'Do you offer a collection service?',
+      'Can you pick it up from my home?',
+      'Will you collect it and bring it back?',
+      'Could you fetch it from me?',
+    ],
+  },
+  {
+    id: 'ordering',
+    keywords: 'order ordering preorder purchase',
+    examples: [
+      'How do I place an order?',
+      'Can I order online?',
+      'Do you take orders by phone?',
+      'Where can I order?',
+      'Can I pre-order?',
+      'How do I buy from you?',
+    ],
+  },
+  {
+    id: 'order_notice',
+    keywords: 'notice advance ahead lead',
+    examples: [
+      'How much notice do you need for an order?',
+      'How far in advance should I order?',
+      'What is the lead time?',
+      'How early do I need to order?',
+      'Do you take last-minute orders?',
+    ],
+  },
+  {
+    id: 'order_changes',
+    keywords: 'cancel amend change edit order',
+    examples: [
+      'Can I change or cancel an order?',
+      'How do I cancel an order?',
+      'Is it possible to amend an order after paying?',
+      'Can I edit an order once it is placed?',
+    ],
+  },
+  {
+    id: 'custom_orders',
+    keywords: 'custom bespoke personalised personalized customise commission engrave',
+    examples: [
+      'Do you take custom orders?',
+      'Can you personalise it?',
+      'Do you make bespoke pieces?',
+      'Can you make something to my own design?',
+      'Can I have a name put on it?',
+      'Do you make birthday cakes to order?',
+      'Do you take commissions?',
+    ],
+  },
+  {
+    id: 'returns',
+    keywords: 'return refund exchange swap',
+    examples: [
+      'What is your return policy?',
+      'Can I return an item?',
+      'How do I get a refund?',
+      'Can I exchange it for another size?',
+      'Can I get my money back if I change my mind?',
+      'How long do I have to send it back?',
+      'Are returns free?',
+      'Do you accept returns?',
+      'What if I do not like it?',
+      'Can I bring it back and swap it?',
+      'What if it does not fit?',
+    ],
+  },
+  {
+    id: 'damaged_items',
+    keywords: 'damaged faulty defective broken',
+    examples: [
+      'What if my order arrives damaged?',
+      'What do I do if an item is faulty?',
+      'What happens if it breaks in the post?',
+    ],
+  },
+  {
+    id: 'warranty',
+    keywords: 'warranty guarantee guaranteed covered',
+    examples: [
+      'Do you offer a warranty?',
+      'Is your work guaranteed?',
+      'How long is the guarantee?',
+      'What does the warranty cover?',
+      'What if it breaks again afterwards?',
+      'Am I covered if the problem returns?',
+      'Does it come with a guarantee?',
+    ],
+  },
+  {
+    id: 'gift_wrapping',
+    keywords: 'wrap wrapping wrapped giftwrap packaging',
+    examples: [
+      'Do you gift wrap?',
+      'Can it be wrapped?',
+      'Does it come in a gift box?',
+      'Can you wrap a present for me?',
+    ],
+  },
+  {
+    id: 'gift_message',
+    keywords: 'note message card handwritten',
+    examples: [
+      'Can I include a gift message?',
+      'Can you add a personal note?',
+      'Can you write a card to go with it?',
+      'Does it come with a greeting card?',
+    ],
+  },
+];

@@ -1,15 +1,145 @@
 import type { Topic } from './topic';
 
 /** Prices and paying. */
-export const PAYMENT_TOPICS: Topic[] = [{
-id:'payment_methods',keywords:"pay payment card cash contactless credit debit visa mastercard amex paypal apple google cheque venmo cashless tap",examples:["What payment methods do you accept?","Can I pay with cash?","Do you accept credit cards?","Do you take Apple Pay or Google Pay?","Is contactless okay?","Are you card only?","Do you accept American Express?","Can I pay by bank transfer?","Is PayPal an option?","What ways are there to pay?","Do you have a card machine?","Should I get cash out first?","How do I pay?","Can I tap my phone to pay?"]},{
-id:'instalments',keywords:"instalment installment finance klarna clearpay afterpay credit",examples:["Can I pay in instalments?","Do you offer finance?","Can I spread the cost?","Do you have a payment plan?","Can I buy now and pay later?"]},{
-id:'prices',isItemSpecific:true,keywords:"price pricing cost charge rate fee expensive cheap much",examples:["What are your prices?","How much does it cost?","How much do you charge?","Can I see a price list?","What are your rates?","What would it cost me?","Is it expensive?","What do prices start from?","How much is it?","What is the price of one?","How much should I budget?"]},{
-id:'gift_cards',keywords:"voucher giftcard gift certificate token present",examples:["Can I buy a gift card?","Do you offer gift certificates?","I want to get a voucher for a friend","Can I give someone credit as a present?","Do you have e-gift cards?","Are vouchers available?","Can I treat someone to a visit as a gift?"]},{
-id:'discounts',keywords:"discount promo promotion coupon code offers deal sale",examples:["Do you have any discounts?","Are there any special offers?","Do you have a promo code?","Is there a sale on?","Any deals this week?","Is there money off for new customers?","Can I get a coupon?"]},{
-id:'concessions',keywords:"student senior pensioner nhs military concession",examples:["Do you offer a student discount?","Is it cheaper for students?","Do seniors get a reduced rate?","Is there a discount for key workers?","Do you do concessions?"]},{
-id:'loyalty',keywords:"loyalty rewards points stamp regulars",examples:["Do you have a loyalty scheme?","Can I collect points?","Is there a rewards programme?","Do regular customers get anything?","Do you do loyalty stamps?"]},{
-id:'subscriptions',keywords:"subscription subscribe membership weekly monthly recurring",examples:["Do you offer subscriptions?","Can I set up a regular order?","Is there a monthly membership?","Can I get a delivery each week?","How do I subscribe?"]},{
-id:'invoices',keywords:"invoice receipt vat tax",examples:["Can I get an invoice?","Do you give VAT receipts?","Can you email a receipt?","Do prices include tax?"]},{
-id:'wholesale',keywords:"wholesale bulk trade stockist reseller",examples:["Do you offer wholesale?","Can I order in bulk?","Do you have trade accounts?","Can I sell your products in my shop?","Do you supply other businesses?"]},{
-id:'trade_in',keywords:"tradein buy sell exchange",examples:["Do you buy used items?","Can I trade in my old one?","Do you do part exchange?","Can I sell mine to you?"]}];
+export const PAYMENT_TOPICS: Topic[] = [
+  {
+    id: 'payment_methods',
+    keywords:
+      'pay payment card cash contactless credit debit visa mastercard amex paypal apple google cheque venmo cashless tap',
+    examples: [
+      'What payment methods do you accept?',
+      'Can I pay with cash?',
+      'Do you accept credit cards?',
+      'Do you take Apple Pay or Google Pay?',
+      'Is contactless okay?',
+      'Are you card only?',
+      'Do you accept American Express?',
+      'Can I pay by bank transfer?',
+      'Is PayPal an option?',
+      'What ways are there to pay?',
+      'Do you have a card machine?',
+      'Should I get cash out first?',
+      'How do I pay?',
+      'Can I tap my phone to pay?',
+    ],
+  },
+  {
+    id: 'instalments',
+    keywords: 'instalment installment finance klarna clearpay afterpay credit',
+    examples: [
+      'Can I pay in instalments?',
+      'Do you offer finance?',
+      'Can I spread the cost?',
+      'Do you have a payment plan?',
+      'Can I buy now and pay later?',
+    ],
+  },
+  {
+    id: 'prices',
+    isItemSpecific: true,
+    keywords: 'price pricing cost charge rate fee expensive cheap much',
+    examples: [
+      'What are your prices?',
+      'How much does it cost?',
+      'How much do you charge?',
+      'Can I see a price list?',
+      'What are your rates?',
+      'What would it cost me?',
+      'Is it expensive?',
+      'What do prices start from?',
+      'How much is it?',
+      'What is the price of one?',
+      'How much should I budget?',
+    ],
+  },
+  {
+    id: 'gift_cards',
+    keywords: 'voucher giftcard gift certificate token present',
+    examples: [
+      'Can I buy a gift card?',
+      'Do you offer gift certificates?',
+      'I want to get a voucher for a friend',
+      'Can I give someone credit as a present?',
+      'Do you have e-gift cards?',
+      'Are vouchers available?',
+      'Can I treat someone to a visit as a gift?',
+    ],
+  },
+  {
+    id: 'discounts',
+    keywords: 'discount promo promotion coupon code offers deal sale',
+    examples: [
+      'Do you have any discounts?',
+      'Are there any special offers?',
+      'Do you have a promo code?',
+      'Is there a sale on?',
+      'Any deals this week?',
+      'Is there money off for new customers?',
+      'Can I get a coupon?',
+    ],
+  },
+  {
+    id: 'concessions',
+    keywords: 'student senior pensioner nhs military concession',
+    examples: [
+      'Do you offer a student discount?',
+      'Is it cheaper for students?',
+      'Do seniors get a reduced rate?',
+      'Is there a discount for key workers?',
+      'Do you do concessions?',
+    ],
+  },
+  {
+    id: 'loyalty',
+    keywords: 'loyalty rewards points stamp regulars',
+    examples: [
+      'Do you have a loyalty scheme?',
+      'Can I collect points?',
+      'Is there a rewards programme?',
+      'Do regular customers get anything?',
+      'Do you do loyalty stamps?',
+    ],
+  },
+  {
+    id: 'subscriptions',
+    keywords: 'subscription subscribe membership weekly monthly recurring',
+    examples: [
+      'Do you offer subscriptions?',
+      'Can I set up a regular order?',
+      'Is there a monthly membership?',
+      'Can I get a delivery each week?',
+      'How do I subscribe?',
+    ],
+  },
+  {
+    id: 'invoices',
+    keywords: 'invoice receipt vat tax',
+    examples: [
+      'Can I get an invoice?',
+      'Do you give VAT receipts?',
+      'Can you email a receipt?',
+      'Do prices include tax?',
+    ],
+  },
+  {
+    id: 'wholesale',
+    keywords: 'wholesale bulk trade stockist reseller',
+    examples: [
+      'Do you offer wholesale?',
+      'Can I order in bulk?',
+      'Do you have trade accounts?',
+      'Can I sell your products in my shop?',
+      'Do you supply other businesses?',
+    ],
+  },
+  {
+    id: 'trade_in',
+    keywords: 'tradein buy sell exchange',
+    examples: [
+      'Do you buy used items?',
+      'Can I trade in my old one?',
+      'Do you do part exchange?',
+      'Can I sell mine to you?',
+    ],
+  },
+];

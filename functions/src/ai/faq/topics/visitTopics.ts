@@ -1,19 +1,223 @@
 import type { Topic } from './topic';
 
 /** Visiting the premises. */
-export const VISIT_TOPICS: Topic[] = [{
-id:'opening_hours',keywords:"open opening close closing closed shut hours times late early weekend weekday holiday christmas easter",examples:["What are your hours?","When are you open?","What time do you open?","When do you close?","Are you open today?","Are you open at the weekend?","Are you closed on Mondays?","Are you open right now?","Until when are you open tonight?","Do you open on public holidays?","What days are you open?","Will you still be there at 6pm?","Is the shop open in the evening?","What time do you start in the morning?","Are you working on Saturday?","What time do you finish?","Is it too late to come by today?","What are your business hours over Christmas?","When is closing time?","Is anyone in on Sunday?"]},{
-id:'location',keywords:"address located location directions based situated map postcode whereabouts street road find near",examples:["Where are you located?","What is your address?","Where is the shop?","Can you give me directions?","How do I get there?","What is your postcode?","Which part of town are you in?","Can you send a map pin?","What road is the store on?","Are you close to the town centre?","Where exactly is your place?","Where are you?","What do I put in the satnav?"]},{
-id:'parking',keywords:"parking park car carpark drive driving garage spaces vehicle",examples:["Do you have parking?","Is there a car park nearby?","Is parking free?","Can I park on the street?","I am driving, is there a space for my car?","Do I have to pay to park?","Is there customer parking on site?","Where should I leave my vehicle?","Is there a parking lot?","Can I come by car?"]},{
-id:'public_transport',keywords:"bus train tram tube metro subway station transport",examples:["Can I get there by public transport?","Which bus stops near you?","What is the nearest station?","Is there a tram stop close by?","Can I reach you by train?"]},{
-id:'accessibility',keywords:"wheelchair accessible accessibility disabled disability ramp steps stairs lift mobility crutches",examples:["Are you wheelchair accessible?","Do you have step-free access?","Is there a ramp at the entrance?","Do you have disabled access?","Are there stairs?","Can a wheelchair user get in?","Is there a lift?","I have limited mobility, can I get inside?","Is the entrance level?"]},{
-id:'pets',keywords:"dog pet puppy pup pooch doggy cat animal labrador terrier spaniel furry lead",examples:["Are pets allowed?","Is the place dog friendly?","Do you allow dogs inside?","Are dogs welcome?","Can my puppy come too?","Do you let animals in?","Does my dog have to wait outside?","What is your pet policy?","Can I take my four-legged friend along?"]},{
-id:'children',keywords:"child children kid baby toddler son daughter family pram buggy stroller highchair age teenager",examples:["Are children welcome?","Can I bring my kids?","Are you family friendly?","Do you take children?","Is it suitable for a toddler?","Is there room for a pram?","Do you have anything for kids?","Can I bring my baby?","Do you see young children?","Can my 7 year old come?","Is there a minimum age?","Do you have a children's menu or high chairs?"]},{
-id:'wifi',keywords:"wifi internet wireless network hotspot broadband",examples:["Is there free wifi?","What is the password for the wifi?","Can I use the internet there?","Is there an internet connection?","How do I connect to your network?","Can customers go online in the shop?","Can I work on my laptop there?","Do you have guest wifi?"]},{
-id:'toilets',keywords:"toilet restroom bathroom loo washroom wc",examples:["Is there a customer toilet?","Do you have a restroom?","Can I use the bathroom?","Are there baby changing facilities?","Is there a loo?"]},{
-id:'seating',keywords:"seating seats sit indoor",examples:["Is there somewhere to sit?","Can we eat in?","Do you have indoor seating?","Can I sit down inside?","Are there tables and chairs?"]},{
-id:'outdoor_seating',keywords:"outdoor outside terrace garden patio",examples:["Do you have outdoor seating?","Can we sit outside?","Is there a terrace or garden?","Are there tables outdoors?","Can we eat in the sun?"]},{
-id:'contact_details',keywords:"phone number email telephone contact whatsapp",examples:["How can I contact you?","What is your phone number?","Do you have an email address?","What is the best way to reach you?","Which number do I ring?","What are your contact details?"]},{
-id:'social_media',keywords:"instagram facebook tiktok website newsletter",examples:["Are you on Instagram?","Do you have a website?","Where can I see photos of your work?","Do you have a Facebook page?","How do I join the mailing list?"]},{
-id:'physical_store',keywords:"showroom branch physical premises",examples:["Do you have a physical store?","Can I visit a showroom?","Do you have other branches?","Are you online only?","Can I see the products in person?"]},{
-id:'jobs',keywords:"job hiring vacancy vacancies cv resume apprenticeship recruiting career employment",examples:["Do you have any vacancies?","How do I apply for a job?","Can I drop off my CV?","Are you looking for staff?","I would like to work for you","Do you take on apprentices?","Is there any weekend work available?"]}];
+export const VISIT_TOPICS: Topic[] = [
+  {
+    id: 'opening_hours',
+    keywords:
+      'open opening close closing closed shut hours times late early weekend weekday holiday christmas easter',
+    examples: [
+      'What are your hours?',
+      'When are you open?',
+      'What time do you open?',
+      'When do you close?',
+      'Are you open today?',
+      'Are you open at the weekend?',
+      'Are you closed on Mondays?',
+      'Are you open right now?',
+      'Until when are you open tonight?',
+      'Do you open on public holidays?',
+      'What days are you open?',
+      'Will you still be there at 6pm?',
+      'Is the shop open in the evening?',
+      'What time do you start in the morning?',
+      'Are you working on Saturday?',
+      'What time do you finish?',
+      'Is it too late to come by today?',
+      'What are your business hours over Christmas?',
+      'When is closing time?',
+      'Is anyone in on Sunday?',
+    ],
+  },
+  {
+    id: 'location',
+    keywords:
+      'address located location directions based situated map postcode whereabouts street road find near',
+    examples: [
+      'Where are you located?',
+      'What is your address?',
+      'Where is the shop?',
+      'Can you give me directions?',
+      'How do I get there?',
+      'What is your postcode?',
+      'Which part of town are you in?',
+      'Can you send a map pin?',
+      'What road is the store on?',
+      'Are you close to the town centre?',
+      'Where exactly is your place?',
+      'Where are you?',
+      'What do I put in the satnav?',
+    ],
+  },
+  {
+    id: 'parking',
+    keywords: 'parking park car carpark drive driving garage spaces vehicle',
+    examples: [
+      'Do you have parking?',
+      'Is there a car park nearby?',
+      'Is parking free?',
+      'Can I park on the street?',
+      'I am driving, is there a space for my car?',
+      'Do I have to pay to park?',
+      'Is there customer parking on site?',
+      'Where should I leave my vehicle?',
+      'Is there a parking lot?',
+      'Can I come by car?',
+    ],
+  },
+  {
+    id: 'public_transport',
+    keywords: 'bus train tram tube metro subway station transport',
+    examples: [
+      'Can I get there by public transport?',
+      'Which bus stops near you?',
+      'What is the nearest station?',
+      'Is there a tram stop close by?',
+      'Can I reach you by train?',
+    ],
+  },
+  {
+    id: 'accessibility',
+    keywords:
+      'wheelchair accessible accessibility disabled disability ramp steps stairs lift mobility crutches',
+    examples: [
+      'Are you wheelchair accessible?',
+      'Do you have step-free access?',
+      'Is there a ramp at the entrance?',
+      'Do you have disabled access?',
+      'Are there stairs?',
+      'Can a wheelchair user get in?',
+      'Is there a lift?',
+      'I have limited mobility, can I get inside?',
+      'Is the entrance level?',
+    ],
+  },
+  {
+    id: 'pets',
+    keywords: 'dog pet puppy pup pooch doggy cat animal labrador terrier spaniel furry lead',
+    examples: [
+      'Are pets allowed?',
+      'Is the place dog friendly?',
+      'Do you allow dogs inside?',
+      'Are dogs welcome?',
+      'Can my puppy come too?',
+      'Do you let animals in?',
+      'Does my dog have to wait outside?',
+      'What is your pet policy?',
+      'Can I take my four-legged friend along?',
+    ],
+  },
+  {
+    id: 'children',
+    keywords:
+      'child children kid baby toddler son daughter family pram buggy stroller highchair age teenager',
+    examples: [
+      'Are children welcome?',
+      'Can I bring my kids?',
+      'Are you family friendly?',
+      'Do you take children?',
+      'Is it suitable for a toddler?',
+      'Is there room for a pram?',
+      'Do you have anything for kids?',
+      'Can I bring my baby?',
+      'Do you see young children?',
+      'Can my 7 year old come?',
+      'Is there a minimum age?',
+      "Do you have a children's menu or high chairs?",
+    ],
+  },
+  {
+    id: 'wifi',
+    keywords: 'wifi internet wireless network hotspot broadband',
+    examples: [
+      'Is there free wifi?',
+      'What is the password for the wifi?',
+      'Can I use the internet there?',
+      'Is there an internet connection?',
+      'How do I connect to your network?',
+      'Can customers go online in the shop?',
+      'Can I work on my laptop there?',
+      'Do you have guest wifi?',
+    ],
+  },
+  {
+    id: 'toilets',
+    keywords: 'toilet restroom bathroom loo washroom wc',
+    examples: [
+      'Is there a customer toilet?',
+      'Do you have a restroom?',
+      'Can I use the bathroom?',
+      'Are there baby changing facilities?',
+      'Is there a loo?',
+    ],
+  },
+  {
+    id: 'seating',
+    keywords: 'seating seats sit indoor',
+    examples: [
+      'Is there somewhere to sit?',
+      'Can we eat in?',
+      'Do you have indoor seating?',
+      'Can I sit down inside?',
+      'Are there tables and chairs?',
+    ],
+  },
+  {
+    id: 'outdoor_seating',
+    keywords: 'outdoor outside terrace garden patio',
+    examples: [
+      'Do you have outdoor seating?',
+      'Can we sit outside?',
+      'Is there a terrace or garden?',
+      'Are there tables outdoors?',
+      'Can we eat in the sun?',
+    ],
+  },
+  {
+    id: 'contact_details',
+    keywords: 'phone number email telephone contact whatsapp',
+    examples: [
+      'How can I contact you?',
+      'What is your phone number?',
+      'Do you have an email address?',
+      'What is the best way to reach you?',
+      'Which number do I ring?',
+      'What are your contact details?',
+    ],
+  },
+  {
+    id: 'social_media',
+    keywords: 'instagram facebook tiktok website newsletter',
+    examples: [
+      'Are you on Instagram?',
+      'Do you have a website?',
+      'Where can I see photos of your work?',
+      'Do you have a Facebook page?',
+      'How do I join the mailing list?',
+    ],
+  },
+  {
+    id: 'physical_store',
+    keywords: 'showroom branch physical premises',
+    examples: [
+      'Do you have a physical store?',
+      'Can I visit a showroom?',
+      'Do you have other branches?',
+      'Are you online only?',
+      'Can I see the products in person?',
+    ],
+  },
+  {
+    id: 'jobs',
+    keywords: 'job hiring vacancy vacancies cv resume apprenticeship recruiting career employment',
+    examples: [
+      'Do you have any vacancies?',
+      'How do I apply for a job?',
+      'Can I drop off my CV?',
+      'Are you looking for staff?',
+      'I would like to work for you',
+      'Do you take on apprentices?',
+      'Is there any weekend work available?',
+    ],
+  },
+];
