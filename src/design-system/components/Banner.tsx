@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { radius, spacing, type Tone } from '../tokens';
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { Icon } from './Icon';
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: LucideIcon;
+  title?: string;
+  text?: string;
+  action?: ButtonAction;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** title and text share one paragraph; with an action they stack above its button. */
+export function Banner({ tone = 'info', icon, title, text, action, style }: BannerProps) {
+  const { colors } = useTheme();
+  const message = action ? (
+    <>
+      {Boolean(title) && <AppText variant="rowTitle">{title}</AppText>}
+      {Boolean(text) && (
+        <AppText variant="subtitle" color="secondary">
+          {text}
+        </AppText>
+      )}
+    </>
+  ) : (
+    <AppText variant="subtitle" color={tone}>
+      {Boolean(title) && (
+        <AppText variant="label" color={tone}>
+          {title}
+        </AppText>
+      )}
+      {title && text ? ` ${text}` : text}
+    </AppText>
+  );
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        action && styles.withAction,
+        { backgroundColor: colors.fill[tone] },
+        style,
+      ]}
+    >
+      <View
+        accessible
+        role={tone === 'error' ? 'alert' : 'status'}
+        aria-live="polite"
+        style={styles.row}
+      >
+        {icon && <Icon icon={icon} color={tone} />}
+        <View style={styles.message}>{message}</View>
+      </View>
+      {action && <Button {...action} variant="secondary" size="small" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.tile },
+  withAction: { gap: spacing.md, paddingVertical: 14, borderRadius: radius.card },
+  row: { flexDirection: 'row', gap: 10 },
+  message: { flex: 1, gap: 2 },
+});

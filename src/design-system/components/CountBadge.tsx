@@ -1,0 +1,44 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { radius } from '../tokens';
+import { AppText } from './AppText';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number;
+  variant?: 'action' | 'alert';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing when count is 0. */
+export function CountBadge({ count, variant = 'action', style }: CountBadgeProps) {
+  const styles = useStyles();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.badge, styles[variant], style]}>
+      <AppText
+        variant="tab"
+        color={variant === 'action' ? 'onAction' : 'onHero'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  badge: {
+    minWidth: 20,
+    minHeight: 20,
+    paddingHorizontal: 5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  action: { backgroundColor: colors.action },
+  alert: { backgroundColor: colors.solidDanger },
+}));

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { motion, radius, sizes, spacing } from '../tokens';
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+
+const THUMB_TRAVEL = 16;
+
+interface ToggleProps {
+  /** Accessible name. */
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  /** Draws the switch in a tinted pill beside this text. */
+  caption?: string;
+  isDisabled?: boolean;
+}
+
+export function Toggle({ label, isOn, onChange, caption, isDisabled = false }: ToggleProps) {
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],
+  }));
+  const pillStyle = [styles.pill, isOn && styles.pillOn];
+
+  return (
+    <PressableScale
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={[styles.target, caption !== undefined && pillStyle, isDisabled && styles.disabled]}
+    >
+      {caption !== undefined && (
+        <AppText variant="label" color={isOn ? 'success' : 'secondary'} maxFontSizeMultiplier={1.4}>
+          {caption}
+        </AppText>
+      )}
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <Animated.View style={[styles.thumb, thumbPosition]} />
+      </View>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  pill: {
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill.neutral,
+  },
+  pillOn: { backgroundColor: colors.fill.success },
+  track: { width: 40, padding: 3, borderRadius: radius.pill, backgroundColor: colors.controlTrack },
+  trackOn: { backgroundColor: colors.solidSuccess },
+  thumb: { width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colors.white },
+  disabled: { opacity: 0.6 },
+}));

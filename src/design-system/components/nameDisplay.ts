@@ -1,0 +1,18 @@
+import type { Tone } from '../tokens';
+
+const nameTones: readonly Tone[] = ['teal', 'info', 'error', 'warning', 'success', 'ai'];
+
+/** Returns the same tone for the same name on every screen. */
+export function getNameTone(name: string): Tone {
+  const codeSum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return nameTones[codeSum % nameTones.length] ?? 'info';
+}
+
+/** Returns the first letters of the first and last word, or '' if name has no letter. */
+export function getInitials(name: string): string {
+  const letters = name.split(/\s+/).flatMap(word => word.match(/\p{L}/u) ?? []);
+  return letters
+    .filter((_, index) => index === 0 || index === letters.length - 1)
+    .join('')
+    .toUpperCase();
+}
