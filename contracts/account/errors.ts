@@ -1,0 +1,3 @@
+export type AccountErrorDetails =
+  | { code: 'wrong_credentials' }
+  | { code: 'too_many_attempts' };

@@ -1,0 +1,32 @@
+import type { AccountErrorDetails } from './account/errors';
+import type { InboxErrorDetails } from './inbox/errors';
+
+export interface InputIssue {
+  path: string;
+  message: string;
+}
+
+export type CommonErrorDetails =
+  | { code: 'offline' }
+  | { code: 'unavailable' }
+  | { code: 'internal' }
+  | { code: 'unauthenticated' }
+  | { code: 'not_member' }
+  | { code: 'forbidden' }
+  | { code: 'not_found' }
+  | { code: 'invalid_input'; issues: InputIssue[] }
+  | { code: 'upload_refused' }
+  | { code: 'upload_failed' };
+
+/** An expected failure: a code and its data. The app turns it into the user's words. */
+export type ErrorDetails =
+  | CommonErrorDetails
+  | AccountErrorDetails
+  | InboxErrorDetails;
+
+export class AppError extends Error {
+  constructor(readonly details: ErrorDetails) {
+    super(`Request failed with code "${details.code}"`);
+    this.name = 'AppError';
+  }
+}

@@ -1,0 +1,9 @@
+export const MEGABYTE = 1024 * 1024;
+export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
+export const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'] as const;
+
+/** A short-lived HTTP PUT target that accepts one object of the declared type and size. */
+export interface UploadTarget {
+  url: string;
+  headers: Record<string, string>;
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { idSchema } from '../../../contracts/ids';
+import type { BusinessContext } from '../dependencies';
+import { releaseConversationsJob } from '../inbox/releaseConversations';
+import { enqueueJob } from '../jobs/job';
+import { definePlatformRoute } from '../platform/platformRoute';
+import { getPushTokens, getUsers } from './collections';
+import { unregisterPushToken } from './syncPushToken';
+
+/** Ends the membership and deletes the sign-in. Does nothing if `userId` is not a member of the business. */
+export async function removeMember(context: BusinessContext, userId: string): Promise<void> {
+  const userRef = getUsers(context).doc(userId);
+  if ((await userRef.get()).data()?.businessId !== context.businessId) {
+    return;
+  }
+  // The sign-in goes first: while the membership exists, a repeated request completes the removal.
+  await context.auth.deleteUsers([userId]);
+  await context.firestore.runTransaction(async transaction => {
+    const pushTokens = await transaction.get(getPushTokens(context).where('userId', '==', userId));
+    pushTokens.forEach(token => unregisterPushToken(context, transaction, token.id));
+    transaction.delete(userRef);
+    enqueueJob(context, transaction, releaseConversationsJob, { userId });
+  });
+}
+
+export const removeMemberRoute = definePlatformRoute({
+  schema: z.object({ memberId: idSchema }),
+  handle: ({ memberId }, context) => removeMember(context, memberId),
+});

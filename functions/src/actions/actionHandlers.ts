@@ -1,0 +1,9 @@
+import type { ActionName } from '../../../contracts/actions';
+import { accountHandlers } from '../account';
+import { inboxHandlers } from '../inbox';
+import type { ActionHandler } from './actionHandler';
+
+export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
+  ...accountHandlers,
+  ...inboxHandlers,
+};

@@ -1,0 +1,35 @@
+import { Webhook } from 'standardwebhooks';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export interface WebhookEndpoint {
+  url: string;
+  secret: string;
+}
+
+/** Posts `payload` as JSON with the headers that Standard Webhooks specifies. */
+export function postSignedJson({ url, secret }: WebhookEndpoint, webhookId: string, payload: object): Promise<Response> {
+  const body = JSON.stringify(payload);
+  const now = new Date();
+  return fetch(url, {
+    method: 'POST',
+    body,
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': webhookId,
+      'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
+      'webhook-signature': new Webhook(secret).sign(webhookId, now, body),
+    },
+    redirect: 'error',
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+}
+
+/** Sends one webhook and rejects unless the response status is 2xx. */
+export async function sendWebhook(endpoint: WebhookEndpoint, webhookId: string, payload: { type: string; businessId?: string; data: object }): Promise<void> {
+  const response = await postSignedJson(endpoint, webhookId, payload);
+  await response.body?.cancel();
+  if (!response.ok) {
+    throw new Error(`Webhook "${payload.type}" failed with HTTP status ${response.status}`);
+  }
+}

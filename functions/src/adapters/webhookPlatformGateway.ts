@@ -1,0 +1,7 @@
+import type { PlatformGateway } from '../ports/platformGateway';
+import { sendWebhook, type WebhookEndpoint } from './signedWebhook';
+
+/** Makes one attempt per call. The job that sends an event repeats it after a failure. */
+export function createWebhookPlatformGateway(endpoint: WebhookEndpoint): PlatformGateway {
+  return { sendEvent: ({ id, ...payload }) => sendWebhook(endpoint, id, payload) };
+}

@@ -1,0 +1,56 @@
+import { onInit } from 'firebase-functions/v2/core';
+import { onDocumentCreated } from 'firebase-functions/v2/firestore';
+import { onCall, onRequest, type CallableOptions } from 'firebase-functions/v2/https';
+import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/v2/options';
+import { onTaskDispatched } from 'firebase-functions/v2/tasks';
+import type { CallableName } from '../../contracts/actions';
+import { runAction } from './actions/runAction';
+import { toHttpsError } from './actions/toHttpsError';
+import type { Dependencies } from './dependencies';
+import { processJob } from './jobs/processJob';
+import { handlePlatformRequest } from './platform/handlePlatformRequest';
+
+type DeploymentOptions = Pick<GlobalOptions, 'region' | 'minInstances' | 'secrets'>;
+
+/** A job may load the sentence encoder, which needs more memory than an action. */
+const JOB_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 } as const;
+
+/**
+ * Builds every Cloud Function. `createDependencies` runs once when an instance starts, and not
+ * during deployment, when secrets are unavailable.
+ */
+export function createFunctions(createDependencies: () => Dependencies, { region, minInstances, secrets }: DeploymentOptions) {
+  let dependencies: Dependencies;
+  onInit(() => {
+    dependencies = createDependencies();
+  });
+  setGlobalOptions({ region, secrets, memory: '512MiB', timeoutSeconds: 60, maxInstances: 20 });
+
+  function createCallable(callableName: CallableName, options: CallableOptions = {}) {
+    return onCall(options, request =>
+      runAction(dependencies, callableName, request.auth?.uid, request.data).catch(error => {
+        throw toHttpsError(error);
+      }),
+    );
+  }
+
+  const callables = {
+    handleAccountAction: createCallable('handleAccountAction'),
+    handleInboxAction: createCallable('handleInboxAction'),
+  } satisfies Record<CallableName, unknown>;
+
+  return {
+    ...callables,
+    platformApi: onRequest({ minInstances, cors: true }, async (request, response) => {
+      const { status, body } = await handlePlatformRequest(dependencies, request);
+      response.status(status).json(body);
+    }),
+    runNewJob: onDocumentCreated({ ...JOB_OPTIONS, document: 'jobs/{jobId}', retry: true }, event =>
+      processJob(dependencies, event.params.jobId),
+    ),
+    runScheduledJob: onTaskDispatched<{ jobId: string }>(
+      { ...JOB_OPTIONS, retryConfig: { maxAttempts: 20, minBackoffSeconds: 1 } },
+      request => processJob(dependencies, request.data.jobId),
+    ),
+  };
+}

@@ -1,0 +1,27 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Clock } from './ports/clock';
+import type { FaqMatcher } from './ports/faqMatcher';
+import type { MediaStore } from './ports/mediaStore';
+import type { PlatformGateway } from './ports/platformGateway';
+import type { PushGateway } from './ports/pushGateway';
+import type { TaskScheduler } from './ports/taskScheduler';
+
+/** Everything outside the functions' own code. An entry point or a test supplies it. */
+export interface Dependencies {
+  auth: Auth;
+  clock: Clock;
+  faqMatcher: FaqMatcher;
+  firestore: Firestore;
+  mediaStore: MediaStore;
+  /** The secret with which the platform signs its requests. */
+  platformApiSecret: string;
+  platformGateway: PlatformGateway;
+  pushGateway: PushGateway;
+  taskScheduler: TaskScheduler;
+}
+
+/** The context of any work that is done for one business. */
+export interface BusinessContext extends Dependencies {
+  businessId: string;
+}

@@ -1,0 +1,12 @@
+import { accountJobs } from '../account';
+import { inboxJobs } from '../inbox';
+import { notifyUsersJob } from '../notifications/notifyUsers';
+import { sendPlatformEventJob } from '../platform/sendPlatformEvent';
+import type { Job } from './job';
+
+export const allJobs: Job<unknown>[] = [
+  notifyUsersJob,
+  sendPlatformEventJob,
+  ...accountJobs,
+  ...inboxJobs,
+];

@@ -1,0 +1,8 @@
+import { accountRoutes } from '../account';
+import { inboxRoutes } from '../inbox';
+
+/** Every platform route, by the `type` field of the request body. */
+export const platformRoutes = {
+  ...accountRoutes,
+  ...inboxRoutes,
+};
