@@ -11,7 +11,9 @@ export interface ActionContract {
 
 export type ActionTable = Record<string, ActionContract>;
 
-export type OutputOf<Contract> = Contract extends { output: z.ZodType<infer Output> } ? Output : void;
+export type OutputOf<Contract> = Contract extends { output: z.ZodType<infer Output> }
+  ? Output
+  : void;
 
 /** The result of every callable. The phone corrects its clock with `serverTimeMs`. */
 export interface ActionResponse<Output = unknown> {

@@ -15,7 +15,9 @@ type TableOf<Callable extends CallableName> = (typeof actionsByCallable)[Callabl
 export type ActionName = { [Callable in CallableName]: keyof TableOf<Callable> }[CallableName];
 
 export type ContractOf<Name extends ActionName> = {
-  [Callable in CallableName]: Name extends keyof TableOf<Callable> ? TableOf<Callable>[Name] : never;
+  [Callable in CallableName]: Name extends keyof TableOf<Callable>
+    ? TableOf<Callable>[Name]
+    : never;
 }[CallableName];
 
 export type ActionInput<Name extends ActionName> = z.input<ContractOf<Name>['input']>;

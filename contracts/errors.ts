@@ -19,10 +19,7 @@ export type CommonErrorDetails =
   | { code: 'upload_failed' };
 
 /** An expected failure: a code and its data. The app turns it into the user's words. */
-export type ErrorDetails =
-  | CommonErrorDetails
-  | AccountErrorDetails
-  | InboxErrorDetails;
+export type ErrorDetails = CommonErrorDetails | AccountErrorDetails | InboxErrorDetails;
 
 export class AppError extends Error {
   constructor(readonly details: ErrorDetails) {

@@ -2,7 +2,13 @@ const MAX_TOKEN_LENGTH = 20;
 
 /** Letters that Unicode normalization does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
 };
 
 /** Splits text into lowercase words without accents or apostrophes. */
@@ -20,7 +26,11 @@ export function splitSearchWords(text: string): string[] {
 /** Returns every prefix of every word, for an `array-contains` query. */
 export function createPrefixTokens(words: readonly string[]): string[] {
   const prefixes = words.flatMap(word =>
-    Array.from(word, (_, index) => Array.from(word).slice(0, index + 1).join('')),
+    Array.from(word, (_, index) =>
+      Array.from(word)
+        .slice(0, index + 1)
+        .join(''),
+    ),
   );
   return [...new Set(prefixes)];
 }

@@ -1,3 +1,1 @@
-export type AccountErrorDetails =
-  | { code: 'wrong_credentials' }
-  | { code: 'too_many_attempts' };
+export type AccountErrorDetails = { code: 'wrong_credentials' } | { code: 'too_many_attempts' };

@@ -13,25 +13,41 @@ export const inboxActions = {
   takeOverConversation: { roles: ALL_ROLES, input: conversationInput },
   handBackConversation: { roles: ALL_ROLES, input: conversationInput },
   closeConversation: { roles: ALL_ROLES, input: conversationInput },
-  transferConversation: { roles: ALL_ROLES, input: conversationInput.extend({ assigneeId: idSchema }) },
+  transferConversation: {
+    roles: ALL_ROLES,
+    input: conversationInput.extend({ assigneeId: idSchema }),
+  },
   markConversationRead: { roles: ALL_ROLES, input: conversationInput },
   sendReply: {
     roles: ALL_ROLES,
     input: newMessageInput
       .extend({
-        text: z.string().trim().max(MAX_MESSAGE_LENGTH, `A message can have up to ${MAX_MESSAGE_LENGTH} characters.`),
+        text: z
+          .string()
+          .trim()
+          .max(MAX_MESSAGE_LENGTH, `A message can have up to ${MAX_MESSAGE_LENGTH} characters.`),
         hasAttachment: z.boolean().default(false),
       })
-      .refine(reply => reply.text !== '' || reply.hasAttachment, { path: ['text'], message: 'Write a message first.' }),
+      .refine(reply => reply.text !== '' || reply.hasAttachment, {
+        path: ['text'],
+        message: 'Write a message first.',
+      }),
   },
   retryReplyDelivery: { roles: ALL_ROLES, input: existingMessageInput },
   createAttachmentUpload: {
     roles: ALL_ROLES,
     input: newMessageInput.extend({
       contentType: z.enum(PHOTO_CONTENT_TYPES, 'Choose a JPEG, PNG, WebP or GIF photo.'),
-      byteCount: z.int().positive('That photo is empty.').max(MAX_PHOTO_BYTES, `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`),
+      byteCount: z
+        .int()
+        .positive('That photo is empty.')
+        .max(MAX_PHOTO_BYTES, `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`),
     }),
     output: z.custom<UploadTarget>(),
   },
-  getAttachmentUrl: { roles: ALL_ROLES, input: existingMessageInput, output: z.object({ url: z.string() }) },
+  getAttachmentUrl: {
+    roles: ALL_ROLES,
+    input: existingMessageInput,
+    output: z.object({ url: z.string() }),
+  },
 } satisfies ActionTable;

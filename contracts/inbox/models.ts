@@ -28,12 +28,7 @@ export interface Conversation<Time = number> {
 }
 
 export type ConversationEvent =
-  | 'person_requested'
-  | 'passed_to_team'
-  | 'taken_over'
-  | 'transferred'
-  | 'handed_back'
-  | 'closed';
+  'person_requested' | 'passed_to_team' | 'taken_over' | 'transferred' | 'handed_back' | 'closed';
 
 /** One entry of a thread. An entry whose `sender` is `system` has an `event` and is never delivered. */
 export interface Message<Time = number> {

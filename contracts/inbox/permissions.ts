@@ -10,6 +10,9 @@ export function canManageConversation(
   return !isAssignedToColleague(conversation, user.id) || isManagerRole(user.role);
 }
 
-export function isAssignedToColleague({ assigneeId }: Pick<Conversation, 'assigneeId'>, userId: string): boolean {
+export function isAssignedToColleague(
+  { assigneeId }: Pick<Conversation, 'assigneeId'>,
+  userId: string,
+): boolean {
   return assigneeId !== null && assigneeId !== userId;
 }

@@ -18,7 +18,14 @@ export type NotificationPreferences = Partial<Record<NotificationKind, boolean>>
 
 /** The document that a tap on the notification opens. */
 export interface NotificationTarget {
-  type: 'conversation' | 'call' | 'teamChannel' | 'notice' | 'tillApproval' | 'minutes' | 'assistantTask';
+  type:
+    | 'conversation'
+    | 'call'
+    | 'teamChannel'
+    | 'notice'
+    | 'tillApproval'
+    | 'minutes'
+    | 'assistantTask';
   id: string;
 }
 
@@ -39,7 +46,10 @@ export interface UserNotification<Time = number> extends NotificationContent {
   expiresAt: Time;
 }
 
-export function isNotificationEnabled(preferences: NotificationPreferences, kind: NotificationKind): boolean {
+export function isNotificationEnabled(
+  preferences: NotificationPreferences,
+  kind: NotificationKind,
+): boolean {
   return preferences[kind] !== false;
 }
 

@@ -19,7 +19,10 @@ const JOB_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 } as const;
  * Builds every Cloud Function. `createDependencies` runs once when an instance starts, and not
  * during deployment, when secrets are unavailable.
  */
-export function createFunctions(createDependencies: () => Dependencies, { region, minInstances, secrets }: DeploymentOptions) {
+export function createFunctions(
+  createDependencies: () => Dependencies,
+  { region, minInstances, secrets }: DeploymentOptions,
+) {
   let dependencies: Dependencies;
   onInit(() => {
     dependencies = createDependencies();

@@ -40,4 +40,8 @@ function createDependencies(): Dependencies {
   };
 }
 
-module.exports = createFunctions(createDependencies, { region, minInstances, secrets: SECRET_NAMES });
+module.exports = createFunctions(createDependencies, {
+  region,
+  minInstances,
+  secrets: SECRET_NAMES,
+});

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 const httpsUrlSchema = z.url({ protocol: /^https$/ });
-const webhookSecretSchema = z.string().regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'Expected "whsec_" and at least 24 bytes in base64');
+const webhookSecretSchema = z
+  .string()
+  .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'Expected "whsec_" and at least 24 bytes in base64');
 
 const settingsSchema = z.object({
   PLATFORM_API_SECRET: webhookSecretSchema,
@@ -17,7 +19,11 @@ const settingsSchema = z.object({
 export type Settings = z.output<typeof settingsSchema>;
 
 /** The settings that Secret Manager holds. The others come from the project's dotenv file. */
-export const SECRET_NAMES: (keyof Settings)[] = ['PLATFORM_API_SECRET', 'PLATFORM_WEBHOOK_SECRET', 'S3_SECRET_ACCESS_KEY'];
+export const SECRET_NAMES: (keyof Settings)[] = [
+  'PLATFORM_API_SECRET',
+  'PLATFORM_WEBHOOK_SECRET',
+  'S3_SECRET_ACCESS_KEY',
+];
 
 /** Returns the production settings, or throws an error that names each missing or invalid one. */
 export function parseSettings(environment: Record<string, string | undefined>): Settings {

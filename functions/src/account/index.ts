@@ -8,7 +8,11 @@ import { syncPushTokenJob } from './syncPushToken';
 import { upsertBusinessRoute } from './upsertBusiness';
 import { upsertMemberRoute } from './upsertMember';
 
-export const accountHandlers: ActionHandlers<typeof accountActions> = { endSession, registerPushToken, setOnDuty };
+export const accountHandlers: ActionHandlers<typeof accountActions> = {
+  endSession,
+  registerPushToken,
+  setOnDuty,
+};
 
 export const accountRoutes = {
   'business.upsert': upsertBusinessRoute,

@@ -4,7 +4,10 @@ import { getPushTokens } from './collections';
 import { syncPushTokenJob } from './syncPushToken';
 
 /** Assigns the installation to the caller, replacing whoever used the phone before. */
-export const registerPushToken: ActionHandler<'registerPushToken'> = ({ token, platform }, context) =>
+export const registerPushToken: ActionHandler<'registerPushToken'> = (
+  { token, platform },
+  context,
+) =>
   context.firestore.runTransaction(async transaction => {
     const { businessId, user } = context;
     const tokenRef = getPushTokens(context).doc(token);

@@ -8,11 +8,17 @@ export const syncPushTokenJob: Job<{ token: string }> = {
   name: 'syncPushToken',
   async run({ token }, context) {
     const registration = (await getPushTokens(context).doc(token).get()).data();
-    await (registration ? context.pushGateway.register(registration) : context.pushGateway.unregisterToken(token));
+    await (registration
+      ? context.pushGateway.register(registration)
+      : context.pushGateway.unregisterToken(token));
   },
 };
 
-export function unregisterPushToken(context: BusinessContext, transaction: Transaction, token: string): void {
+export function unregisterPushToken(
+  context: BusinessContext,
+  transaction: Transaction,
+  token: string,
+): void {
   transaction.delete(getPushTokens(context).doc(token));
   enqueueJob(context, transaction, syncPushTokenJob, { token });
 }

@@ -19,12 +19,23 @@ export const upsertBusinessRoute = definePlatformRoute({
     name: z.string().trim().min(1).max(120),
     timeZone: z
       .string()
-      .refine(timeZone => isAcceptedByIntl(() => new Intl.DateTimeFormat('en', { timeZone })), 'Expected an IANA time zone such as "Europe/London"'),
+      .refine(
+        timeZone => isAcceptedByIntl(() => new Intl.DateTimeFormat('en', { timeZone })),
+        'Expected an IANA time zone such as "Europe/London"',
+      ),
     currency: z
       .string()
       .toUpperCase()
-      .refine(currency => Intl.supportedValuesOf('currency').includes(currency), 'Expected an ISO 4217 code such as "GBP"'),
-    locale: z.string().refine(locale => isAcceptedByIntl(() => new Intl.Locale(locale)), 'Expected a BCP 47 tag such as "en-GB"'),
+      .refine(
+        currency => Intl.supportedValuesOf('currency').includes(currency),
+        'Expected an ISO 4217 code such as "GBP"',
+      ),
+    locale: z
+      .string()
+      .refine(
+        locale => isAcceptedByIntl(() => new Intl.Locale(locale)),
+        'Expected a BCP 47 tag such as "en-GB"',
+      ),
     tillIds: z.array(idSchema).max(100).default([]),
     bookingCapacity: z.int().min(1).max(1000).default(1),
   }),
@@ -32,6 +43,11 @@ export const upsertBusinessRoute = definePlatformRoute({
     context.firestore.runTransaction(async transaction => {
       const businessRef = getBusinesses(context).doc(context.businessId);
       const existing = (await transaction.get(businessRef)).data();
-      transaction.set(businessRef, { id: context.businessId, deletionRequestedAt: null, ...existing, ...fields });
+      transaction.set(businessRef, {
+        id: context.businessId,
+        deletionRequestedAt: null,
+        ...existing,
+        ...fields,
+      });
     }),
 });

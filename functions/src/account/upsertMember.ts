@@ -18,7 +18,10 @@ const memberSchema = z.object({
   password: z.string().min(8).max(128).optional(),
 });
 
-async function upsertAuthUser(auth: Auth, { memberId: uid, email, password = randomUUID() }: z.output<typeof memberSchema>) {
+async function upsertAuthUser(
+  auth: Auth,
+  { memberId: uid, email, password = randomUUID() }: z.output<typeof memberSchema>,
+) {
   const { users } = await auth.getUsers([{ uid }]);
   try {
     if (users.length === 0) {
@@ -28,7 +31,11 @@ async function upsertAuthUser(auth: Auth, { memberId: uid, email, password = ran
     }
   } catch (error) {
     if (error instanceof FirebaseAuthError && error.hasCode('email-already-exists')) {
-      throw new PlatformError(409, 'email_in_use', `The email of member "${uid}" belongs to another user`);
+      throw new PlatformError(
+        409,
+        'email_in_use',
+        `The email of member "${uid}" belongs to another user`,
+      );
     }
     throw error;
   }
@@ -36,7 +43,11 @@ async function upsertAuthUser(auth: Auth, { memberId: uid, email, password = ran
 
 function assertSameBusiness(user: StoredUser | undefined, businessId: string): void {
   if (user && user.businessId !== businessId) {
-    throw new PlatformError(409, 'member_of_other_business', `Member "${user.id}" belongs to another business`);
+    throw new PlatformError(
+      409,
+      'member_of_other_business',
+      `Member "${user.id}" belongs to another business`,
+    );
   }
 }
 
@@ -52,7 +63,14 @@ export const upsertMemberRoute = definePlatformRoute({
     await context.firestore.runTransaction(async transaction => {
       const existing = (await transaction.get(userRef)).data();
       assertSameBusiness(existing, businessId);
-      const newUser = { id: memberId, businessId, displayName, onDuty: false, notificationPreferences: {}, deletionRequestedAt: null };
+      const newUser = {
+        id: memberId,
+        businessId,
+        displayName,
+        onDuty: false,
+        notificationPreferences: {},
+        deletionRequestedAt: null,
+      };
       transaction.set(userRef, { ...newUser, ...existing, role });
     });
   },

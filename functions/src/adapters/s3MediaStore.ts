@@ -31,8 +31,15 @@ export function createS3MediaStore({ bucketUrl, ...credentials }: S3Options): Me
   }
 
   /** Rejects for any status other than 2xx and `allowedStatus`. */
-  async function sendRequest(url: string, init: RequestInit, allowedStatus?: number): Promise<Response> {
-    const response = await client.fetch(url, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+  async function sendRequest(
+    url: string,
+    init: RequestInit,
+    allowedStatus?: number,
+  ): Promise<Response> {
+    const response = await client.fetch(url, {
+      ...init,
+      signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    });
     if (!response.ok && response.status !== allowedStatus) {
       throw new Error(`S3 ${init.method} ${url} failed with HTTP status ${response.status}`);
     }
@@ -81,7 +88,9 @@ export function createS3MediaStore({ bucketUrl, ...credentials }: S3Options): Me
       const query = new URLSearchParams({ 'list-type': '2', prefix });
       for (;;) {
         const response = await sendRequest(`${baseUrl}?${query}`, { method: 'GET' });
-        const { ListBucketResult: page }: ListBucketResponse = listParser.parse(await response.text());
+        const { ListBucketResult: page }: ListBucketResponse = listParser.parse(
+          await response.text(),
+        );
         keys.push(...(page.Contents ?? []).map(object => object.Key));
         if (!page.NextContinuationToken) {
           return keys;

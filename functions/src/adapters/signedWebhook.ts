@@ -8,7 +8,11 @@ export interface WebhookEndpoint {
 }
 
 /** Posts `payload` as JSON with the headers that Standard Webhooks specifies. */
-export function postSignedJson({ url, secret }: WebhookEndpoint, webhookId: string, payload: object): Promise<Response> {
+export function postSignedJson(
+  { url, secret }: WebhookEndpoint,
+  webhookId: string,
+  payload: object,
+): Promise<Response> {
   const body = JSON.stringify(payload);
   const now = new Date();
   return fetch(url, {
@@ -26,7 +30,11 @@ export function postSignedJson({ url, secret }: WebhookEndpoint, webhookId: stri
 }
 
 /** Sends one webhook and rejects unless the response status is 2xx. */
-export async function sendWebhook(endpoint: WebhookEndpoint, webhookId: string, payload: { type: string; businessId?: string; data: object }): Promise<void> {
+export async function sendWebhook(
+  endpoint: WebhookEndpoint,
+  webhookId: string,
+  payload: { type: string; businessId?: string; data: object },
+): Promise<void> {
   const response = await postSignedJson(endpoint, webhookId, payload);
   await response.body?.cancel();
   if (!response.ok) {

@@ -4,9 +4,14 @@ import { sendWebhook, type WebhookEndpoint } from './signedWebhook';
 
 export function createWebhookPushGateway(endpoint: WebhookEndpoint): PushGateway {
   return {
-    register: registration => sendWebhook(endpoint, randomUUID(), { type: 'push.register', data: registration }),
-    unregisterToken: token => sendWebhook(endpoint, randomUUID(), { type: 'push.unregister', data: { token } }),
+    register: registration =>
+      sendWebhook(endpoint, randomUUID(), { type: 'push.register', data: registration }),
+    unregisterToken: token =>
+      sendWebhook(endpoint, randomUUID(), { type: 'push.unregister', data: { token } }),
     send: (userId, payload) =>
-      sendWebhook(endpoint, `${payload.id}.${userId}`, { type: 'push.send', data: { userId, ...payload } }),
+      sendWebhook(endpoint, `${payload.id}.${userId}`, {
+        type: 'push.send',
+        data: { userId, ...payload },
+      }),
   };
 }

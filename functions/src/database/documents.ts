@@ -1,8 +1,17 @@
-import { Timestamp, type CollectionReference, type DocumentSnapshot, type Firestore, type QuerySnapshot } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type CollectionReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type QuerySnapshot,
+} from 'firebase-admin/firestore';
 import { AppError } from '../../../contracts/errors';
 import type { Clock } from '../ports/clock';
 
-export function getCollection<Model>(firestore: Firestore, path: string): CollectionReference<Model> {
+export function getCollection<Model>(
+  firestore: Firestore,
+  path: string,
+): CollectionReference<Model> {
   return firestore.collection(path) as CollectionReference<Model>;
 }
 

@@ -1,5 +1,12 @@
 import type { Timestamp } from 'firebase-admin/firestore';
-import { getConversationsPath, getFaqsPath, getMessagesPath, type Conversation, type Faq, type Message } from '../../../contracts/inbox/models';
+import {
+  getConversationsPath,
+  getFaqsPath,
+  getMessagesPath,
+  type Conversation,
+  type Faq,
+  type Message,
+} from '../../../contracts/inbox/models';
 import { getCollection } from '../database/documents';
 import type { BusinessContext } from '../dependencies';
 
@@ -18,6 +25,10 @@ export function getFaqs({ firestore, businessId }: BusinessContext) {
   return getCollection<Faq>(firestore, getFaqsPath(businessId));
 }
 
-export function getAttachmentKey({ businessId }: BusinessContext, conversationId: string, messageId: string): string {
+export function getAttachmentKey(
+  { businessId }: BusinessContext,
+  conversationId: string,
+  messageId: string,
+): string {
   return `${getMessagesPath(businessId, conversationId)}/${messageId}/attachment`;
 }

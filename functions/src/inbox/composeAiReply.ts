@@ -14,15 +14,33 @@ export interface AiReply {
 const FIXED_REPLIES = {
   greeting: { text: 'Hello! How can I help?' },
   thanks: { text: "You're welcome!" },
-  requested: { text: "Of course. I'm getting someone from the team for you now.", handoffEvent: 'person_requested' },
-  complaint: { text: "I'm sorry about that. I'm getting someone from the team to help you.", handoffEvent: 'passed_to_team' },
-  unsure: { text: "I'm not sure about that one, so I've asked someone from the team to reply.", handoffEvent: 'passed_to_team' },
-  photo: { text: "Thanks for the photo. I've asked someone from the team to take a look.", handoffEvent: 'passed_to_team' },
-  failure: { text: "Sorry, I can't answer right now. I've asked someone from the team to reply.", handoffEvent: 'passed_to_team' },
+  requested: {
+    text: "Of course. I'm getting someone from the team for you now.",
+    handoffEvent: 'person_requested',
+  },
+  complaint: {
+    text: "I'm sorry about that. I'm getting someone from the team to help you.",
+    handoffEvent: 'passed_to_team',
+  },
+  unsure: {
+    text: "I'm not sure about that one, so I've asked someone from the team to reply.",
+    handoffEvent: 'passed_to_team',
+  },
+  photo: {
+    text: "Thanks for the photo. I've asked someone from the team to take a look.",
+    handoffEvent: 'passed_to_team',
+  },
+  failure: {
+    text: "Sorry, I can't answer right now. I've asked someone from the team to reply.",
+    handoffEvent: 'passed_to_team',
+  },
 } satisfies Record<string, AiReply>;
 
 /** Returns an FAQ's answer verbatim or a fixed sentence. The AI generates no other text. */
-export async function composeAiReply(context: BusinessContext, message: StoredMessage): Promise<AiReply> {
+export async function composeAiReply(
+  context: BusinessContext,
+  message: StoredMessage,
+): Promise<AiReply> {
   if (message.attachmentKey) {
     return FIXED_REPLIES.photo;
   }

@@ -4,7 +4,10 @@ import { requireData } from '../database/documents';
 import { getAttachmentKey, getConversations, getMessages } from './collections';
 import { assertCanReply } from './guards';
 
-export const createAttachmentUpload: ActionHandler<'createAttachmentUpload'> = async ({ conversationId, messageId, ...metadata }, context) => {
+export const createAttachmentUpload: ActionHandler<'createAttachmentUpload'> = async (
+  { conversationId, messageId, ...metadata },
+  context,
+) => {
   const [conversation, message] = await Promise.all([
     getConversations(context).doc(conversationId).get(),
     getMessages(context, conversationId).doc(messageId).get(),
@@ -13,5 +16,8 @@ export const createAttachmentUpload: ActionHandler<'createAttachmentUpload'> = a
     throw new AppError({ code: 'already_attached' });
   }
   await assertCanReply(context, requireData(conversation));
-  return context.mediaStore.getUploadTarget(getAttachmentKey(context, conversationId, messageId), metadata);
+  return context.mediaStore.getUploadTarget(
+    getAttachmentKey(context, conversationId, messageId),
+    metadata,
+  );
 };

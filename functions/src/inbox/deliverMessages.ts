@@ -1,13 +1,22 @@
 import { listData } from '../database/documents';
 import type { BusinessContext } from '../dependencies';
 import { enqueueJob, type Job } from '../jobs/job';
-import { getConversations, getMessages, type StoredConversation, type StoredMessage } from './collections';
+import {
+  getConversations,
+  getMessages,
+  type StoredConversation,
+  type StoredMessage,
+} from './collections';
 import { updateThread, type NewMessage, type Thread } from './thread';
 
 /** After this many attempts, which take about 3 s, a message shows as failed with Retry. */
 const MAX_DELIVERY_ATTEMPT_COUNT = 3;
 
-async function deliverMessage(context: BusinessContext, conversation: StoredConversation, message: StoredMessage) {
+async function deliverMessage(
+  context: BusinessContext,
+  conversation: StoredConversation,
+  message: StoredMessage,
+) {
   const { businessId, mediaStore, platformGateway } = context;
   await platformGateway.sendEvent({
     id: `message.${conversation.id}.${message.id}`,
@@ -29,13 +38,19 @@ async function deliverMessage(context: BusinessContext, conversation: StoredConv
 }
 
 function getPendingMessagesQuery(context: BusinessContext, conversationId: string) {
-  return getMessages(context, conversationId).where('deliveryState', '==', 'pending').orderBy('sentAt');
+  return getMessages(context, conversationId)
+    .where('deliveryState', '==', 'pending')
+    .orderBy('sentAt');
 }
 
 function failPendingMessages(context: BusinessContext, conversationId: string): Promise<void> {
   return updateThread(context, conversationId, async thread => {
-    const pendingMessages = await thread.transaction.get(getPendingMessagesQuery(context, conversationId));
-    pendingMessages.forEach(message => thread.transaction.update(message.ref, { deliveryState: 'failed' }));
+    const pendingMessages = await thread.transaction.get(
+      getPendingMessagesQuery(context, conversationId),
+    );
+    pendingMessages.forEach(message =>
+      thread.transaction.update(message.ref, { deliveryState: 'failed' }),
+    );
     if (!pendingMessages.empty && thread.conversation.status === 'ai') {
       thread.requestPerson('passed_to_team', "The AI's reply couldn't be delivered.");
     }
@@ -68,7 +83,13 @@ export const deliverMessagesJob: Job<{ conversationId: string }> = {
 };
 
 /** Adds a pending message to the thread and delivers it once the transaction commits. */
-export function sendToCustomer(context: BusinessContext, thread: Thread, message: Omit<NewMessage, 'deliveryState'>): void {
+export function sendToCustomer(
+  context: BusinessContext,
+  thread: Thread,
+  message: Omit<NewMessage, 'deliveryState'>,
+): void {
   thread.addMessage({ ...message, deliveryState: 'pending' });
-  enqueueJob(context, thread.transaction, deliverMessagesJob, { conversationId: thread.conversation.id });
+  enqueueJob(context, thread.transaction, deliverMessagesJob, {
+    conversationId: thread.conversation.id,
+  });
 }

@@ -3,8 +3,13 @@ import type { ActionHandler } from '../actions/actionHandler';
 import { requireData } from '../database/documents';
 import { getMessages } from './collections';
 
-export const getAttachmentUrl: ActionHandler<'getAttachmentUrl'> = async ({ conversationId, messageId }, context) => {
-  const { attachmentKey } = requireData(await getMessages(context, conversationId).doc(messageId).get());
+export const getAttachmentUrl: ActionHandler<'getAttachmentUrl'> = async (
+  { conversationId, messageId },
+  context,
+) => {
+  const { attachmentKey } = requireData(
+    await getMessages(context, conversationId).doc(messageId).get(),
+  );
   if (!attachmentKey) {
     throw new AppError({ code: 'not_found' });
   }

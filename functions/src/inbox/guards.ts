@@ -7,7 +7,10 @@ import type { BusinessContext } from '../dependencies';
 import type { StoredConversation } from './collections';
 
 /** Throws `conversation_taken` with the assignee's name, or `not_assignee` if there is no assignee. */
-export async function rejectAsTaken(context: ActionContext, { assigneeId }: StoredConversation): Promise<never> {
+export async function rejectAsTaken(
+  context: ActionContext,
+  { assigneeId }: StoredConversation,
+): Promise<never> {
   if (assigneeId === null) {
     throw new AppError({ code: 'not_assignee' });
   }
@@ -15,18 +18,33 @@ export async function rejectAsTaken(context: ActionContext, { assigneeId }: Stor
   throw new AppError({ code: 'conversation_taken', assigneeName: assignee?.displayName ?? null });
 }
 
-export async function assertCanManage(context: ActionContext, conversation: StoredConversation): Promise<void> {
+export async function assertCanManage(
+  context: ActionContext,
+  conversation: StoredConversation,
+): Promise<void> {
   if (!canManageConversation(conversation, context.user)) {
     await rejectAsTaken(context, conversation);
   }
 }
 
-export function isReplyWindowOpen({ clock }: BusinessContext, { channel, lastCustomerMessageAt }: StoredConversation): boolean {
-  return getReplyWindowRemainingMs(channel, lastCustomerMessageAt?.toMillis() ?? null, clock.getTimeMs()) > 0;
+export function isReplyWindowOpen(
+  { clock }: BusinessContext,
+  { channel, lastCustomerMessageAt }: StoredConversation,
+): boolean {
+  return (
+    getReplyWindowRemainingMs(
+      channel,
+      lastCustomerMessageAt?.toMillis() ?? null,
+      clock.getTimeMs(),
+    ) > 0
+  );
 }
 
 /** Throws unless the caller is the assignee and the reply window is open. */
-export async function assertCanReply(context: ActionContext, conversation: StoredConversation): Promise<void> {
+export async function assertCanReply(
+  context: ActionContext,
+  conversation: StoredConversation,
+): Promise<void> {
   if (conversation.assigneeId !== context.user.id) {
     await rejectAsTaken(context, conversation);
   }

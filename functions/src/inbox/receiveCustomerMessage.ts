@@ -22,18 +22,26 @@ export const receiveCustomerMessageRoute = definePlatformRoute({
     .extend({
       messageId: idSchema,
       text: z.string().trim().max(MAX_MESSAGE_LENGTH).default(''),
-      image: z.object({ contentType: z.enum(PHOTO_CONTENT_TYPES), base64: z.base64().min(1) }).optional(),
+      image: z
+        .object({ contentType: z.enum(PHOTO_CONTENT_TYPES), base64: z.base64().min(1) })
+        .optional(),
       /** When the customer sent it, if the platform delivers it late. The reply window runs from then. */
       sentAt: z.iso.datetime({ offset: true }).optional(),
     })
-    .refine(({ text, image }) => text !== '' || image, { path: ['text'], message: 'Expected text or an image' }),
+    .refine(({ text, image }) => text !== '' || image, {
+      path: ['text'],
+      message: 'Expected text or an image',
+    }),
 
   async handle({ messageId, text, image, sentAt, ...customer }, context) {
     const { conversationId } = customer;
     const messageRef = getMessages(context, conversationId).doc(messageId);
     const attachmentKey = image && getAttachmentKey(context, conversationId, messageId);
     if (image && attachmentKey && !(await messageRef.get()).exists) {
-      await context.mediaStore.put(attachmentKey, { content: Buffer.from(image.base64, 'base64'), contentType: image.contentType });
+      await context.mediaStore.put(attachmentKey, {
+        content: Buffer.from(image.base64, 'base64'),
+        contentType: image.contentType,
+      });
     }
 
     await context.firestore.runTransaction(async transaction => {
@@ -45,9 +53,17 @@ export const receiveCustomerMessageRoute = definePlatformRoute({
       if (conversation.status === 'closed') {
         thread.setStatus('ai');
       }
-      thread.addMessage({ id: messageId, sender: 'customer', text, attachmentKey, deliveryState: 'sent' });
+      thread.addMessage({
+        id: messageId,
+        sender: 'customer',
+        text,
+        attachmentKey,
+        deliveryState: 'sent',
+      });
       const sentAtMs = Math.min(context.clock.getTimeMs(), sentAt ? Date.parse(sentAt) : Infinity);
-      conversation.lastCustomerMessageAt = Timestamp.fromMillis(Math.max(sentAtMs, conversation.lastCustomerMessageAt?.toMillis() ?? 0));
+      conversation.lastCustomerMessageAt = Timestamp.fromMillis(
+        Math.max(sentAtMs, conversation.lastCustomerMessageAt?.toMillis() ?? 0),
+      );
       conversation.unreadCount += 1;
       thread.save();
 

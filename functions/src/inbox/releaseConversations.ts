@@ -10,7 +10,10 @@ export const releaseConversationsJob: Job<{ userId: string }> = {
     for (const { id } of conversations.docs) {
       await updateThread(context, id, thread => {
         if (thread.conversation.assigneeId === userId) {
-          thread.requestPerson('passed_to_team', 'The colleague who had this conversation has left.');
+          thread.requestPerson(
+            'passed_to_team',
+            'The colleague who had this conversation has left.',
+          );
         }
       });
     }

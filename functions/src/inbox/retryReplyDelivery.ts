@@ -6,7 +6,10 @@ import { deliverMessagesJob } from './deliverMessages';
 import { assertCanReply } from './guards';
 import { updateThread } from './thread';
 
-export const retryReplyDelivery: ActionHandler<'retryReplyDelivery'> = ({ conversationId, messageId }, context) =>
+export const retryReplyDelivery: ActionHandler<'retryReplyDelivery'> = (
+  { conversationId, messageId },
+  context,
+) =>
   updateThread(context, conversationId, async ({ conversation, transaction }) => {
     const messageRef = getMessages(context, conversationId).doc(messageId);
     if (requireData(await transaction.get(messageRef)).deliveryState !== 'failed') {

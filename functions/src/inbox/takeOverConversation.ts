@@ -4,7 +4,10 @@ import { rejectAsTaken } from './guards';
 import { updateThread } from './thread';
 
 /** The first transaction to commit wins. Every later caller is told who has the conversation. */
-export const takeOverConversation: ActionHandler<'takeOverConversation'> = ({ conversationId }, context) =>
+export const takeOverConversation: ActionHandler<'takeOverConversation'> = (
+  { conversationId },
+  context,
+) =>
   updateThread(context, conversationId, async thread => {
     const userId = context.user.id;
     if (isAssignedToColleague(thread.conversation, userId)) {

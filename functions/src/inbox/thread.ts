@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { createCustomerSearchTokens } from '../../../contracts/inbox/customerSearch';
-import type { Channel, ConversationEvent, ConversationStatus } from '../../../contracts/inbox/models';
+import type {
+  Channel,
+  ConversationEvent,
+  ConversationStatus,
+} from '../../../contracts/inbox/models';
 import { getTimestamp, requireData } from '../database/documents';
 import { truncateText } from '../database/truncateText';
 import type { BusinessContext } from '../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { getConversations, getMessages, type StoredConversation, type StoredMessage } from './collections';
+import {
+  getConversations,
+  getMessages,
+  type StoredConversation,
+  type StoredMessage,
+} from './collections';
 
 const MAX_PREVIEW_LENGTH = 120;
 
@@ -30,12 +39,20 @@ export class Thread {
   addMessage(message: NewMessage): void {
     const sentAt = this.appendEntry(message);
     this.conversation.lastMessageAt = sentAt;
-    this.conversation.lastMessagePreview = truncateText(message.text, MAX_PREVIEW_LENGTH) || 'Photo';
+    this.conversation.lastMessagePreview =
+      truncateText(message.text, MAX_PREVIEW_LENGTH) || 'Photo';
     this.conversation.lastMessageStaffId = message.staffId ?? null;
   }
 
   addEvent(event: ConversationEvent, staffId?: string): void {
-    this.appendEntry({ id: randomUUID(), sender: 'system', event, staffId, text: '', deliveryState: 'sent' });
+    this.appendEntry({
+      id: randomUUID(),
+      sender: 'system',
+      event,
+      staffId,
+      text: '',
+      deliveryState: 'sent',
+    });
   }
 
   setStatus(status: ConversationStatus, assigneeId: string | null = null): void {
@@ -59,24 +76,37 @@ export class Thread {
   }
 
   save(): void {
-    this.transaction.set(getConversations(this.context).doc(this.conversation.id), this.conversation);
+    this.transaction.set(
+      getConversations(this.context).doc(this.conversation.id),
+      this.conversation,
+    );
   }
 
   private getNextEntryTime(): Timestamp {
-    return Timestamp.fromMillis(Math.max(this.context.clock.getTimeMs(), this.conversation.lastEntryAt.toMillis() + 1));
+    return Timestamp.fromMillis(
+      Math.max(this.context.clock.getTimeMs(), this.conversation.lastEntryAt.toMillis() + 1),
+    );
   }
 
   private appendEntry(message: NewMessage): Timestamp {
     const conversationId = this.conversation.id;
     const sentAt = this.getNextEntryTime();
-    this.transaction.create(getMessages(this.context, conversationId).doc(message.id), { ...message, conversationId, sentAt });
+    this.transaction.create(getMessages(this.context, conversationId).doc(message.id), {
+      ...message,
+      conversationId,
+      sentAt,
+    });
     this.conversation.lastEntryAt = sentAt;
     return sentAt;
   }
 }
 
 /** Reads an existing conversation, or throws `not_found`. */
-export async function readThread(context: BusinessContext, transaction: Transaction, conversationId: string): Promise<Thread> {
+export async function readThread(
+  context: BusinessContext,
+  transaction: Transaction,
+  conversationId: string,
+): Promise<Thread> {
   const snapshot = await transaction.get(getConversations(context).doc(conversationId));
   return new Thread(context, transaction, requireData(snapshot));
 }
@@ -110,7 +140,11 @@ export async function readOrStartThread(
 }
 
 /** Runs `update` on the conversation in a transaction, then saves the conversation. */
-export function updateThread(context: BusinessContext, conversationId: string, update: (thread: Thread) => Promise<void> | void): Promise<void> {
+export function updateThread(
+  context: BusinessContext,
+  conversationId: string,
+  update: (thread: Thread) => Promise<void> | void,
+): Promise<void> {
   return context.firestore.runTransaction(async transaction => {
     const thread = await readThread(context, transaction, conversationId);
     await update(thread);

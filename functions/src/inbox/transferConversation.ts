@@ -6,7 +6,10 @@ import { notifyUsers } from '../notifications/notifyUsers';
 import { rejectAsTaken } from './guards';
 import { updateThread } from './thread';
 
-export const transferConversation: ActionHandler<'transferConversation'> = ({ conversationId, assigneeId }, context) =>
+export const transferConversation: ActionHandler<'transferConversation'> = (
+  { conversationId, assigneeId },
+  context,
+) =>
   updateThread(context, conversationId, async thread => {
     const { conversation, transaction } = thread;
     const { user } = context;

@@ -12,7 +12,10 @@ function getRetryDelayMs(failedAttemptCount: number): number {
   return Math.min(HOUR_MS, SECOND_MS * 2 ** (failedAttemptCount - 1));
 }
 
-function runJob(dependencies: Dependencies, { name, businessId, payload, failedAttemptCount }: StoredJob) {
+function runJob(
+  dependencies: Dependencies,
+  { name, businessId, payload, failedAttemptCount }: StoredJob,
+) {
   const job = allJobs.find(candidate => candidate.name === name);
   if (!job) {
     throw new Error(`No job is named "${name}"`);

@@ -1,6 +1,11 @@
 import type { Timestamp, Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../contracts/durations';
-import { getNotificationsPath, isNotificationEnabled, type NotificationContent, type UserNotification } from '../../../contracts/notifications/models';
+import {
+  getNotificationsPath,
+  isNotificationEnabled,
+  type NotificationContent,
+  type UserNotification,
+} from '../../../contracts/notifications/models';
 import { isManagerRole } from '../../../contracts/roles';
 import { getMembersQuery, getPushTokens, type StoredUser } from '../account/collections';
 import { getCollection, getTimestamp, listData } from '../database/documents';
@@ -26,7 +31,10 @@ function selectAudience(members: StoredUser[], audience: Audience): StoredUser[]
 
 async function notifyUser(context: BusinessContext, userId: string, content: NotificationContent) {
   const { clock, firestore, pushGateway } = context;
-  const notificationRef = getCollection<UserNotification<Timestamp>>(firestore, getNotificationsPath(userId)).doc(content.id);
+  const notificationRef = getCollection<UserNotification<Timestamp>>(
+    firestore,
+    getNotificationsPath(userId),
+  ).doc(content.id);
   const [existing, pushTokens] = await Promise.all([
     notificationRef.get(),
     getPushTokens(context).where('userId', '==', userId).get(),
@@ -53,7 +61,12 @@ export const notifyUsersJob: Job<{ audience: Audience; content: NotificationCont
 };
 
 /** Once `transaction` commits, notifies each member of `audience` who has not disabled the kind. */
-export function notifyUsers(context: BusinessContext, transaction: Transaction, audience: Audience, content: NotificationContent): void {
+export function notifyUsers(
+  context: BusinessContext,
+  transaction: Transaction,
+  audience: Audience,
+  content: NotificationContent,
+): void {
   const body = truncateText(content.body, MAX_BODY_LENGTH);
   enqueueJob(context, transaction, notifyUsersJob, { audience, content: { ...content, body } });
 }

@@ -28,7 +28,11 @@ interface ProcessedEvent {
 }
 
 // The signature covers the body but not the URL, so the route and the business are in the body.
-const envelopeSchema = z.object({ type: z.string().max(100), businessId: idSchema, data: z.unknown() });
+const envelopeSchema = z.object({
+  type: z.string().max(100),
+  businessId: idSchema,
+  data: z.unknown(),
+});
 const routesByType = new Map<string, PlatformRoute>(Object.entries(platformRoutes));
 
 async function runRoute(dependencies: Dependencies, request: PlatformRequest): Promise<object> {
@@ -41,8 +45,13 @@ async function runRoute(dependencies: Dependencies, request: PlatformRequest): P
   const input = parseInput(route.schema, data);
 
   const recordId = createHash('sha256').update(`${businessId}/${type}/${eventId}`).digest('hex');
-  const recordRef = getCollection<ProcessedEvent>(dependencies.firestore, 'platformEvents').doc(recordId);
-  const [business, record] = await Promise.all([getBusinesses(dependencies).doc(businessId).get(), recordRef.get()]);
+  const recordRef = getCollection<ProcessedEvent>(dependencies.firestore, 'platformEvents').doc(
+    recordId,
+  );
+  const [business, record] = await Promise.all([
+    getBusinesses(dependencies).doc(businessId).get(),
+    recordRef.get(),
+  ]);
   if (!business.exists && !route.createsBusiness) {
     throw new PlatformError(404, 'unknown_business', `No business has id "${businessId}"`);
   }
@@ -69,11 +78,17 @@ function toErrorResponse(error: unknown): PlatformResponse {
     return { status, body: { error: { ...error.details, message: error.message } } };
   }
   logger.error('Platform request failed', error);
-  return { status: 500, body: { error: { code: 'internal', message: 'Internal error; retry the request' } } };
+  return {
+    status: 500,
+    body: { error: { code: 'internal', message: 'Internal error; retry the request' } },
+  };
 }
 
 /** Serves the platform API. GET and HEAD answer 204, which phones use to check reachability. */
-export async function handlePlatformRequest(dependencies: Dependencies, request: PlatformRequest): Promise<PlatformResponse> {
+export async function handlePlatformRequest(
+  dependencies: Dependencies,
+  request: PlatformRequest,
+): Promise<PlatformResponse> {
   if (request.method === 'GET' || request.method === 'HEAD') {
     return { status: 204 };
   }

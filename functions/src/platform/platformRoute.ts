@@ -16,6 +16,8 @@ export interface PlatformRoute<Schema extends z.ZodType = z.ZodType> {
   handle(data: z.output<Schema>, context: PlatformContext): Promise<object | void>;
 }
 
-export function definePlatformRoute<Schema extends z.ZodType>(route: PlatformRoute<Schema>): PlatformRoute<Schema> {
+export function definePlatformRoute<Schema extends z.ZodType>(
+  route: PlatformRoute<Schema>,
+): PlatformRoute<Schema> {
   return route;
 }

@@ -7,10 +7,15 @@ type BusinessEvent = Omit<OutgoingEvent, 'businessId'>;
 
 export const sendPlatformEventJob: Job<BusinessEvent> = {
   name: 'sendPlatformEvent',
-  run: (event, { businessId, platformGateway }) => platformGateway.sendEvent({ ...event, businessId }),
+  run: (event, { businessId, platformGateway }) =>
+    platformGateway.sendEvent({ ...event, businessId }),
 };
 
 /** Once `transaction` commits, sends `event` to the platform until the platform accepts it. */
-export function sendPlatformEvent(context: BusinessContext, transaction: Transaction, event: BusinessEvent): void {
+export function sendPlatformEvent(
+  context: BusinessContext,
+  transaction: Transaction,
+  event: BusinessEvent,
+): void {
   enqueueJob(context, transaction, sendPlatformEventJob, event);
 }

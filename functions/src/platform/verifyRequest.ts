@@ -12,9 +12,16 @@ export interface PlatformRequest {
 }
 
 /** Checks the size, signature and timestamp of `request`, and returns its id and JSON body. */
-export function verifyRequest(secret: string, { headers, rawBody = Buffer.alloc(0) }: PlatformRequest): { eventId: string; payload: unknown } {
+export function verifyRequest(
+  secret: string,
+  { headers, rawBody = Buffer.alloc(0) }: PlatformRequest,
+): { eventId: string; payload: unknown } {
   if (rawBody.length > MAX_BODY_BYTES) {
-    throw new PlatformError(413, 'body_too_large', `The body has ${rawBody.length} bytes; the limit is ${MAX_BODY_BYTES}`);
+    throw new PlatformError(
+      413,
+      'body_too_large',
+      `The body has ${rawBody.length} bytes; the limit is ${MAX_BODY_BYTES}`,
+    );
   }
   try {
     const payload = new Webhook(secret).verify(rawBody, headers as Record<string, string>);
