@@ -62,8 +62,8 @@ export interface Files {
     relativePath: string,
     onProgress?: TransferProgressListener,
   ): Promise<string>;
-  /** Opens the system viewer; iOS needs an extension in uri. Rejects if no viewer supports the file. */
+  /** Opens the system viewer. Rejects if no viewer supports the file. */
   openFile(file: FileReference): Promise<void>;
-  /** Opens the share sheet, which shows the file name in uri. Resolves on cancellation too. */
+  /** Opens the share sheet. Resolves on cancellation too. */
   shareFile(file: FileReference): Promise<void>;
 }

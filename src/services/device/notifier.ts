@@ -25,7 +25,10 @@ export interface NotificationPress {
 
 export interface Notifier {
   display(notification: LocalNotification): Promise<void>;
-  /** Rings full screen with Answer and Decline actions. Answer brings the app to the foreground. */
+  /**
+   * Rings with Answer and Decline actions; Answer brings the app to the foreground. Android shows
+   * the app full screen over the lock screen for as long as this notification is displayed.
+   */
   displayIncomingCall(notification: IncomingCallNotification): Promise<void>;
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;
