@@ -11,7 +11,7 @@ const firebaseImports = {
 const deviceLibraryImports = {
   regex:
     '^(@notifee/|@react-native-async-storage/|@react-native-community/|@react-native-documents/|' +
-    'react-native-(biometrics|blob-util|device-info|image-picker|incall-manager|nitro-sound|permissions|webrtc))',
+    'react-native-(biometrics|blob-util|device-info|image-picker|incall-manager|nitro-sound|permissions|share|webrtc))',
   message: 'Only src/services/device imports a device library.',
 };
 const lucideIndexImport = {
