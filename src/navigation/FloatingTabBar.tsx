@@ -110,8 +110,8 @@ const useStyles = createThemedStyles(colors => ({
   bar: {
     ...elevation.floating,
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.sm,
+    right: spacing.sm,
     minHeight: sizes.tabBar,
     padding: 5,
     borderWidth: 1,
@@ -134,5 +134,5 @@ const useStyles = createThemedStyles(colors => ({
     gap: 2,
     paddingVertical: spacing.xs,
   },
-  badge: { position: 'absolute', top: -5, right: -14, minWidth: 18, minHeight: 18 },
+  badge: { position: 'absolute', top: -5, right: -16, minWidth: 18, minHeight: 18 },
 }));

@@ -25,7 +25,7 @@ export function HeroGradient({
   const { stopColors, endX } = gradients[variant];
   return (
     <View {...viewProps} style={[styles.container, styles[variant], style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.background]}>
         <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2={endX} y2="1">
@@ -44,6 +44,7 @@ export function HeroGradient({
 
 const styles = StyleSheet.create({
   container: { overflow: 'hidden', backgroundColor: navy },
+  background: { zIndex: -1 },
   hero: { padding: 20, borderRadius: radius.hero },
   call: { flex: 1 },
 });

@@ -134,7 +134,7 @@ export const drawings = {
     fillSparkle(134, 34),
   ],
   microphone: [
-    strokePath('paper', 'M48 78a32 32 0 0 0 64 0M80 112v16M64 130h32', 8),
+    strokePath('ink', 'M48 78a32 32 0 0 0 64 0M80 112v16M64 130h32'),
     fillRect('ink', 62, 30, 36, 66, 18),
     strokePath('white', 'M74 52h12M74 64h12', 4),
     strokePath('gold', 'M126 54q8 14 0 28M34 54q-8 14 0 28'),

@@ -1,18 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useBottomInset } from '../layout/insets';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion, radius, spacing } from '../tokens';
+import { ClosingBackdrop, Handle, ModalContainer, StaticBackdrop } from './sheetParts';
 
 const animationConfig = { duration: motion.standardMs };
 
@@ -57,6 +53,9 @@ function PresentedSheet({
   }, []);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -81,6 +80,8 @@ function PresentedSheet({
       topInset={top + spacing.lg}
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enablePanDownToClose={!hasUnsavedChanges}
       animationConfigs={animationConfig}
       containerComponent={ModalContainer}
@@ -110,50 +111,11 @@ function PresentedSheet({
   );
 }
 
-/** Confines VoiceOver to the sheet. */
-function ModalContainer({ children }: { children?: ReactNode }) {
-  return (
-    <View accessibilityViewIsModal pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      {children}
-    </View>
-  );
-}
-
-function ClosingBackdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-    />
-  );
-}
-
-function StaticBackdrop(props: BottomSheetBackdropProps) {
-  return <ClosingBackdrop {...props} pressBehavior="none" />;
-}
-
-function Handle() {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
-
 const useStyles = createThemedStyles(colors => ({
   sheet: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginVertical: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.controlTrack,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
