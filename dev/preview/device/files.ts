@@ -17,31 +17,18 @@ interface Transfer {
   onProgress?: TransferProgressListener;
 }
 
-/** Blobs by object URL. Fetching an object URL fails while Playwright simulates being offline. */
-const blobsByUri = new Map<string, Blob>();
-
-function registerBlob(blob: Blob): string {
-  const uri = URL.createObjectURL(blob);
-  blobsByUri.set(uri, blob);
-  return uri;
-}
-
-function getBlob(uri: string): Blob {
-  const blob = blobsByUri.get(uri);
-  if (!blob) {
-    throw new Error(`No file exists at uri ${uri}`);
-  }
-  return blob;
+async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
 }
 
 export function createLocalFile(blob: Blob, name: string): LocalFile {
   const contentType = blob.type || UNKNOWN_CONTENT_TYPE;
-  return { uri: registerBlob(blob), name, contentType, byteCount: blob.size };
+  return { uri: URL.createObjectURL(blob), name, contentType, byteCount: blob.size };
 }
 
 async function storeBlob(blob: Blob, relativePath: string): Promise<string> {
   await queryBlobStore(store => store.put(blob, relativePath));
-  return registerBlob(blob);
+  return URL.createObjectURL(blob);
 }
 
 async function transfer({ url, headers = {}, body, onProgress }: Transfer): Promise<Blob> {
@@ -71,25 +58,27 @@ async function saveToDownloads({ uri, name }: FileReference): Promise<void> {
 }
 
 export const browserFiles: Files = {
-  keepFile: async (uri, relativePath) => storeBlob(getBlob(uri), relativePath),
+  keepFile: async (uri, relativePath) => storeBlob(await readBlob(uri), relativePath),
   async getUri(relativePath) {
     const blob = await queryBlobStore<Blob | undefined>(store => store.get(relativePath));
-    return blob && registerBlob(blob);
+    return blob && URL.createObjectURL(blob);
   },
   removeFile: relativePath => queryBlobStore(store => store.delete(relativePath)),
   removeDirectory: relativePath =>
     queryBlobStore(store =>
       store.delete(IDBKeyRange.bound(`${relativePath}/`, `${relativePath}/\uffff`)),
     ),
-  readBase64: uri =>
-    new Promise((resolve, reject) => {
+  async readBase64(uri) {
+    const blob = await readBlob(uri);
+    return new Promise((resolve, reject) => {
       const reader = new FileReader();
       reader.onload = () => resolve(String(reader.result).replace(/^.*,/, ''));
       reader.onerror = () => reject(reader.error);
-      reader.readAsDataURL(getBlob(uri));
-    }),
+      reader.readAsDataURL(blob);
+    });
+  },
   async uploadFile(uri, target, onProgress) {
-    await transfer({ ...target, body: getBlob(uri), onProgress });
+    await transfer({ ...target, body: await readBlob(uri), onProgress });
   },
   downloadFile: async (url, relativePath, onProgress) =>
     storeBlob(await transfer({ url, onProgress }), relativePath),

@@ -13,7 +13,7 @@ export interface LocalNotification extends NotificationContent {
 }
 
 export interface IncomingCallNotification extends NotificationContent {
-  /** Android removes the notification after this duration. */
+  /** Android removes the notification after this duration, which must be positive. */
   timeoutMs: number;
 }
 

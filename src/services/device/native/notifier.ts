@@ -109,7 +109,7 @@ export function createNativeNotifier(): Notifier {
           ongoing: true,
           loopSound: true,
           lightUpScreen: true,
-          timeoutAfter: Math.ceil(notification.timeoutMs),
+          timeoutAfter: notification.timeoutMs,
           fullScreenAction: OPEN_APP_ACTION,
           actions: [
             { title: 'Decline', pressAction: { id: 'decline' } },

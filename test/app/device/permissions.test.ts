@@ -1,0 +1,43 @@
+import { Platform } from 'react-native';
+import { check, request, requestNotifications } from 'react-native-permissions';
+import { createNativePermissions } from '../../../src/services/device/native/permissions';
+
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+
+it.each([
+  ['granted', 'granted'],
+  ['denied', 'undetermined'],
+  ['blocked', 'blocked'],
+  ['unavailable', 'blocked'],
+] as const)('maps the native status %s to %s', async (nativeStatus, expectedStatus) => {
+  jest.mocked(check).mockResolvedValue(nativeStatus);
+  expect(await createNativePermissions().getStatus('camera')).toBe(expectedStatus);
+});
+
+it.each([
+  ['ios', 'ios.permission.MICROPHONE'],
+  ['android', 'android.permission.RECORD_AUDIO'],
+] as const)('requests the microphone on %s as %s', async (platform, expectedPermission) => {
+  Platform.OS = platform;
+  await createNativePermissions().request('microphone');
+  expect(request).toHaveBeenLastCalledWith(expectedPermission);
+});
+
+it('requests alerts, badges and sounds for notifications', async () => {
+  await createNativePermissions().request('notifications');
+  expect(requestNotifications).toHaveBeenCalledWith(['alert', 'badge', 'sound']);
+});
+
+it.each([
+  ['blocked', 'denied'],
+  ['granted', 'granted'],
+] as const)(
+  'reports %s when a check returns %s after a blocked request',
+  async (expectedStatus, nativeStatus) => {
+    const permissions = createNativePermissions();
+    jest.mocked(request).mockResolvedValue('blocked');
+    await permissions.request('camera');
+    jest.mocked(check).mockResolvedValue(nativeStatus);
+    expect(await permissions.getStatus('camera')).toBe(expectedStatus);
+  },
+);
