@@ -1,28 +1,20 @@
 import type { FaqMatcher } from '../../ports/faqMatcher';
-import { type EncodeSentences, loadSentenceEncoder } from './sentenceEncoder';
 
-const MIN_SIMILARITY = 0.75;
-const MAX_TEXT_LENGTH = 300;
+/** A longer message says more than one FAQ can answer. */
+const MAX_TEXT_LENGTH = 400;
 
+/** Returns a matcher that loads its model and topics on first use. Create one per process. */
 export function createFaqMatcher(): FaqMatcher {
-  let encoder: Promise<EncodeSentences> | undefined;
+  let loadedMatcher: Promise<FaqMatcher> | undefined;
   return {
     async findFaqId(text, faqs) {
-      if (faqs.length === 0 || text.trim() === '') {
+      if (faqs.length === 0 || text.length > MAX_TEXT_LENGTH) {
         return undefined;
       }
-      encoder ??= loadSentenceEncoder();
-      const encodeSentences = await encoder;
-      const [message = [], ...questions] = await encodeSentences(
-        [text, ...faqs.map(faq => faq.question)].map(item => item.slice(0, MAX_TEXT_LENGTH)),
+      loadedMatcher ??= import('./matching/loadFaqMatcher').then(({ loadFaqMatcher }) =>
+        loadFaqMatcher(),
       );
-      const similarities = questions.map(question =>
-        question.reduce((sum, value, index) => sum + value * (message[index] ?? 0), 0),
-      );
-      const maxSimilarity = Math.max(...similarities);
-      return maxSimilarity >= MIN_SIMILARITY
-        ? faqs[similarities.indexOf(maxSimilarity)]?.id
-        : undefined;
+      return (await loadedMatcher).findFaqId(text, faqs);
     },
   };
 }

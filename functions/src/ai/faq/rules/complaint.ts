@@ -2,11 +2,11 @@ import { compilePhrases, matchAny, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 
 const DISSATISFACTION =
-  matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, terrible, awful,
+  matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, (?:terrible|awful)(?!(?: \\w+)? allerg),
   horrible, disgust\\w*, disgrace\\w*, appal+\\w*, worst, ridiculous, furious, angry, upset, annoyed,
   unhappy, frustrat\\w*, unprofessional, useless, rubbish, pathetic, outrageous, shocking, scam\\w*,
   fraud\\w*, cheated, rip(?:ped)? (?:me )?off, ripoff, fuck\\w*, shit\\w*, crap, wtf, sucks, fed up,
-  never again, waste of, a joke$, a nightmare, overpriced, solicitor, lawyer, trading standards,
+  never again, took forever, a mess, too expensive, waste of, a joke$, a nightmare, overpriced, solicitor, lawyer, trading standards,
   not (?:\\w+ )?(?:happy|satisfied|impressed|acceptable|good enough|what i (?:ordered|wanted)),
   (?:poor|bad) (?:service|quality|experience|job|review)`);
 
@@ -17,21 +17,19 @@ const DEFECT =
   down, slow, late, delayed, overdue, uneven, a hole, falling (?:off|out|apart), fell (?:off|out|apart),
   stopped working, not (?:\\w+ )?work(?:ing|ed)?, out of order`);
 
-const PURCHASE = matchAny(
-  `order, parcel, package, delivery, refund, voucher, gift card, code, payment`,
-);
+const PURCHASE = matchAny(`order, parcel, package, delivery, refund, voucher, card, code, payment`);
 const TRANSACTION = matchAny(`arrived, came, delivered, received, bought, ordered, turned up,
   you (?:fixed|repaired|sold|sent|fitted|replaced|did|made|serviced)`);
 
 const COMPLAINT = compilePhrases([
   DISSATISFACTION,
   // A defect is a complaint only if it concerns the shop: "my screen is cracked" is an enquiry.
-  `(?:^the|your|(?:my|the) ${PURCHASE})${skipWords(4)}(?:is|are|was|were|has|have|does|did|keeps?|got)(?:${skipWords(3)})${DEFECT}(?! night| opening)`,
-  `${TRANSACTION}${skipWords(7)}${DEFECT}`,
+  `(?:^the(?!.* my )|your|(?:my|the) ${PURCHASE})${skipWords(4)}(?:is|are|was|were|has|have|does|did|keeps?|got)(?:${skipWords(3)})${DEFECT}(?! night| opening)`,
+  `(?<!be )${TRANSACTION}(?: (?!do |can )\\w+){0,7} ${DEFECT}`,
   `(?:wifi|website|link|code|voucher|card machine|app)${skipWords(1)}(?:not work(?:ing)?|down|broken)`,
   `(?:sent|gave|given|got|received|delivered|brought)${skipWords(2)}wrong`,
-  `overcharged|double charged|short ?changed|(?:charged|billed|paid|taken|came out)${skipWords(4)}(?:twice|double|too much|extra|two times)|you${skipWords(4)}charged`,
-  `(?:never|(?:has|have|did|still) not)${skipWords(1)}${matchAny('arrived?, came, come, show(?:ed)? up, turn(?:ed)? up, received?, delivered, refunded, replied, heard')}`,
+  `overcharged|double charged|short ?changed|(?<!be )(?:charged|billed|paid|taken|came out)${skipWords(4)}(?:twice|double|too much|extra|two times)|you${skipWords(4)}charged`,
+  `(?:never|(?:has|have|did|still) not)${skipWords(1)}${matchAny('arrived?, came, come, show(?:ed)? up, turn(?:ed)? up, received?, delivered, refunded, replied, heard (?!of)\\w+')}(?! before)`,
   `still (?:waiting|no|nothing)|been waiting|(?:i|we) waited|kept (?:me|us) waiting|had to wait`,
   `(?:no one|nobody) (?:\\w+ )?(?:answer|repl|pick|came|help|call|show|turn)\\w*`,
   `made (?:me|us|my \\w+) (?:ill|sick)|food poisoning|had an? (?:allergic )?(?:reaction|rash)|(?:got|was|been) (?:sick|ill|hurt|injured|bitten|clamped|towed|fined)|bit (?:me|my)|(?:i|we) (?:slipped|tripped)`,

@@ -12,7 +12,8 @@ const CHANGE = matchAny('cancel, change, move, reschedule, amend, update, confir
 
 const OWN_CASE = compilePhrases([
   `(?:order|booking|reference|ref|invoice|ticket|job) (?:number |no )?[a-z]{0,3}\\d{3,}`,
-  `^(?:\\w+ ){0,2}(?:where is|when is|when will|what time is|what time will|has|did|is|was)${skipWords(2)}${OWN_RECORD}`,
+  `^(?:\\w+ ){0,2}(?:where is|when is|when will|what time is|what time will|has|did|is|was)${skipWords(2)}${OWN_RECORD}(?! refundable| guaranteed| covered| tracked| insured| secure)`,
+  `${OWN_RECORD} (?:is|was) (?:at|on|for)|(?:i|we) (?:have )?booked (?:for|in|at)`,
   `(?:update on|news on|happened to|happening with) (?:my|our)`,
   `(?:is|are) (?:my|our)${skipWords(3)}(?:ready|done|finished|fixed|confirmed|on (?:it is|the) way)`,
   `${OWN_RECORD}${skipWords(1)}(?:for|on|at|from|this) (?:${DAY}|morning|afternoon|evening)|${OWN_RECORD} ${DAY}|my ${DAY} ${RECORD}`,
@@ -23,20 +24,24 @@ const OWN_CASE = compilePhrases([
   `(?:have|did) you (?:get|got|receive|received|find|found) (?:my|our)`,
 ]);
 
-/** A statement about a past visit or purchase. */
-const PAST_EVENT = compilePhrases([
+/** A statement about a past event or a present difficulty. */
+const REPORT = compilePhrases([
   `was(?! wondering| hoping| thinking| just| looking| going| after)|were(?! wondering| hoping| thinking)`,
   `yesterday|last (?:night|week|time|month)|ago`,
-  `you (?:said|told|promised|quoted|gave|took|sent|cut|did|left|put)`,
+  `you (?:said|told|promised|quoted|gave|took|sent|cut|did|left|put|fitted|fixed|made)`,
+  matchAny(`says, said, had, took, paid, sold, threw, tried, waited, died, broke, crashed, failed,
+    disappeared, scratched, stopped, charged, refused`),
+  `(?:has|have|did|would|still) not|can not (?!eat|have|drink|walk|make|come)\\w+|not able|unable|it is been`,
+  `^(?:your|the|\\w+ here)(?: \\w+){0,2} (?:is|are)`,
   `(?:i|we) (?:have )?(?:ordered|booked|paid|returned|bought|received)`,
 ]);
 
 /**
  * Returns true if sentences concern the customer's own order, booking or visit, which a general
- * FAQ cannot answer. A past event that only introduces a question does not count.
+ * FAQ cannot answer. A report that only introduces a question does not count.
  */
 export function isOwnCase(sentences: readonly Sentence[]): boolean {
   const statedTexts = sentences.map(sentence => removeHypothetical(sentence.text));
   const hasQuestion = sentences.some(sentence => sentence.isQuestion);
-  return statedTexts.some(text => OWN_CASE.test(text) || (!hasQuestion && PAST_EVENT.test(text)));
+  return statedTexts.some(text => OWN_CASE.test(text) || (!hasQuestion && REPORT.test(text)));
 }

@@ -1,4 +1,4 @@
-import { correctSpelling } from '../text/correctSpelling';
+import { findCorrection } from '../text/findCorrection';
 import { compilePhrases, matchAny, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 
@@ -22,15 +22,20 @@ function correctRequestSpelling(normalizedText: string): string {
     )
     .replace(/\b(talk|speak|chat|contact)(to|with|an?)\b/g, '$1 $2')
     .replace(/\b(?:sum|some) ?(?:one|body|1)\b/g, 'someone');
-  return correctSpelling(separated, SPELLING_TARGETS, KNOWN_WORDS, 3);
+  return separated.replace(/\w{3,}/g, word =>
+    KNOWN_WORDS.has(word) ? word : findCorrection(word, SPELLING_TARGETS),
+  );
 }
 
 const STAFF =
   matchAny(`humans?(?! hair| consumption| grade| food), (?<!estate |travel |cleaning )agents?,
-  operators?, representatives?, reps?, managers?, management, supervisors?, owner, boss, staff,
+  operators?, representatives?, reps?, managers?, management, supervisors?, owner, boss, staff(?! discount),
   employees?, assistants?, advis[eo]rs?, colleagues?, receptionist, customer (?:service|support|care)s?`);
 const PERSON = matchAny(`${STAFF}, (?<!in |per )persons?, people, someone, somebody, anyone, team,
   support, whoever, one of you`);
+const SPECIALIST = matchAny(
+  'stylist, barber, florist, chef, baker, mechanic, technician, therapist',
+);
 const BOT = matchAny(`bots?, robots?(?! toy| vacuum), chatbots?, ai, (?:a|this) machine,
   (?:automated|automatic|auto|canned) (?:reply|replies|messages?|responses?|answers?|system)`);
 const TALK = matchAny(`speak, speaking, talk, talking, chat, chatting, a word, communicate`);
@@ -41,22 +46,27 @@ const ASSIST = matchAny(`help, assist, call, ring, phone, contact, reply, respon
   get in touch, look into, message, text, email, sort, explain, take over, deal with, check`);
 
 const REQUEST = compilePhrases([
-  `${TALK}${skipWords(4)}${PERSON}`,
+  `${TALK}${skipWords(4)}(?:${PERSON}|${SPECIALIST})`,
+  `(?:a|an|to|any) (?:human(?! hair| consumption| grade| food)|agent|operator|representative)s?`,
   `(?:can|could|may|let me|want to|need to|like to|have to|who do|who should)${skipWords(2)}${TALK} (?:to|with)(?! my)`,
   `${matchAny('contact, contacting, reach, hold of, in touch with, through to, deal with, hear from')}${skipWords(3)}${PERSON}`,
   `discuss${skipWords(5)}with ${ADJECTIVES}${PERSON}`,
-  `${matchAny('connect, transfer, put, pass, hand, forward, switch, direct, redirect, send')} (?:me|us|this)${skipWords(2)}(?:to|with)${skipWords(2)}${PERSON}`,
-  `transfer me|put me through|escalate|live (?:chat|support|help)|who else can i ask|in charge`,
+  `${matchAny('connect, transfer, put, pass, hand, forward, switch, direct, redirect')}${skipWords(3)}(?:to|with)${skipWords(2)}${PERSON}`,
+  `transfer${skipWords(3)}${STAFF}`,
+  `(?:get|fetch|put|bring in|ask|tell|message for|contacted by) ${ADJECTIVES}(?:${STAFF}|person|member of staff|one of your \\w+)(?! to (?:cut|do|fix))`,
+  `(?:get|fetch|put) someone(?: on| for me| please|$)|(?:call|phone|ring) someone|someone i can (?:call|phone|ring|ask)`,
+  `^(?:please |just let )?${ADJECTIVES}${PERSON} (?:please )?${ASSIST}|(?:${STAFF}|person) (?:needed|required)`,
+  `be transferred|transfer me|put me through|escalate|live (?:chat|support|help)|who else can i ask|in charge`,
   `(?<!you )${WANT} ${ADJECTIVES}(?:${STAFF}|person|member of staff|help from ${ADJECTIVES}${PERSON})`,
   `${WANT} someone(?: who| that| real| from| please|$)`,
   `(?:real|actual|live|living|proper) (?:${STAFF}|person|people)|human (?:being|help|support)`,
-  `(?:can|could|will|would|have|get|ask|tell|need|want|please)${skipWords(3)}${PERSON}(?: \\w+){0,2} ${ASSIST}`,
+  `(?:can|could|will|would|have|get|ask|tell|need|want|please)${skipWords(3)}${PERSON}(?: \\w+){0,2} ${ASSIST}(?! in\\b)`,
   `(?:have|get|ask|tell) \\w+(?: \\w+)? (?:to )?(?:message|text|email|contact) me`,
   `(?:call|ring|phone) (?:me|us)|give (?:me|us) a (?:call|ring|bell)|a call ?back`,
   `(?:is|are|any)${skipWords(2)}${PERSON} (?:there|here|around|available|online|reading|free|i can (?:talk|speak|ask))(?! (?:on|at|after|before|to (?:fix|cut|do)))`,
   `^(?:hello |hi |hey )?(?:anyone|someone) (?:there|here|about)`,
   `is ${ADJECTIVES}(?:manager|owner|boss|supervisor) (?:in|about)`,
-  `^(?:please |just |hi |hello |no )?${ADJECTIVES}(?:(?:${STAFF}|person|someone) ?)+(?: please| now| thanks| asap| needed)*$`,
+  `^(?:please |just |hi |hello |no )?${ADJECTIVES}(?:(?:${STAFF}|person|someone|anyone) ?)+(?: please| now| thanks| asap| needed)*$`,
   `(?:${STAFF}|person) please`,
   `(?:no|not|stop|enough|hate|sick of|tired of|fed up with|stupid|useless|turn off)${skipWords(5)}${BOT}`,
   `(?:are you|is this|am i \\w+ to) ${ADJECTIVES}(?:${BOT}|human|person|real$|automated)`,

@@ -8,7 +8,7 @@ export interface Sentence {
 }
 
 const QUESTION_START = matchAny(`what, when, where, which, who, how,
-  (?:do|does|can|could|will|would|are|is) (?:you|your|i|we|there|it|the|my)`);
+  (?:do|does|can|could|will|would|are|is) (?!not\\b)\\w+`);
 const QUESTION = compilePhrases([`^(?:(?:and|also|so|but|hi|hello|hey) )*${QUESTION_START}`]);
 const SENTENCE_BOUNDARY = new RegExp(
   `(?<=[.!?])\\s+|\\n|(?<=\\?)(?=\\w)|\\s(?:and|also)\\s(?=${QUESTION_START}\\b)`,
@@ -21,7 +21,12 @@ export function splitSentences(text: string): Sentence[] {
     .split(SENTENCE_BOUNDARY)
     .map(part => {
       const normalized = normalizeText(part);
-      return { text: normalized, isQuestion: part.includes('?') || QUESTION.test(normalized) };
+      return {
+        text: normalized,
+        isQuestion:
+          part.includes('?') ||
+          part.split(',').some(clause => QUESTION.test(normalizeText(clause))),
+      };
     })
     .filter(sentence => sentence.text !== '');
 }

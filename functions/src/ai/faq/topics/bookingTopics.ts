@@ -19,7 +19,13 @@ export const BOOKING_TOPICS: Topic[] = [
       'Could you hold a table for us?',
       'Do I need to book?',
       'I want to get an appointment',
+      'How do I make an appointment?',
+      'Can I book on the website?',
       'Can I book by phone?',
+      'How do I get booked in?',
+      'Can I arrange a time to come in?',
+      'I need an appointment next week',
+      'Can we get a table for Saturday night?',
     ],
   },
   {
@@ -35,6 +41,9 @@ export const BOOKING_TOPICS: Topic[] = [
       'Can I drop in on the day?',
       'Do I have to book in advance?',
       'Could I just come by and wait?',
+      'Do you see people who have not booked?',
+      'Can I turn up on the day?',
+      'Is an appointment necessary?',
     ],
   },
   {
@@ -48,9 +57,13 @@ export const BOOKING_TOPICS: Topic[] = [
       'How late can I cancel?',
       'Is there a no-show fee?',
       'What if I cannot make it?',
+      'What if I miss my slot?',
       'How do I change or move a booking?',
       'Will I lose money if I call it off?',
       'Can I cancel or change my appointment?',
+      'How much notice do I give to cancel?',
+      'Will I be charged if I do not turn up?',
+      'Can I move an appointment to another day?',
     ],
   },
   {
@@ -101,6 +114,11 @@ export const BOOKING_TOPICS: Topic[] = [
       'How many days does the work take?',
       'Is there an express service?',
       'How long will you need to keep it?',
+      'How fast can you fix it?',
+      'How soon can I have it back?',
+      'Can you do it while I wait?',
+      'How long will I be there?',
+      'How quick is the service?',
     ],
   },
   {
@@ -113,6 +131,8 @@ export const BOOKING_TOPICS: Topic[] = [
       'Is there a diagnostic fee?',
       'Do you charge to take a look?',
       'Will you tell me the cost before you start?',
+      'Can you tell me what is wrong with it first?',
+      'Is it free to have it checked?',
     ],
   },
   {
@@ -140,7 +160,7 @@ export const BOOKING_TOPICS: Topic[] = [
   },
   {
     id: 'weddings',
-    keywords: 'wedding bridal bride bridesmaid groom married marriage',
+    keywords: 'wedding bridal bride bridesmaid married marriage',
     examples: [
       'Do you do weddings?',
       'Do you have bridal packages?',
@@ -168,6 +188,27 @@ export const BOOKING_TOPICS: Topic[] = [
       'Do you do rentals?',
       'Can I borrow one in the meantime?',
       'Do you lend a replacement?',
+    ],
+  },
+  {
+    id: 'staff_choice',
+    keywords: 'stylist therapist technician specific particular',
+    examples: [
+      'Can I choose who I see?',
+      'Can I request a particular stylist?',
+      'Can I have the same person as last time?',
+      'Can I ask for a female therapist?',
+    ],
+  },
+  {
+    id: 'data_safety',
+    keywords: 'data backup wipe erase files photos privacy passcode',
+    examples: [
+      'Is my data safe?',
+      'Do I need to back up first?',
+      'Will my files be erased?',
+      'Will I keep my photos and contacts?',
+      'Do you need my passcode?',
     ],
   },
 ];

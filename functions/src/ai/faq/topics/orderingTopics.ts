@@ -16,6 +16,10 @@ export const ORDERING_TOPICS: Topic[] = [
       'Are you on Uber Eats or Just Eat?',
       'Can you post it to me?',
       'Do you deliver locally?',
+      'Can you have it brought to my door?',
+      'Can you send something to my friend?',
+      'Do you do deliveries?',
+      'Will you deliver to a hospital or office?',
     ],
   },
   {
@@ -55,6 +59,9 @@ export const ORDERING_TOPICS: Topic[] = [
       'How quick is delivery?',
       'Will it get here by Friday?',
       'How long does it take to come in the post?',
+      'How fast is shipping?',
+      'How long before it arrives?',
+      'What is the usual delivery time?',
     ],
   },
   {
@@ -67,6 +74,9 @@ export const ORDERING_TOPICS: Topic[] = [
       'Do you have express shipping?',
       'I need it delivered urgently',
       'What is the latest I can order to get it today?',
+      'Can it get there by this evening?',
+      'If I order this morning will it come today?',
+      'Can you send it out today?',
     ],
   },
   {
@@ -81,6 +91,7 @@ export const ORDERING_TOPICS: Topic[] = [
       'Do you send orders to Europe?',
       'Can I order from the USA?',
       'Do you offer worldwide shipping?',
+      'Do you ship outside the country?',
       'I live in another country, can I order?',
     ],
   },
@@ -127,6 +138,15 @@ export const ORDERING_TOPICS: Topic[] = [
       'Where can I order?',
       'Can I pre-order?',
       'How do I buy from you?',
+    ],
+  },
+  {
+    id: 'minimum_order',
+    keywords: 'minimum',
+    examples: [
+      'Is there a minimum order?',
+      'What is the minimum spend?',
+      'What is the smallest amount I can order?',
     ],
   },
   {
@@ -178,6 +198,9 @@ export const ORDERING_TOPICS: Topic[] = [
       'What if I do not like it?',
       'Can I bring it back and swap it?',
       'What if it does not fit?',
+      'How many days do I get to return something?',
+      'Can I send it back?',
+      'Do you refund unwanted items?',
     ],
   },
   {
@@ -200,6 +223,9 @@ export const ORDERING_TOPICS: Topic[] = [
       'What if it breaks again afterwards?',
       'Am I covered if the problem returns?',
       'Does it come with a guarantee?',
+      'What if the repair fails?',
+      'What happens if it stops working after the repair?',
+      'Do you stand behind your repairs?',
     ],
   },
   {

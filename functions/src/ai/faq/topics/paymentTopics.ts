@@ -21,6 +21,11 @@ export const PAYMENT_TOPICS: Topic[] = [
       'Should I get cash out first?',
       'How do I pay?',
       'Can I tap my phone to pay?',
+      'Do you take debit cards?',
+      'Do I need cash?',
+      'Is Mastercard accepted?',
+      'Can I use my card?',
+      'I only have cash, is that okay?',
     ],
   },
   {
@@ -36,7 +41,6 @@ export const PAYMENT_TOPICS: Topic[] = [
   },
   {
     id: 'prices',
-    isItemSpecific: true,
     keywords: 'price pricing cost charge rate fee expensive cheap much',
     examples: [
       'What are your prices?',
@@ -50,6 +54,11 @@ export const PAYMENT_TOPICS: Topic[] = [
       'How much is it?',
       'What is the price of one?',
       'How much should I budget?',
+      'What would you charge?',
+      'Prices please',
+      'How much would that be roughly?',
+      'What is the cheapest one?',
+      'Do you have a list of services and prices?',
     ],
   },
   {
@@ -63,6 +72,9 @@ export const PAYMENT_TOPICS: Topic[] = [
       'Do you have e-gift cards?',
       'Are vouchers available?',
       'Can I treat someone to a visit as a gift?',
+      'Can I get a gift voucher for my mum?',
+      'How do I buy a voucher?',
+      'Do you do vouchers?',
     ],
   },
   {
@@ -130,6 +142,9 @@ export const PAYMENT_TOPICS: Topic[] = [
       'Do you have trade accounts?',
       'Can I sell your products in my shop?',
       'Do you supply other businesses?',
+      'Do you have trade prices?',
+      'I would like to become a stockist',
+      'Is there a discount for large quantities?',
     ],
   },
   {

@@ -136,6 +136,9 @@ export const PRODUCT_TOPICS: Topic[] = [
       'How do I keep it fresh?',
       'What is the best way to clean it?',
       'Any aftercare advice?',
+      'How long will they last?',
+      'How do I stop them wilting?',
+      'Can I tumble dry it?',
     ],
   },
   {
@@ -178,6 +181,16 @@ export const PRODUCT_TOPICS: Topic[] = [
       'What products do you use?',
       'What makes do you work with?',
       'Which brands do you carry?',
+    ],
+  },
+  {
+    id: 'genuine_parts',
+    keywords: 'genuine oem aftermarket parts',
+    examples: [
+      'Are your parts genuine?',
+      'Do you use manufacturer parts?',
+      'Do you fit aftermarket parts?',
+      'What quality are the spare parts?',
     ],
   },
   {

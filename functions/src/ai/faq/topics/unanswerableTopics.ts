@@ -89,6 +89,19 @@ export const UNANSWERABLE_TOPICS: Topic[] = [
       'Can you give me the recipe?',
       'What should I get my wife?',
       'What is your most popular item?',
+      'Which style would suit me?',
+    ],
+  },
+  {
+    id: 'other_goods',
+    keywords: 'sell stock',
+    examples: [
+      'Do you sell batteries?',
+      'Do you have this in blue?',
+      'Do you sell hats?',
+      'Is this one in stock?',
+      'Do you stock candles?',
+      'Do you sell accessories?',
     ],
   },
   {

@@ -18,22 +18,7 @@ function isOneEditApart(word: string, target: string): boolean {
   );
 }
 
-/**
- * Replaces each word of normalizedText that is one edit from an entry of targets by that entry.
- * Words in knownWords, and words of fewer than minLength characters, are kept.
- */
-export function correctSpelling(
-  normalizedText: string,
-  targets: readonly string[],
-  knownWords: ReadonlySet<string>,
-  minLength: number,
-): string {
-  return normalizedText
-    .split(' ')
-    .map(word =>
-      word.length < minLength || knownWords.has(word)
-        ? word
-        : (targets.find(target => isOneEditApart(word, target)) ?? word),
-    )
-    .join(' ');
+/** Returns the first entry of targets that is at most one edit from word, or else word. */
+export function findCorrection(word: string, targets: readonly string[]): string {
+  return targets.find(target => isOneEditApart(word, target)) ?? word;
 }

@@ -1,0 +1,65 @@
+import type { FaqProfile } from './faqProfiles';
+import { isInScope } from './faqScope';
+import { getSimilarity, type Phrase } from './similarity';
+import { TOPIC_PROFILES } from './topicProfiles';
+
+/** The one threshold, for every shop. docs/ai-replies.md gives the figures that it yields. */
+const MIN_CONFIDENCE = 0.86;
+
+const MIN_FAQ_MARGIN = 0.02;
+const MAX_MARGIN = 0.3;
+const FAQ_MARGIN_WEIGHT = 1.25;
+const TOPIC_MARGIN_WEIGHT = 0.4;
+const QUESTION_BONUS = 0.04;
+/**
+ * The nearest of many FAQ questions is closer by chance, so each doubling of their count beyond
+ * BASE_QUESTION_COUNT costs DOUBLING_PENALTY.
+ */
+const BASE_QUESTION_COUNT = 16;
+const DOUBLING_PENALTY = 0.06;
+
+/** Returns faqs with their scores for message, highest first. */
+function rankFaqs(message: Phrase, faqs: FaqProfile[]) {
+  const candidates = faqs.map(faq => ({ faq, similarity: getSimilarity(message, faq) }));
+  return candidates
+    .map(({ faq, similarity }) => {
+      // Of the FAQs on one topic, only the closest to message takes the topic's full score.
+      const topicScores = faq.topics.map(topic => {
+        const siblings = candidates.filter(candidate => candidate.faq.topics.includes(topic));
+        const maxSimilarity = Math.max(...siblings.map(sibling => sibling.similarity));
+        return getSimilarity(message, topic) - (maxSimilarity - similarity) - faq.topicDistance;
+      });
+      return { faq, score: Math.max(similarity, ...topicScores) };
+    })
+    .sort((left, right) => right.score - left.score);
+}
+
+/**
+ * Returns the id of the FAQ that answers message. It must score well and lead both the other FAQs
+ * and the topics for which the shop has no FAQ.
+ */
+export function selectFaqId(
+  message: Phrase,
+  isQuestion: boolean,
+  faqs: FaqProfile[],
+): string | undefined {
+  const candidates = faqs.filter(faq => isInScope(faq, message));
+  const [best, runnerUp] = rankFaqs(message, candidates);
+  if (!best) {
+    return undefined;
+  }
+  const coveredTopics = new Set(candidates.flatMap(faq => faq.topics));
+  const uncoveredTopicScores = TOPIC_PROFILES.filter(topic => !coveredTopics.has(topic)).map(
+    topic => getSimilarity(message, topic),
+  );
+  const faqMargin = best.score - (runnerUp?.score ?? 0);
+  const topicMargin = best.score - Math.max(...uncoveredTopicScores);
+  const questionCount = faqs.flatMap(faq => faq.questions).length;
+  const confidence =
+    best.score +
+    FAQ_MARGIN_WEIGHT * Math.min(faqMargin, MAX_MARGIN) +
+    TOPIC_MARGIN_WEIGHT * Math.min(topicMargin, MAX_MARGIN) +
+    (isQuestion ? QUESTION_BONUS : 0) -
+    DOUBLING_PENALTY * Math.log2(Math.max(1, questionCount / BASE_QUESTION_COUNT));
+  return faqMargin >= MIN_FAQ_MARGIN && confidence >= MIN_CONFIDENCE ? best.faq.id : undefined;
+}
