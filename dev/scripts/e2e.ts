@@ -1,0 +1,43 @@
+import path from 'node:path';
+import { PREVIEW_URL } from '../environment';
+import { buildFunctions, DEV_FUNCTIONS } from './functionsBundle';
+import { checkPrerequisites, getChromiumPath } from './prerequisites';
+import { runScript } from './runScript';
+import {
+  BACKEND_PORT_NAMES,
+  BACKEND_SERVICES,
+  BACKEND_URLS,
+  getWaitCommand,
+  runServices,
+  VITE_CONFIG_OPTION,
+  VITE_SERVER_OPTIONS,
+} from './services';
+
+const viteOptions = `${VITE_CONFIG_OPTION} --outDir "${path.resolve('build/preview')}" --logLevel error`;
+
+// The preview builds while the emulators start. This script's arguments go to `playwright test`.
+runScript(async () => {
+  getChromiumPath();
+  await checkPrerequisites([...BACKEND_PORT_NAMES, 'preview']);
+  await buildFunctions(DEV_FUNCTIONS);
+  await runServices(
+    [
+      ...BACKEND_SERVICES,
+      {
+        name: 'preview',
+        command: `vite build ${viteOptions} --emptyOutDir && vite preview ${viteOptions} ${VITE_SERVER_OPTIONS}`,
+      },
+      {
+        name: 'playwright',
+        command: `${getWaitCommand([...BACKEND_URLS, PREVIEW_URL])} && playwright test {@}`,
+      },
+    ],
+    {
+      additionalArguments: process.argv.slice(2),
+      killOthersOn: ['success', 'failure'],
+      // The emulators hold nothing to save.
+      killSignal: 'SIGKILL',
+      successCondition: 'command-playwright',
+    },
+  );
+});

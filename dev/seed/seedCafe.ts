@@ -1,0 +1,14 @@
+import { provisionShop, seedAccount, type Shop, type ShopIdentity } from './account';
+import { seedInbox } from './inbox';
+
+/** One function per feature. They run in this order. */
+const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [seedAccount, seedInbox];
+
+/** Creates Harbour Lane Cafe on a working day, dated relative to now. */
+export async function seedCafe(identity: ShopIdentity): Promise<Shop> {
+  const shop = await provisionShop(identity);
+  for (const seedFeature of FEATURE_SEEDS) {
+    await seedFeature(shop);
+  }
+  return shop;
+}
