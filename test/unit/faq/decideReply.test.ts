@@ -57,6 +57,7 @@ describe('decideReply', () => {
     'Any news about order 55120?',
     'Please move my booking to Friday',
     'Is my laptop ready?',
+    "I can't get on your wifi",
   ])("hands off the customer's own case %j", async text => {
     expect(await decide(text)).toEqual({ kind: 'handoff', reason: 'unsure' });
   });
@@ -69,9 +70,12 @@ describe('decideReply', () => {
     expect(await decide(text)).toEqual({ kind: 'greeting' });
   });
 
-  it.each(['Thanks!', 'ok great, thank you so much', 'thx bye'])('thanks %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'thanks' });
-  });
+  it.each(['Thanks!', 'ok great, thank you so much', 'thx bye', 'Ok 👍'])(
+    'thanks %j',
+    async text => {
+      expect(await decide(text)).toEqual({ kind: 'thanks' });
+    },
+  );
 
   it.each(['Hi! Are you open Sunday?', 'Thanks. Is there parking?'])(
     'treats %j as a question',

@@ -54,6 +54,11 @@ describe('findFaqId', () => {
     expect(await matcher.findFaqId('are you open this sunday', allFaqs)).toBe('sunday');
   });
 
+  it('does not match a similar wording on another topic', async () => {
+    const floristFaqs = [...faqs, ...createFaqs({ weddings: 'Do you do wedding flowers?' })];
+    expect(await matcher.findFaqId('Do you do funeral flowers?', floristFaqs)).toBeUndefined();
+  });
+
   it('uses the new question after an FAQ is edited', async () => {
     await matcher.findFaqId('Where can I park?', createFaqs({ first: 'Do you have parking?' }));
     const editedFaqs = createFaqs({ first: 'Do you sell gift cards?' });

@@ -1,5 +1,6 @@
 import type { FaqProfile } from './faqProfiles';
 import { isInScope } from './faqScope';
+import { rankFaqs } from './rankFaqs';
 import { getSimilarity, type Phrase } from './similarity';
 import { TOPIC_PROFILES } from './topicProfiles';
 
@@ -7,32 +8,16 @@ import { TOPIC_PROFILES } from './topicProfiles';
 const MIN_CONFIDENCE = 0.86;
 
 const MIN_FAQ_MARGIN = 0.02;
-const MAX_MARGIN = 0.3;
-const FAQ_MARGIN_WEIGHT = 1.25;
-const TOPIC_MARGIN_WEIGHT = 0.4;
+const MAX_MARGIN = 0.25;
+const FAQ_MARGIN_WEIGHT = 1.5;
+const TOPIC_MARGIN_WEIGHT = 0.5;
 const QUESTION_BONUS = 0.04;
 /**
  * The nearest of many FAQ questions is closer by chance, so each doubling of their count beyond
  * BASE_QUESTION_COUNT costs DOUBLING_PENALTY.
  */
 const BASE_QUESTION_COUNT = 16;
-const DOUBLING_PENALTY = 0.06;
-
-/** Returns faqs with their scores for message, highest first. */
-function rankFaqs(message: Phrase, faqs: FaqProfile[]) {
-  const candidates = faqs.map(faq => ({ faq, similarity: getSimilarity(message, faq) }));
-  return candidates
-    .map(({ faq, similarity }) => {
-      // Of the FAQs on one topic, only the closest to message takes the topic's full score.
-      const topicScores = faq.topics.map(topic => {
-        const siblings = candidates.filter(candidate => candidate.faq.topics.includes(topic));
-        const maxSimilarity = Math.max(...siblings.map(sibling => sibling.similarity));
-        return getSimilarity(message, topic) - (maxSimilarity - similarity) - faq.topicDistance;
-      });
-      return { faq, score: Math.max(similarity, ...topicScores) };
-    })
-    .sort((left, right) => right.score - left.score);
-}
+const DOUBLING_PENALTY = 0.066;
 
 /**
  * Returns the id of the FAQ that answers message. It must score well and lead both the other FAQs

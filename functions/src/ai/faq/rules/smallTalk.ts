@@ -30,6 +30,10 @@ const ACKNOWLEDGEMENT = compilePhrases(
   'g',
 );
 
+/** Acknowledgements that end an exchange, so staff need not be called. A bare "no" is not one. */
+const CLOSING_REMARK =
+  /^(?:ok|okay|great|perfect|brilliant|lovely|cool|got it|bye|see you)\b(?!.*\bno\b)/;
+
 /** Returns normalizedText without greetings, thanks and polite preambles. */
 export function removePleasantries(normalizedText: string): string {
   return normalizedText
@@ -45,7 +49,7 @@ export function classifySmallTalk(normalizedText: string): 'greeting' | 'thanks'
   if (removePleasantries(normalizedText).replace(ACKNOWLEDGEMENT, '').trim() !== '') {
     return undefined;
   }
-  if (normalizedText.match(THANKS_PHRASE)) {
+  if (normalizedText.match(THANKS_PHRASE) || CLOSING_REMARK.test(normalizedText)) {
     return 'thanks';
   }
   return normalizedText.match(GREETING_PHRASE) ? 'greeting' : undefined;

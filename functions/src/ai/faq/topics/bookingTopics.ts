@@ -18,6 +18,7 @@ export const BOOKING_TOPICS: Topic[] = [
       'Can I book ahead?',
       'Could you hold a table for us?',
       'Do I need to book?',
+      'Do I have to book it in first?',
       'I want to get an appointment',
       'How do I make an appointment?',
       'Can I book on the website?',

@@ -43,7 +43,6 @@ export const PAYMENT_TOPICS: Topic[] = [
     id: 'prices',
     keywords: 'price pricing cost charge rate fee expensive cheap much',
     examples: [
-      'What are your prices?',
       'How much does it cost?',
       'How much do you charge?',
       'Can I see a price list?',
@@ -58,13 +57,14 @@ export const PAYMENT_TOPICS: Topic[] = [
       'Prices please',
       'How much would that be roughly?',
       'What is the cheapest one?',
-      'Do you have a list of services and prices?',
+      'Where are your prices listed?',
     ],
   },
   {
     id: 'gift_cards',
     keywords: 'voucher giftcard gift certificate token present',
     examples: [
+      'Do you sell gift vouchers?',
       'Can I buy a gift card?',
       'Do you offer gift certificates?',
       'I want to get a voucher for a friend',

@@ -43,6 +43,7 @@ export const VISIT_TOPICS: Topic[] = [
       'What is your address?',
       'Where is the shop?',
       'Can you give me directions?',
+      'Where are you based?',
       'How do I get there?',
       'What is your postcode?',
       'Which part of town are you in?',
@@ -150,6 +151,7 @@ export const VISIT_TOPICS: Topic[] = [
     id: 'wifi',
     keywords: 'wifi internet wireless network hotspot broadband',
     examples: [
+      'Do you have wifi?',
       'Is there free wifi?',
       'What is the password for the wifi?',
       'Can I use the internet there?',
