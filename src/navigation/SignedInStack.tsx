@@ -1,0 +1,15 @@
+import { renderAccountScreens } from '../view/screens/account/routes';
+import { renderInboxScreens } from '../view/screens/inbox/routes';
+import { MainTabs } from './MainTabs';
+import { Stack } from './stack';
+import { useStackOptions } from './useStackOptions';
+
+export function SignedInStack() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+      {renderAccountScreens()}
+      {renderInboxScreens()}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { AccountStackParams } from '../view/screens/account/routes';
+import type { InboxStackParams } from '../view/screens/inbox/routes';
+
+export type TabParams = {
+  Inbox: undefined;
+  Team: undefined;
+  Pocket: undefined;
+  Shop: undefined;
+  Assistant: undefined;
+};
+
+export type SignedOutStackParams = {
+  SignIn: undefined;
+  ForgotPassword: { email: string };
+};
+
+export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
+  & AccountStackParams
+  & InboxStackParams;
+
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<RootStackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}

@@ -1,0 +1,26 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+import { appearanceSlice } from './appearanceSlice';
+import { connectionSlice } from './connectionSlice';
+import { draftsSlice } from './draftsSlice';
+import { serverApi } from './serverApi';
+import { sessionSlice, signedOut } from './session/sessionSlice';
+
+const combinedReducer = combineSlices(
+  appearanceSlice,
+  connectionSlice,
+  draftsSlice,
+  serverApi,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Sign-out resets every slice except those that describe the phone. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state && signedOut.match(action)) {
+    const { appearance, connection, [serverApi.reducerPath]: server } = state;
+    // serverApi has its own reset action, which also ends its listeners.
+    return combinedReducer({ appearance, connection, server }, action);
+  }
+  return combinedReducer(state, action);
+}

@@ -1,0 +1,30 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Check from 'lucide-react-native/icons/check';
+import Hand from 'lucide-react-native/icons/hand';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import User from 'lucide-react-native/icons/user';
+import type { ConversationEvent, Message } from '../../../../contracts/inbox/models';
+import type { BadgeProps } from '../../../design-system';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { ThreadEvent } from '../../elements/messages';
+
+const EVENT_DISPLAY: Record<ConversationEvent, (name: string) => BadgeProps> = {
+  person_requested: () => ({ label: 'Asked for a person', tone: 'warning', icon: Hand }),
+  passed_to_team: () => ({ label: 'Passed to the team', tone: 'warning', icon: Hand }),
+  taken_over: name => ({ label: `${name} took over`, tone: 'info', icon: User }),
+  transferred: name => ({ label: `Passed to ${name}`, tone: 'info', icon: ArrowRightLeft }),
+  handed_back: name => ({ label: `${name} handed back to AI`, tone: 'ai', icon: Sparkles }),
+  closed: name => ({ label: `Closed by ${name}`, icon: Check }),
+};
+
+interface ConversationEventRowProps {
+  event: ConversationEvent;
+  message: Message;
+  getName(userId: string): string;
+}
+
+export function ConversationEventRow({ event, message, getName }: ConversationEventRowProps) {
+  const { formatTime } = useFormatter();
+  const { label, ...badgeProps } = EVENT_DISPLAY[event](getName(message.staffId ?? ''));
+  return <ThreadEvent {...badgeProps} label={`${label} · ${formatTime(message.sentAt)}`} />;
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChipGroup, SearchField, spacing, type EmptyStateProps } from '../../../design-system';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useMembers } from '../../../hooks/useMembers';
+import { useNow } from '../../../hooks/useNow';
+import { GroupedList } from '../../elements/GroupedList';
+import { LoadableView } from '../../elements/LoadableView';
+import { OfflineBanner } from '../../elements/OfflineBanner';
+import { TabScreen } from '../../elements/TabScreen';
+import { ConversationRow } from './ConversationRow';
+import { CLOCK_INTERVAL_MS } from './labels';
+import { useConversations, type InboxFilter } from './useConversations';
+import { useWaitingCount } from './useWaitingCount';
+
+const EMPTY_STATES: Record<InboxFilter | 'search', EmptyStateProps> = {
+  all: {
+    illustration: 'conversations',
+    title: 'No conversations yet',
+    text: 'When a customer writes on your website or messaging app, it shows up here.',
+  },
+  needsPerson: { illustration: 'conversations', title: 'Nobody is waiting', text: 'Customers who need a person show up here.' },
+  mine: { illustration: 'conversations', title: 'Nothing with you', text: 'Conversations that you take over show up here.' },
+  search: { illustration: 'search', title: 'No customer found', text: 'Try the start of a name, an e-mail address or part of a phone number.' },
+};
+
+export function InboxScreen() {
+  const [filter, setFilter] = useState<InboxFilter>('all');
+  const [searchText, setSearchText] = useState('');
+  const activeSearch = useDebouncedValue(searchText.trim());
+  const conversations = useConversations(filter, activeSearch);
+  const waitingCount = useWaitingCount();
+  const { getName } = useMembers();
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+
+  return (
+    <TabScreen title="Inbox">
+      <OfflineBanner loadable={conversations} />
+      <View style={styles.controls}>
+        <SearchField placeholder="Search customers" value={searchText} onChangeText={setSearchText} style={styles.search} />
+        {activeSearch === '' && (
+          <ChipGroup
+            label="Filter"
+            value={filter}
+            onChange={setFilter}
+            options={[
+              { value: 'all', label: 'All' },
+              { value: 'needsPerson', label: 'Needs person', count: waitingCount },
+              { value: 'mine', label: 'Mine' },
+            ]}
+          />
+        )}
+      </View>
+      <LoadableView loadable={conversations} hasBanner={false} empty={EMPTY_STATES[activeSearch ? 'search' : filter]}>
+        {items => (
+          <GroupedList
+            key={filter}
+            items={items}
+            hasMore={conversations.hasMore}
+            onLoadMore={conversations.loadMore}
+            renderRow={conversation => <ConversationRow conversation={conversation} getName={getName} nowMs={nowMs} />}
+          />
+        )}
+      </LoadableView>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingBottom: spacing.sm },
+  search: { marginHorizontal: spacing.screen },
+});
