@@ -1,5 +1,6 @@
 /** The ISO 4217 currencies that do not have two decimals. Intl disagrees with ISO for some. */
-const ZERO_DECIMAL_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const ZERO_DECIMAL_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 /** Returns the number of decimals of `currency`. Every stored amount is an integer of minor units. */

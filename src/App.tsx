@@ -24,11 +24,11 @@ function StateProviders({ children }: { children: ReactNode }) {
   );
 }
 
-/** The key discards one user's screens, sheets and dialogs before the next user sees the phone. */
+/** Discards one user's screens, sheets and dialogs before the next user sees the phone. */
 function Root() {
   const userId = useAppSelector(selectUserId);
   return (
-    <OverlayProvider key={userId}>
+    <OverlayProvider resetKey={userId}>
       <RootNavigator />
     </OverlayProvider>
   );

@@ -2,7 +2,13 @@ import type { Appearance } from './design-system';
 import type { AppServices } from './services/appServices';
 import type { Unsubscribe } from './services/backend/backend';
 import { appearanceChanged } from './shared/redux/appearanceSlice';
-import { selectSession, selectUserId, signedIn, signedOut, type Session } from './shared/redux/session/sessionSlice';
+import {
+  selectSession,
+  selectUserId,
+  signedIn,
+  signedOut,
+  type Session,
+} from './shared/redux/session/sessionSlice';
 import { sessionTasks } from './shared/redux/session/sessionTasks';
 import { createAppStore, type AppStore } from './shared/redux/store';
 import { watchConnection } from './shared/redux/watchConnection';
@@ -31,7 +37,12 @@ function runSessionTasks(store: AppStore, services: AppServices): Unsubscribe {
     stopTasks();
     const session = selectSession(store.getState());
     if (session) {
-      const context = { ...services, store, userId: session.user.id, businessId: session.business.id };
+      const context = {
+        ...services,
+        store,
+        userId: session.user.id,
+        businessId: session.business.id,
+      };
       taskStoppers = sessionTasks.map(startTask => startTask(context));
     }
   });
@@ -47,7 +58,11 @@ export function startApp(services: AppServices): { store: AppStore; stop: Unsubs
   const unsubscribers = [
     watchConnection(store, services),
     runSessionTasks(store, services),
-    watchState(store, state => state.appearance, appearance => writeJson(services.device.storage, APPEARANCE_KEY, appearance)),
+    watchState(
+      store,
+      state => state.appearance,
+      appearance => writeJson(services.device.storage, APPEARANCE_KEY, appearance),
+    ),
   ];
   void restoreState(store, services);
   return { store, stop: () => unsubscribers.forEach(unsubscribe => unsubscribe()) };

@@ -5,7 +5,10 @@ import { createEmulatorBackend } from '../createEmulatorBackend';
 import { createBrowserDevice } from './device';
 
 registerApp({
-  backend: createEmulatorBackend({ authPersistence: browserLocalPersistence, firestoreSettings: {} }),
+  backend: createEmulatorBackend({
+    authPersistence: browserLocalPersistence,
+    firestoreSettings: {},
+  }),
   device: createBrowserDevice(),
 });
 AppRegistry.runApplication(APP_NAME, { rootTag: document.getElementById('root') });

@@ -1,8 +1,33 @@
-@font-face { font-family: DMSans-Regular; src: url('../../assets/fonts/DMSans-Regular.ttf'); }
-@font-face { font-family: DMSans-Medium; src: url('../../assets/fonts/DMSans-Medium.ttf'); }
-@font-face { font-family: DMSans-Bold; src: url('../../assets/fonts/DMSans-Bold.ttf'); }
+@font-face {
+  font-family: DMSans-Regular;
+  src: url('../../assets/fonts/DMSans-Regular.ttf');
+}
+@font-face {
+  font-family: DMSans-Medium;
+  src: url('../../assets/fonts/DMSans-Medium.ttf');
+}
+@font-face {
+  font-family: DMSans-Bold;
+  src: url('../../assets/fonts/DMSans-Bold.ttf');
+}
 
-html, body, #root { height: 100%; margin: 0; }
-body { overflow: hidden; background: #dbe1ed; }
-#root { display: flex; max-width: 430px; margin: 0 auto; overflow: hidden; }
-input, textarea { outline: none; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+body {
+  overflow: hidden;
+  background: #dbe1ed;
+}
+#root {
+  display: flex;
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+input,
+textarea {
+  outline: none;
+}

@@ -6,7 +6,9 @@ import { selectUserId } from '../shared/redux/session/sessionSlice';
 type DraftUpdate<Draft> = (current: Draft | undefined) => Draft | undefined;
 
 /** State that survives leaving the screen and a restart. An update that returns undefined deletes it. */
-export function useDraft<Draft>(key: string): [Draft | undefined, (update: DraftUpdate<Draft>) => void] {
+export function useDraft<Draft>(
+  key: string,
+): [Draft | undefined, (update: DraftUpdate<Draft>) => void] {
   const dispatch = useAppDispatch();
   const { user } = useSession();
   const draft = useAppSelector(state => state.drafts[key] as Draft | undefined);

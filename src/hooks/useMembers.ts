@@ -15,7 +15,8 @@ export function useMembers() {
     return {
       members,
       colleagues: members.filter(member => member.id !== user.id),
-      getName: (userId: string) => members.find(member => member.id === userId)?.displayName ?? fallbackName,
+      getName: (userId: string) =>
+        members.find(member => member.id === userId)?.displayName ?? fallbackName,
     };
   }, [data, user.id]);
 

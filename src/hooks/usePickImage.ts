@@ -6,5 +6,8 @@ import { useEnsurePermission } from './useEnsurePermission';
 export function usePickImage(): (source: ImageSource) => Promise<PickedImage | undefined> {
   const { imagePicker } = useServices().device;
   const ensurePermission = useEnsurePermission();
-  return async source => (source === 'library' || (await ensurePermission('camera')) ? imagePicker.pickImage(source) : undefined);
+  return async source =>
+    source === 'library' || (await ensurePermission('camera'))
+      ? imagePicker.pickImage(source)
+      : undefined;
 }

@@ -1,4 +1,8 @@
-import { createBottomTabNavigator, type BottomTabBarProps, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { InboxScreen } from '../view/screens/inbox/InboxScreen';
@@ -13,14 +17,21 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 function createTabOptions(Glyph: LucideIcon, badgeCount = 0): BottomTabNavigationOptions {
-  return { tabBarBadge: badgeCount, tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} /> };
+  return {
+    tabBarBadge: badgeCount,
+    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+  };
 }
 
 export function MainTabs() {
   const waitingCount = useWaitingCount();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Inbox" component={InboxScreen} options={createTabOptions(Inbox, waitingCount)} />
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={createTabOptions(Inbox, waitingCount)}
+      />
     </Tabs.Navigator>
   );
 }

@@ -11,7 +11,11 @@ export function RootNavigator() {
   const { isRestoring, current: session } = useAppSelector(state => state.session);
   const { colors, isDark } = useTheme();
   const theme = useMemo(
-    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.background } }),
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
     [colors, isDark],
   );
 

@@ -16,11 +16,15 @@ export type SignedOutStackParams = {
   ForgotPassword: { email: string };
 };
 
-export type RootStackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined }
-  & AccountStackParams
-  & InboxStackParams;
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+} & AccountStackParams &
+  InboxStackParams;
 
-export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<RootStackParams, Name>;
+export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
+  RootStackParams,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

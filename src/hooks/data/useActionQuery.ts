@@ -21,9 +21,10 @@ export function useActionQuery<Name extends ActionName>(
   const resumeCount = useAppSelector(selectResumeCount);
   const mirrorKey = input && isMirrored ? JSON.stringify({ action, input }) : undefined;
   const mirrored = serverApi.useReadMirrorQuery(mirrorKey ? { userId, mirrorKey } : skipToken);
-  const { currentData, error, isFetching, isUninitialized, refetch } = serverApi.useFetchActionQuery(
-    input ? { userId, action, input: input as ActionInput<ActionName>, mirrorKey } : skipToken,
-  );
+  const { currentData, error, isFetching, isUninitialized, refetch } =
+    serverApi.useFetchActionQuery(
+      input ? { userId, action, input: input as ActionInput<ActionName>, mirrorKey } : skipToken,
+    );
 
   // RTK Query merges this with a request that is already in flight.
   useEffect(() => {

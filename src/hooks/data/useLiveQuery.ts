@@ -7,14 +7,21 @@ import { useAppSelector } from '../../shared/redux/hooks';
 import { serverApi, type WatchRequest } from '../../shared/redux/serverApi';
 import type { Loadable, LoadOptions } from './loadable';
 
-function useWatch<Value>(kind: WatchRequest['kind'], source: QuerySource<unknown> | undefined, { isMirrored = true }: LoadOptions): Loadable<Value> {
+function useWatch<Value>(
+  kind: WatchRequest['kind'],
+  source: QuerySource<unknown> | undefined,
+  { isMirrored = true }: LoadOptions,
+): Loadable<Value> {
   const { backend } = useServices();
   const { user } = useSession();
   const offlineSinceMs = useAppSelector(state => state.connection.offlineSinceMs);
   const mirrorKey = isMirrored ? JSON.stringify(source) : undefined;
-  const { result } = serverApi.useWatchSourceQuery(source ? { userId: user.id, kind, source, mirrorKey } : skipToken, {
-    selectFromResult: ({ currentData }) => ({ result: currentData }),
-  });
+  const { result } = serverApi.useWatchSourceQuery(
+    source ? { userId: user.id, kind, source, mirrorKey } : skipToken,
+    {
+      selectFromResult: ({ currentData }) => ({ result: currentData }),
+    },
+  );
   return {
     data: result?.value as Value | undefined,
     error: result?.error,
@@ -25,12 +32,18 @@ function useWatch<Value>(kind: WatchRequest['kind'], source: QuerySource<unknown
 }
 
 /** Streams a query, starting from the mirror. An undefined `source` loads nothing. */
-export function useLiveQuery<Model>(source: QuerySource<Model> | undefined, options: LoadOptions = {}): Loadable<Model[]> {
+export function useLiveQuery<Model>(
+  source: QuerySource<Model> | undefined,
+  options: LoadOptions = {},
+): Loadable<Model[]> {
   return useWatch('query', source, options);
 }
 
 /** Streams a document, starting from the mirror. `data` is null if the document does not exist. */
-export function useLiveDocument<Model>(source: DocumentSource<Model> | undefined, options: LoadOptions = {}): Loadable<Model | null> {
+export function useLiveDocument<Model>(
+  source: DocumentSource<Model> | undefined,
+  options: LoadOptions = {},
+): Loadable<Model | null> {
   return useWatch('document', source, options);
 }
 
@@ -42,7 +55,10 @@ export interface PagedLoadable<Model> extends Loadable<Model[]> {
 export const PAGE_SIZE = 30;
 
 /** Streams a query with one listener whose limit grows by PAGE_SIZE. Only the first page is mirrored. */
-export function usePagedQuery<Model>(source: QuerySource<Model>, { isMirrored = true }: LoadOptions = {}): PagedLoadable<Model> {
+export function usePagedQuery<Model>(
+  source: QuerySource<Model>,
+  { isMirrored = true }: LoadOptions = {},
+): PagedLoadable<Model> {
   const sourceKey = JSON.stringify(source);
   const [expansion, setExpansion] = useState<{ sourceKey: string; previousItems: Model[] }>();
   const previousItems = expansion?.sourceKey === sourceKey ? expansion.previousItems : undefined;

@@ -43,7 +43,10 @@ export interface Database {
    */
   watchQuery<Model>(source: QuerySource<Model>, observer: Observer<Model[]>): Unsubscribe;
   /** As `watchQuery`. The value is null if the document does not exist. */
-  watchDocument<Model>(source: DocumentSource<Model>, observer: Observer<Model | null>): Unsubscribe;
+  watchDocument<Model>(
+    source: DocumentSource<Model>,
+    observer: Observer<Model | null>,
+  ): Unsubscribe;
   /** Reads from the server. */
   getDocument<Model>(source: DocumentSource<Model>): Promise<Model | null>;
   /** Reopens the connection without its backoff delay and restarts each failed listener. */
@@ -51,7 +54,10 @@ export interface Database {
 }
 
 export interface ActionClient {
-  callAction<Name extends ActionName>(action: Name, input: ActionInput<Name>): Promise<ActionOutput<Name>>;
+  callAction<Name extends ActionName>(
+    action: Name,
+    input: ActionInput<Name>,
+  ): Promise<ActionOutput<Name>>;
   /** Returns the phone's time, corrected by the server's time in the latest response. */
   getServerTimeMs(): number;
 }

@@ -4,7 +4,10 @@ import type { Observer, Unsubscribe } from './backend';
 export function createRestartableListeners() {
   const failedListeners = new Set<() => void>();
 
-  function add<Value>(subscribe: (observer: Required<Observer<Value>>) => Unsubscribe, observer: Observer<Value>): Unsubscribe {
+  function add<Value>(
+    subscribe: (observer: Required<Observer<Value>>) => Unsubscribe,
+    observer: Observer<Value>,
+  ): Unsubscribe {
     let unsubscribe: Unsubscribe;
     function start() {
       failedListeners.delete(start);

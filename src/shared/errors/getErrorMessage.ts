@@ -22,6 +22,7 @@ type UntypedMessage = string | ((details: ErrorDetails) => string) | undefined;
 
 export function getErrorMessage(details: ErrorDetails): string {
   // A newer server can send a code that this version does not have.
-  const message = (errorMessages[details.code] as UntypedMessage) ?? getErrorMessage({ code: 'internal' });
+  const message =
+    (errorMessages[details.code] as UntypedMessage) ?? getErrorMessage({ code: 'internal' });
   return typeof message === 'string' ? message : message(details);
 }

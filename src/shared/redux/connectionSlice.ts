@@ -9,7 +9,12 @@ interface ConnectionState {
   resumeCount: number;
 }
 
-const initialState: ConnectionState = { isOnline: true, isForeground: true, offlineSinceMs: null, resumeCount: 0 };
+const initialState: ConnectionState = {
+  isOnline: true,
+  isForeground: true,
+  offlineSinceMs: null,
+  resumeCount: 0,
+};
 
 export const connectionSlice = createSlice({
   name: 'connection',

@@ -36,7 +36,11 @@ async function readMirror({ userId, mirrorKey }: MirroredRequest, extra: unknown
 }
 
 /** Stamps `value` with the current time and stores it in the mirror. */
-function recordValue({ userId, mirrorKey }: MirroredRequest, extra: unknown, value: unknown): MirrorEntry {
+function recordValue(
+  { userId, mirrorKey }: MirroredRequest,
+  extra: unknown,
+  value: unknown,
+): MirrorEntry {
   const { backend, mirror } = extra as ThunkServices;
   const entry = { value, updatedAtMs: backend.getServerTimeMs() };
   if (mirrorKey) {
@@ -52,14 +56,23 @@ export const serverApi = createApi({
   keepUnusedDataFor: 60,
   endpoints: build => ({
     watchSource: build.query<WatchResult, WatchRequest>({
-      queryFn: async (request, { extra }) => ({ data: { ...(await readMirror(request, extra)), isLive: false } }),
-      async onCacheEntryAdded(request, { extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData }) {
+      queryFn: async (request, { extra }) => ({
+        data: { ...(await readMirror(request, extra)), isLive: false },
+      }),
+      async onCacheEntryAdded(
+        request,
+        { extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData },
+      ) {
         // cacheDataLoaded rejects if the entry is removed before the mirror has been read.
         if (!(await cacheDataLoaded.catch(() => undefined))) {
           return;
         }
-        const reportError = (error: ErrorDetails) => updateCachedData(result => ({ ...result, error }));
-        const timeout = setTimeout(() => reportError({ code: 'unavailable' }), FIRST_SNAPSHOT_TIMEOUT_MS);
+        const reportError = (error: ErrorDetails) =>
+          updateCachedData(result => ({ ...result, error }));
+        const timeout = setTimeout(
+          () => reportError({ code: 'unavailable' }),
+          FIRST_SNAPSHOT_TIMEOUT_MS,
+        );
         const observer: Observer<unknown> = {
           onValue(value) {
             clearTimeout(timeout);
@@ -73,7 +86,9 @@ export const serverApi = createApi({
         };
         const { backend } = extra as ThunkServices;
         const unsubscribe =
-          request.kind === 'query' ? backend.watchQuery(request.source, observer) : backend.watchDocument(request.source, observer);
+          request.kind === 'query'
+            ? backend.watchQuery(request.source, observer)
+            : backend.watchDocument(request.source, observer);
         await cacheEntryRemoved;
         clearTimeout(timeout);
         unsubscribe();
@@ -83,9 +98,14 @@ export const serverApi = createApi({
     fetchAction: build.query<MirrorEntry, ActionRequest>({
       async queryFn(request, { extra, signal }) {
         try {
-          const output = await (extra as ThunkServices).backend.callAction(request.action, request.input);
+          const output = await (extra as ThunkServices).backend.callAction(
+            request.action,
+            request.input,
+          );
           // A reset of the cache aborts the request. Its late result must not reach the mirror.
-          return signal.aborted ? { error: { code: 'unavailable' } } : { data: recordValue(request, extra, output) };
+          return signal.aborted
+            ? { error: { code: 'unavailable' } }
+            : { data: recordValue(request, extra, output) };
         } catch (error) {
           return { error: toErrorDetails(error) };
         }

@@ -6,12 +6,19 @@ import { serverApi } from './serverApi';
 import type { ThunkServices } from './types';
 
 export function createAppStore(services: AppServices) {
-  const extraArgument: ThunkServices = { ...services, mirror: createMirror(services.device.storage) };
+  const extraArgument: ThunkServices = {
+    ...services,
+    mirror: createMirror(services.device.storage),
+  };
   return configureStore({
     reducer: rootReducer,
     middleware: getDefaultMiddleware =>
       // The development checks walk every cached list on each action.
-      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(createListenerMiddleware().middleware)
         .concat(serverApi.middleware),
     // The default batches on animation frames, which stop in the background.

@@ -8,4 +8,9 @@ export interface ThunkServices extends AppServices {
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
-export type AppThunk<Result = Promise<void>> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  ThunkServices,
+  UnknownAction
+>;

@@ -1,7 +1,12 @@
 import type { AppServices } from '../../services/appServices';
 import type { Unsubscribe } from '../../services/backend/backend';
 import type { Connection } from '../../services/device/connectivity';
-import { connectionResumed, foregroundChanged, onlineChanged, selectIsForeground } from './connectionSlice';
+import {
+  connectionResumed,
+  foregroundChanged,
+  onlineChanged,
+  selectIsForeground,
+} from './connectionSlice';
 import type { AppStore } from './store';
 
 /** Copies the phone's network and foreground state to the store, and reconnects after a change. */
@@ -15,7 +20,8 @@ export function watchConnection(store: AppStore, { backend, device }: AppService
 
   const stopConnectivity = device.connectivity.watchConnection(connection => {
     const { isOnline, networkId } = connection;
-    const hasNewPath = previous !== undefined && (!previous.isOnline || previous.networkId !== networkId);
+    const hasNewPath =
+      previous !== undefined && (!previous.isOnline || previous.networkId !== networkId);
     previous = connection;
     store.dispatch(onlineChanged({ isOnline, timeMs: backend.getServerTimeMs() }));
     if (isOnline && hasNewPath) {

@@ -23,7 +23,9 @@ export function createMirror(storage: KeyValueStorage) {
 
   /** Serializes changes, so that no earlier write can land after a `clear`. */
   function enqueueChange(change: () => Promise<void>): Promise<void> {
-    lastChange = lastChange.then(change).catch(error => console.warn('Mirror update failed', error));
+    lastChange = lastChange
+      .then(change)
+      .catch(error => console.warn('Mirror update failed', error));
     return lastChange;
   }
 
@@ -48,7 +50,9 @@ export function createMirror(storage: KeyValueStorage) {
       await lastChange;
       return readJson<MirrorEntry>(storage, getPrefix(userId) + key);
     },
-    write: (userId: string, key: string, entry: MirrorEntry) => enqueueChange(() => writeEntry(getPrefix(userId), key, entry)),
-    clear: (userId: string) => enqueueChange(() => removeKeysWithPrefix(storage, getPrefix(userId))),
+    write: (userId: string, key: string, entry: MirrorEntry) =>
+      enqueueChange(() => writeEntry(getPrefix(userId), key, entry)),
+    clear: (userId: string) =>
+      enqueueChange(() => removeKeysWithPrefix(storage, getPrefix(userId))),
   };
 }

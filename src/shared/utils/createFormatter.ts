@@ -14,17 +14,28 @@ function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () =
   return value;
 }
 
-function formatWithIntl(timeMs: number, locale: string, options: Intl.DateTimeFormatOptions): string {
+function formatWithIntl(
+  timeMs: number,
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): string {
   const key = locale + JSON.stringify(options);
-  return getOrCreate(dateFormats, key, () => new Intl.DateTimeFormat(locale, options)).format(timeMs);
+  return getOrCreate(dateFormats, key, () => new Intl.DateTimeFormat(locale, options)).format(
+    timeMs,
+  );
 }
 
 /** Formats times in the business's time zone, and times and money in its locale. */
 export function createFormatter(
-  { locale, timeZone, currency: businessCurrency }: Pick<Business, 'locale' | 'timeZone' | 'currency'>,
+  {
+    locale,
+    timeZone,
+    currency: businessCurrency,
+  }: Pick<Business, 'locale' | 'timeZone' | 'currency'>,
   getNowMs: () => number,
 ) {
-  const formatDate = (timeMs: number, options: Intl.DateTimeFormatOptions) => formatWithIntl(timeMs, locale, { timeZone, ...options });
+  const formatDate = (timeMs: number, options: Intl.DateTimeFormatOptions) =>
+    formatWithIntl(timeMs, locale, { timeZone, ...options });
   const formatTime = (timeMs: number) => formatDate(timeMs, { hour: 'numeric', minute: '2-digit' });
 
   /** Returns the business day of `timeMs` as YYYY-MM-DD. */
@@ -45,7 +56,15 @@ export function createFormatter(
   /** Returns "Today", "Yesterday" or "Monday 11 January". */
   function formatDay(timeMs: number): string {
     const relativeName = ['Today', 'Yesterday'][getAgeInDays(timeMs)];
-    return relativeName ?? formatDate(timeMs, { weekday: 'long', day: 'numeric', month: 'long', ...getYearOption(timeMs) });
+    return (
+      relativeName ??
+      formatDate(timeMs, {
+        weekday: 'long',
+        day: 'numeric',
+        month: 'long',
+        ...getYearOption(timeMs),
+      })
+    );
   }
 
   /** Returns "9:37", "Yesterday", "Mon" or "6 Jan", for the corner of a list row. */
@@ -54,13 +73,20 @@ export function createFormatter(
     if (ageInDays <= 1) {
       return ageInDays === 1 ? 'Yesterday' : formatTime(timeMs);
     }
-    return formatDate(timeMs, ageInDays < 7 ? { weekday: 'short' } : { day: 'numeric', month: 'short', ...getYearOption(timeMs) });
+    return formatDate(
+      timeMs,
+      ageInDays < 7
+        ? { weekday: 'short' }
+        : { day: 'numeric', month: 'short', ...getYearOption(timeMs) },
+    );
   }
 
   /** Returns "9:32" for today, and otherwise "6 Jan, 9:32". */
   function formatDateTime(timeMs: number): string {
     const time = formatTime(timeMs);
-    return getAgeInDays(timeMs) === 0 ? time : `${formatDate(timeMs, { day: 'numeric', month: 'short' })}, ${time}`;
+    return getAgeInDays(timeMs) === 0
+      ? time
+      : `${formatDate(timeMs, { day: 'numeric', month: 'short' })}, ${time}`;
   }
 
   /** Formats a YYYY-MM-DD date, which has no time zone. */
@@ -70,10 +96,28 @@ export function createFormatter(
 
   function formatMoney(amountMinor: number, currency = businessCurrency): string {
     const decimals = getCurrencyDecimals(currency);
-    const options = { style: 'currency', currency, minimumFractionDigits: decimals, maximumFractionDigits: decimals } as const;
-    const format = getOrCreate(moneyFormats, locale + currency, () => new Intl.NumberFormat(locale, options));
+    const options = {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    } as const;
+    const format = getOrCreate(
+      moneyFormats,
+      locale + currency,
+      () => new Intl.NumberFormat(locale, options),
+    );
     return format.format(amountMinor / 10 ** decimals).replace('-', '−');
   }
 
-  return { formatCalendarDate, formatDate, formatDateTime, formatDay, formatMoney, formatRecentTime, formatTime, getDate };
+  return {
+    formatCalendarDate,
+    formatDate,
+    formatDateTime,
+    formatDay,
+    formatMoney,
+    formatRecentTime,
+    formatTime,
+    getDate,
+  };
 }

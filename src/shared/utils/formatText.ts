@@ -10,7 +10,9 @@ export function formatDuration(durationMs: number): string {
   if (durationMs < HOUR_MS) {
     return `${Math.max(1, Math.floor(durationMs / MINUTE_MS))} min`;
   }
-  return durationMs < DAY_MS ? `${Math.floor(durationMs / HOUR_MS)} h` : formatCount(Math.floor(durationMs / DAY_MS), 'day');
+  return durationMs < DAY_MS
+    ? `${Math.floor(durationMs / HOUR_MS)} h`
+    : formatCount(Math.floor(durationMs / DAY_MS), 'day');
 }
 
 /** Returns "0:24", "12:05" or "1:02:03". */
@@ -19,7 +21,9 @@ export function formatTimer(durationMs: number): string {
   const hours = Math.floor(clampedMs / HOUR_MS);
   const minutes = Math.floor((clampedMs % HOUR_MS) / MINUTE_MS);
   const seconds = String(Math.floor((clampedMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0');
-  return hours > 0 ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+  return hours > 0
+    ? `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`
+    : `${minutes}:${seconds}`;
 }
 
 export function getFirstName(displayName: string): string {

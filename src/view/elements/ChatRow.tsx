@@ -14,7 +14,15 @@ interface ChatRowProps {
 }
 
 /** A row of a list of conversations or chats. */
-export function ChatRow({ avatar, title, preview, timeLabel, unreadCount, onPress, children }: ChatRowProps) {
+export function ChatRow({
+  avatar,
+  title,
+  preview,
+  timeLabel,
+  unreadCount,
+  onPress,
+  children,
+}: ChatRowProps) {
   const isUnread = unreadCount > 0;
   return (
     <PressableScale role="button" onPress={onPress} style={styles.row}>
@@ -29,7 +37,12 @@ export function ChatRow({ avatar, title, preview, timeLabel, unreadCount, onPres
           </AppText>
         </View>
         <View style={styles.line}>
-          <AppText variant={isUnread ? 'bodyMedium' : 'body'} color={isUnread ? 'primary' : 'secondary'} numberOfLines={1} style={styles.text}>
+          <AppText
+            variant={isUnread ? 'bodyMedium' : 'body'}
+            color={isUnread ? 'primary' : 'secondary'}
+            numberOfLines={1}
+            style={styles.text}
+          >
             {preview}
           </AppText>
           {isUnread && <CountBadge count={unreadCount} />}
@@ -41,7 +54,13 @@ export function ChatRow({ avatar, title, preview, timeLabel, unreadCount, onPres
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingHorizontal: 14, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
   body: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },

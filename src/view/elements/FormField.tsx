@@ -7,7 +7,11 @@ interface FormFieldProps<Values extends FieldValues, Output> extends Omit<TextFi
 }
 
 /** A TextField bound to a react-hook-form field, with that field's error beside it. */
-export function FormField<Values extends FieldValues, Output>({ control, name, ...fieldProps }: FormFieldProps<Values, Output>) {
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField

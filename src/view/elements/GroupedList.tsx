@@ -6,7 +6,10 @@ import { selectIsOnline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { useContentBottomInset } from './StateScrollView';
 
-interface GroupedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh' | 'refreshing'> {
+interface GroupedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'onRefresh' | 'refreshing'
+> {
   items: readonly Item[];
   renderRow(item: Item): ReactNode;
   hasMore?: boolean;
@@ -17,7 +20,13 @@ interface GroupedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderC
 const VISIBLE_CONTENT_POSITION = { disabled: true };
 
 /** A virtualized list that looks like one card and loads further pages at its end. */
-export function GroupedList<Item extends { id: string }>({ items, renderRow, hasMore = false, onLoadMore, ...listProps }: GroupedListProps<Item>) {
+export function GroupedList<Item extends { id: string }>({
+  items,
+  renderRow,
+  hasMore = false,
+  onLoadMore,
+  ...listProps
+}: GroupedListProps<Item>) {
   const isOnline = useAppSelector(selectIsOnline);
   const paddingBottom = useContentBottomInset();
   return (

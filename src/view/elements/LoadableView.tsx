@@ -17,22 +17,49 @@ interface LoadableViewProps<Value> {
   children(data: NonNullable<Value>): ReactNode;
 }
 
-const MISSING_DOCUMENT: EmptyStateProps = { illustration: 'search', title: 'Nothing here', text: 'It may have been removed.' };
+const MISSING_DOCUMENT: EmptyStateProps = {
+  illustration: 'search',
+  title: 'Nothing here',
+  text: 'It may have been removed.',
+};
 
 /** Renders the loading, empty, error, offline and permission-denied states of `loadable`, or its data. */
-export function LoadableView<Value>({ loadable, empty, skeleton = <ListSkeleton />, hasBanner = true, children }: LoadableViewProps<Value>) {
+export function LoadableView<Value>({
+  loadable,
+  empty,
+  skeleton = <ListSkeleton />,
+  hasBanner = true,
+  children,
+}: LoadableViewProps<Value>) {
   const isOnline = useAppSelector(selectIsOnline);
   const { data, error, retry } = loadable;
 
   function renderState(): ReactNode {
     if (error?.code === 'forbidden') {
-      return <ErrorState illustration="locked" title="No access" text={getErrorMessage(error)} onRetry={retry} />;
+      return (
+        <ErrorState
+          illustration="locked"
+          title="No access"
+          text={getErrorMessage(error)}
+          onRetry={retry}
+        />
+      );
     }
     if (data === undefined && !isOnline) {
-      return <ErrorState illustration="offline" title="You're offline" text="This will load as soon as you're back online." />;
+      return (
+        <ErrorState
+          illustration="offline"
+          title="You're offline"
+          text="This will load as soon as you're back online."
+        />
+      );
     }
     if (data === undefined) {
-      return error ? <ErrorState title="Couldn't load this" text={getErrorMessage(error)} onRetry={retry} /> : skeleton;
+      return error ? (
+        <ErrorState title="Couldn't load this" text={getErrorMessage(error)} onRetry={retry} />
+      ) : (
+        skeleton
+      );
     }
     if (data === null) {
       return <EmptyState {...(empty ?? MISSING_DOCUMENT)} />;
@@ -44,7 +71,11 @@ export function LoadableView<Value>({ loadable, empty, skeleton = <ListSkeleton 
   return (
     <>
       {hasBanner && <OfflineBanner loadable={loadable} />}
-      {state ? <StateScrollView>{state}</StateScrollView> : data !== undefined && data !== null && children(data)}
+      {state ? (
+        <StateScrollView>{state}</StateScrollView>
+      ) : (
+        data !== undefined && data !== null && children(data)
+      )}
     </>
   );
 }

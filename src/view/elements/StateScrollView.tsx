@@ -14,7 +14,11 @@ export function useContentBottomInset(): number {
 export function StateScrollView({ children }: { children: ReactNode }) {
   const paddingBottom = useContentBottomInset();
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );

@@ -17,7 +17,11 @@ export function TabScreen({ title, actions, children }: TabScreenProps) {
     <Screen>
       <TabHeader title={title}>
         {actions}
-        <IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
       </TabHeader>
       {children}
     </Screen>

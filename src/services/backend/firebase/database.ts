@@ -1,4 +1,11 @@
-import { disableNetwork, doc, enableNetwork, getDocFromServer, onSnapshot, type Firestore } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  getDocFromServer,
+  onSnapshot,
+  type Firestore,
+} from 'firebase/firestore';
 import type { Database, DocumentSource, Observer, QuerySource } from '../backend';
 import { createRestartableListeners } from '../restartableListeners';
 import { toFirestoreQuery, toModel } from './conversion';

@@ -20,7 +20,12 @@ export interface FirebaseSettings {
   firestoreSettings: FirestoreSettings;
 }
 
-export function createFirebaseClients({ options, region, authPersistence, firestoreSettings }: FirebaseSettings): FirebaseClients {
+export function createFirebaseClients({
+  options,
+  region,
+  authPersistence,
+  firestoreSettings,
+}: FirebaseSettings): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
@@ -30,5 +35,9 @@ export function createFirebaseClients({ options, region, authPersistence, firest
 }
 
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseClients): Backend {
-  return { auth: createAuthService(auth), ...createDatabase(firestore), ...createActionClient(functions) };
+  return {
+    auth: createAuthService(auth),
+    ...createDatabase(firestore),
+    ...createActionClient(functions),
+  };
 }

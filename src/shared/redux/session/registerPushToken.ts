@@ -12,10 +12,12 @@ export const registerPushToken: SessionTask = ({ backend, device, store }) => {
       return;
     }
     const token = await getInstallationId(device.storage);
-    isRegistered = await backend.callAction('registerPushToken', { token, platform: device.appInfo.platform }).then(
-      () => true,
-      () => false,
-    );
+    isRegistered = await backend
+      .callAction('registerPushToken', { token, platform: device.appInfo.platform })
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   void register();

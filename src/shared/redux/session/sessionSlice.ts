@@ -20,7 +20,10 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, action: PayloadAction<Session>) => ({ isRestoring: false, current: action.payload }),
+    signedIn: (_state, action: PayloadAction<Session>) => ({
+      isRestoring: false,
+      current: action.payload,
+    }),
     signedOut: (_state, action: PayloadAction<ErrorDetails | undefined>) => ({
       isRestoring: false,
       current: null,

@@ -42,7 +42,11 @@ export function closeSession(reason?: ErrorDetails): AppThunk {
     }
     dispatch(signedOut(reason));
     dispatch(serverApi.util.resetApiState());
-    await Promise.all([device.storage.removeItem(SESSION_KEY), backend.auth.signOut(), device.notifier.cancelAll()]);
+    await Promise.all([
+      device.storage.removeItem(SESSION_KEY),
+      backend.auth.signOut(),
+      device.notifier.cancelAll(),
+    ]);
     await mirror.clear(userId);
 
     // After an expired sign-in, unsent work stays for the same user's next session.

@@ -3,8 +3,6 @@ import type { RootState } from '../rootReducer';
 
 /** Describes, in the user's words, everything that sign-out would delete from the phone. */
 export function listUnsentWork(state: RootState): string[] {
-  const counts: [count: number, noun: string][] = [
-    [Object.keys(state.drafts).length, 'draft'],
-  ];
+  const counts: [count: number, noun: string][] = [[Object.keys(state.drafts).length, 'draft']];
   return counts.filter(([count]) => count > 0).map(([count, noun]) => formatCount(count, noun));
 }

@@ -33,7 +33,11 @@ export const watchMembership: SessionTask = ({ backend, businessId, device, stor
       onValue: business => business && store.dispatch(sessionUpdated({ business })),
     }),
 
-    watchState(store, selectSession, session => session && writeJson(device.storage, SESSION_KEY, session)),
+    watchState(
+      store,
+      selectSession,
+      session => session && writeJson(device.storage, SESSION_KEY, session),
+    ),
   ];
   return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 };

@@ -15,10 +15,16 @@ import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 
 const formSchema = z.object({ email: emailSchema });
 
-export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<SignedOutStackParams, 'ForgotPassword'>) {
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: StackScreenProps<SignedOutStackParams, 'ForgotPassword'>) {
   const { backend } = useServices();
   const [recipient, setRecipient] = useState<string>();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: route.params });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: route.params,
+  });
   const { submit, isSubmitting, error } = useSubmit(
     async (email: string) => {
       await backend.auth.sendPasswordReset(email);
@@ -42,7 +48,13 @@ export function ForgotPasswordScreen({ navigation, route }: StackScreenProps<Sig
           <>
             <AppText color="secondary">We'll e-mail you a link to choose a new password.</AppText>
             <ErrorBanner error={error} />
-            <FormField {...EMAIL_FIELD_PROPS} control={control} name="email" returnKeyType="send" onSubmitEditing={submitForm} />
+            <FormField
+              {...EMAIL_FIELD_PROPS}
+              control={control}
+              name="email"
+              returnKeyType="send"
+              onSubmitEditing={submitForm}
+            />
             <Button label="Send link" isLoading={isSubmitting} onPress={submitForm} />
           </>
         )}

@@ -31,7 +31,9 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   const { permissions } = useServices().device;
   const isForeground = useAppSelector(selectIsForeground);
   const [status, setStatus] = useState<PermissionStatus>();
-  const request = useSubmit(async () => setStatus(await permissions.request(permission)), { isLocal: true });
+  const request = useSubmit(async () => setStatus(await permissions.request(permission)), {
+    isLocal: true,
+  });
 
   // The status is read again when the user returns from the system settings.
   useEffect(() => {
@@ -51,13 +53,21 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   return (
     <Screen>
       <StateScrollView>
-        <EmptyState illustration={permission} title={isBlocked ? blockedTitle : title} text={text} />
+        <EmptyState
+          illustration={permission}
+          title={isBlocked ? blockedTitle : title}
+          text={text}
+        />
       </StateScrollView>
       <BottomBar>
         {isBlocked ? (
           <Button label="Enable in Settings" onPress={() => permissions.openSettings()} />
         ) : (
-          <Button label="Continue" isLoading={request.isSubmitting} onPress={() => request.submit()} />
+          <Button
+            label="Continue"
+            isLoading={request.isSubmitting}
+            onPress={() => request.submit()}
+          />
         )}
         <Button variant="text" label="Not now" onPress={navigation.goBack} />
       </BottomBar>

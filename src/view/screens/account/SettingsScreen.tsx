@@ -1,5 +1,14 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { AppText, Avatar, Badge, FormScrollView, ListGroup, ListRow, SectionHeader, Spinner } from '../../../design-system';
+import {
+  AppText,
+  Avatar,
+  Badge,
+  FormScrollView,
+  ListGroup,
+  ListRow,
+  SectionHeader,
+  Spinner,
+} from '../../../design-system';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { useSession } from '../../../shared/context/SessionContext';
 import { ROLE_LABELS } from '../../elements/ColleagueRow';
@@ -24,7 +33,13 @@ export function SettingsScreen() {
         </ListGroup>
         <SectionHeader title="Account" />
         <ListGroup>
-          <ListRow icon={LogOut} title="Sign out" hasChevron trailing={signOut.isSubmitting && <Spinner />} onPress={() => signOut.submit()} />
+          <ListRow
+            icon={LogOut}
+            title="Sign out"
+            hasChevron
+            trailing={signOut.isSubmitting && <Spinner />}
+            onPress={() => signOut.submit()}
+          />
         </ListGroup>
         <AppText variant="detail" color="tertiary" align="center">
           Tillside {appInfo.version}

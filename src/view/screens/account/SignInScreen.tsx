@@ -7,7 +7,17 @@ import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { emailSchema } from '../../../../contracts/account/models';
-import { AppText, Button, createThemedStyles, FormScrollView, HeroGradient, Logo, radius, spacing, useBottomInset } from '../../../design-system';
+import {
+  AppText,
+  Button,
+  createThemedStyles,
+  FormScrollView,
+  HeroGradient,
+  Logo,
+  radius,
+  spacing,
+  useBottomInset,
+} from '../../../design-system';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { SignedOutStackParams } from '../../../navigation/types';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
@@ -16,7 +26,10 @@ import { ErrorBanner } from '../../elements/ErrorBanner';
 import { FormField } from '../../elements/FormField';
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
 
-const signInSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password.'),
+});
 
 export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackParams, 'SignIn'>) {
   const styles = useStyles();
@@ -53,7 +66,14 @@ export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackPara
           Sign in
         </AppText>
         <ErrorBanner error={formState.submitCount === 0 ? signOutReason : error} />
-        <FormField {...EMAIL_FIELD_PROPS} control={control} name="email" returnKeyType="next" submitBehavior="submit" onSubmitEditing={() => setFocus('password')} />
+        <FormField
+          {...EMAIL_FIELD_PROPS}
+          control={control}
+          name="email"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+        />
         <FormField
           control={control}
           name="password"
@@ -83,7 +103,11 @@ export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackPara
 
 const useStyles = createThemedStyles(colors => ({
   page: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  hero: { borderRadius: 0, paddingHorizontal: spacing.xl, paddingBottom: radius.sheet + spacing.xxl },
+  hero: {
+    borderRadius: 0,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: radius.sheet + spacing.xxl,
+  },
   name: { marginTop: spacing.xl },
   tagline: { maxWidth: 300, marginTop: spacing.sm, fontSize: 17, lineHeight: 24 },
   form: {

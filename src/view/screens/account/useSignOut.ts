@@ -21,11 +21,14 @@ export function useSignOut(): Submission<[]> {
           unsentWork.length > 0
             ? `Signing out deletes what you haven't sent from this phone: ${unsentWork.join(', ')}.`
             : "You'll go off duty, and your data will be cleared from this phone.",
-        confirmLabel: 'Sign out',
+        confirmLabel: 'Yes, sign out',
         isDestructive: unsentWork.length > 0,
       });
       if (isConfirmed && !(await dispatch(signOut())) && user.onDuty) {
-        showToast("Signed out. The shop couldn't be reached, so you still show as on duty.", 'warning');
+        showToast(
+          "Signed out. The shop couldn't be reached, so you still show as on duty.",
+          'warning',
+        );
       }
     },
     { isLocal: true },

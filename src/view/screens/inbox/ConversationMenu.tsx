@@ -28,8 +28,16 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const closeSheet = () => setOpenSheet(undefined);
   const candidates = members.filter(member => member.id !== assigneeId);
   const options = [
-    status === 'staff' && { label: 'Hand back to AI', icon: Sparkles, onPress: () => handBack.submit({ conversationId }) },
-    { label: 'Transfer to a colleague', icon: ArrowRightLeft, onPress: () => setOpenSheet('transfer') },
+    status === 'staff' && {
+      label: 'Hand back to AI',
+      icon: Sparkles,
+      onPress: () => handBack.submit({ conversationId }),
+    },
+    {
+      label: 'Transfer to a colleague',
+      icon: ArrowRightLeft,
+      onPress: () => setOpenSheet('transfer'),
+    },
     status !== 'closed' && { label: 'Close', icon: Check, onPress: () => close.submit() },
   ];
 
@@ -41,7 +49,12 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         isLoading={handBack.isSubmitting || transfer.isSubmitting || close.isSubmitting}
         onPress={() => setOpenSheet('menu')}
       />
-      <ActionSheet isVisible={openSheet === 'menu'} onClose={closeSheet} title={conversation.customerName} options={options.filter(option => option !== false)} />
+      <ActionSheet
+        isVisible={openSheet === 'menu'}
+        onClose={closeSheet}
+        title={conversation.customerName}
+        options={options.filter(option => option !== false)}
+      />
       <Sheet isVisible={openSheet === 'transfer'} onClose={closeSheet} title="Transfer to">
         {candidates.length === 0 ? (
           <AppText color="secondary">You have no colleagues in Tillside yet.</AppText>

@@ -6,7 +6,11 @@ import { useSession } from '../../../shared/context/SessionContext';
 import { MessageBubble, PhotoThumbnail, type MessageBubbleProps } from '../../elements/messages';
 
 function AttachedPhoto({ message: { conversationId, id: messageId } }: { message: Message }) {
-  const { data, error, retry } = useActionQuery('getAttachmentUrl', { conversationId, messageId }, { isMirrored: false });
+  const { data, error, retry } = useActionQuery(
+    'getAttachmentUrl',
+    { conversationId, messageId },
+    { isMirrored: false },
+  );
   return <PhotoThumbnail uri={data?.url} hasError={!data && error !== undefined} onRetry={retry} />;
 }
 
@@ -17,7 +21,13 @@ function getVariant({ sender, staffId }: Message, userId: string): MessageBubble
   return sender === 'ai' ? 'ai' : 'incoming';
 }
 
-export function ConversationMessage({ message, getName }: { message: Message; getName(userId: string): string }) {
+export function ConversationMessage({
+  message,
+  getName,
+}: {
+  message: Message;
+  getName(userId: string): string;
+}) {
   const { user } = useSession();
   const { formatTime } = useFormatter();
   const retry = useAction('retryReplyDelivery');
@@ -33,7 +43,9 @@ export function ConversationMessage({ message, getName }: { message: Message; ge
       timeLabel={formatTime(message.sentAt)}
       deliveryState={showsDelivery ? deliveryState : undefined}
       failureText="Not delivered"
-      onRetry={() => retry.submit({ conversationId: message.conversationId, messageId: message.id })}
+      onRetry={() =>
+        retry.submit({ conversationId: message.conversationId, messageId: message.id })
+      }
     >
       {message.attachmentKey ? <AttachedPhoto message={message} /> : null}
     </MessageBubble>

@@ -24,12 +24,21 @@ export function ConversationRow({ conversation, getName, nowMs }: ConversationRo
   const { formatRecentTime } = useFormatter();
   const { id, assigneeId, customerName, lastMessagePreview, lastMessageStaffId } = conversation;
   const channel = CHANNEL_DISPLAY[conversation.channel];
-  const getShortName = (userId: string) => (userId === user.id ? 'You' : getFirstName(getName(userId)));
+  const getShortName = (userId: string) =>
+    userId === user.id ? 'You' : getFirstName(getName(userId));
 
   const badges: Record<Conversation['status'], BadgeProps> = {
     ai: { label: 'AI', tone: 'ai', icon: Sparkles },
-    needs_person: { label: `Needs person · ${getWaitingTime(conversation, nowMs)}`, tone: 'warning', icon: Hand },
-    staff: { label: assigneeId ? `Staff · ${getShortName(assigneeId)}` : 'Staff', tone: 'info', icon: User },
+    needs_person: {
+      label: `Needs person · ${getWaitingTime(conversation, nowMs)}`,
+      tone: 'warning',
+      icon: Hand,
+    },
+    staff: {
+      label: assigneeId ? `Staff · ${getShortName(assigneeId)}` : 'Staff',
+      tone: 'info',
+      icon: User,
+    },
     closed: { label: 'Closed', icon: Check },
   };
 
@@ -41,7 +50,11 @@ export function ConversationRow({ conversation, getName, nowMs }: ConversationRo
         </View>
       }
       title={customerName}
-      preview={lastMessageStaffId ? `${getShortName(lastMessageStaffId)}: ${lastMessagePreview}` : lastMessagePreview}
+      preview={
+        lastMessageStaffId
+          ? `${getShortName(lastMessageStaffId)}: ${lastMessagePreview}`
+          : lastMessagePreview
+      }
       timeLabel={formatRecentTime(conversation.lastMessageAt)}
       unreadCount={conversation.unreadCount}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}

@@ -29,9 +29,15 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>) {
       <LoadableView
         loadable={loadable}
         skeleton={<ThreadSkeleton />}
-        empty={{ illustration: 'search', title: 'Conversation not found', text: 'It may have been removed.' }}
+        empty={{
+          illustration: 'search',
+          title: 'Conversation not found',
+          text: 'It may have been removed.',
+        }}
       >
-        {conversation => <ConversationThread conversation={conversation} messages={messages} nowMs={nowMs} />}
+        {conversation => (
+          <ConversationThread conversation={conversation} messages={messages} nowMs={nowMs} />
+        )}
       </LoadableView>
     </StackScreen>
   );

@@ -9,7 +9,11 @@ export function DraftPhotoPreview({ photo, onRemove }: { photo: DraftPhoto; onRe
   const uri = useLocalFileUri(photo.relativePath);
   return (
     <View style={styles.row}>
-      <Image source={uri ? { uri } : undefined} accessibilityLabel="Attached photo" style={styles.image} />
+      <Image
+        source={uri ? { uri } : undefined}
+        accessibilityLabel="Attached photo"
+        style={styles.image}
+      />
       <AppText color="secondary" style={styles.caption}>
         Photo attached
       </AppText>

@@ -19,9 +19,21 @@ const EMPTY_STATES: Record<InboxFilter | 'search', EmptyStateProps> = {
     title: 'No conversations yet',
     text: 'When a customer writes on your website or messaging app, it shows up here.',
   },
-  needsPerson: { illustration: 'conversations', title: 'Nobody is waiting', text: 'Customers who need a person show up here.' },
-  mine: { illustration: 'conversations', title: 'Nothing with you', text: 'Conversations that you take over show up here.' },
-  search: { illustration: 'search', title: 'No customer found', text: 'Try the start of a name, an e-mail address or part of a phone number.' },
+  needsPerson: {
+    illustration: 'conversations',
+    title: 'Nobody is waiting',
+    text: 'Customers who need a person show up here.',
+  },
+  mine: {
+    illustration: 'conversations',
+    title: 'Nothing with you',
+    text: 'Conversations that you take over show up here.',
+  },
+  search: {
+    illustration: 'search',
+    title: 'No customer found',
+    text: 'Try the start of a name, an e-mail address or part of a phone number.',
+  },
 };
 
 export function InboxScreen() {
@@ -37,7 +49,12 @@ export function InboxScreen() {
     <TabScreen title="Inbox">
       <OfflineBanner loadable={conversations} />
       <View style={styles.controls}>
-        <SearchField placeholder="Search customers" value={searchText} onChangeText={setSearchText} style={styles.search} />
+        <SearchField
+          placeholder="Search customers"
+          value={searchText}
+          onChangeText={setSearchText}
+          style={styles.search}
+        />
         {activeSearch === '' && (
           <ChipGroup
             label="Filter"
@@ -51,14 +68,20 @@ export function InboxScreen() {
           />
         )}
       </View>
-      <LoadableView loadable={conversations} hasBanner={false} empty={EMPTY_STATES[activeSearch ? 'search' : filter]}>
+      <LoadableView
+        loadable={conversations}
+        hasBanner={false}
+        empty={EMPTY_STATES[activeSearch ? 'search' : filter]}
+      >
         {items => (
           <GroupedList
             key={filter}
             items={items}
             hasMore={conversations.hasMore}
             onLoadMore={conversations.loadMore}
-            renderRow={conversation => <ConversationRow conversation={conversation} getName={getName} nowMs={nowMs} />}
+            renderRow={conversation => (
+              <ConversationRow conversation={conversation} getName={getName} nowMs={nowMs} />
+            )}
           />
         )}
       </LoadableView>

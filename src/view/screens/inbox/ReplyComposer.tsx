@@ -23,7 +23,8 @@ interface ReplyComposerProps {
 export function ReplyComposer({ conversation, reply, nowMs }: ReplyComposerProps) {
   const isOnline = useAppSelector(selectIsOnline);
   const [openSheet, setOpenSheet] = useState<'attach' | 'savedReplies'>();
-  const isWindowOpen = getReplyWindowRemainingMs(conversation.channel, conversation.lastCustomerMessageAt, nowMs) > 0;
+  const isWindowOpen =
+    getReplyWindowRemainingMs(conversation.channel, conversation.lastCustomerMessageAt, nowMs) > 0;
   const closeSheet = () => setOpenSheet(undefined);
   const openSavedReplies = () => setOpenSheet('savedReplies');
 
@@ -39,7 +40,9 @@ export function ReplyComposer({ conversation, reply, nowMs }: ReplyComposerProps
         isSending={reply.isSending}
         onSend={() => reply.send()}
         onAttach={() => !reply.isSending && setOpenSheet('attach')}
-        idleAction={<IconButton icon={MessageSquareText} label="Saved replies" onPress={openSavedReplies} />}
+        idleAction={
+          <IconButton icon={MessageSquareText} label="Saved replies" onPress={openSavedReplies} />
+        }
         header={
           <>
             {!isWindowOpen && (

@@ -26,7 +26,11 @@ function SavedReplyList({ faqs, onSelect }: { faqs: Faq[]; onSelect(answer: stri
   const matches = filterFaqs(faqs, searchText);
   return (
     <>
-      <SearchField placeholder="Search saved replies" value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        placeholder="Search saved replies"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {matches.length === 0 ? (
         <AppText color="secondary" align="center">
           No saved reply has those words.
@@ -34,7 +38,13 @@ function SavedReplyList({ faqs, onSelect }: { faqs: Faq[]; onSelect(answer: stri
       ) : (
         <ListGroup>
           {matches.map(({ id, question, answer }) => (
-            <ListRow key={id} title={question} subtitle={answer} subtitleLineCount={2} onPress={() => onSelect(answer)} />
+            <ListRow
+              key={id}
+              title={question}
+              subtitle={answer}
+              subtitleLineCount={2}
+              onPress={() => onSelect(answer)}
+            />
           ))}
         </ListGroup>
       )}
@@ -50,7 +60,11 @@ export function SavedRepliesSheet({ isVisible, onClose, onSelect }: SavedReplies
       <LoadableView
         loadable={faqs}
         hasBanner={false}
-        empty={{ illustration: 'document', title: 'No saved replies', text: "Your shop's FAQ answers show up here." }}
+        empty={{
+          illustration: 'document',
+          title: 'No saved replies',
+          text: "Your shop's FAQ answers show up here.",
+        }}
       >
         {items => <SavedReplyList faqs={items} onSelect={onSelect} />}
       </LoadableView>

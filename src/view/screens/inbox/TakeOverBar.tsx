@@ -24,10 +24,30 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
   const close = useCloseConversation(conversation);
 
   const summaries = {
-    ai: { icon: Sparkles, tone: 'ai', title: 'The AI is replying', text: 'Take over to answer yourself.' },
-    needs_person: { icon: Hand, tone: 'warning', title: `Waiting ${getWaitingTime(conversation, nowMs)}`, text: 'The AI has stopped replying.' },
-    staff: { icon: User, tone: 'info', title: `With ${getName(conversation.assigneeId ?? '')}`, text: 'Only they can reply for now.' },
-    closed: { icon: Check, tone: 'neutral', title: 'Closed', text: 'It reopens when the customer writes.' },
+    ai: {
+      icon: Sparkles,
+      tone: 'ai',
+      title: 'The AI is replying',
+      text: 'Take over to answer yourself.',
+    },
+    needs_person: {
+      icon: Hand,
+      tone: 'warning',
+      title: `Waiting ${getWaitingTime(conversation, nowMs)}`,
+      text: 'The AI has stopped replying.',
+    },
+    staff: {
+      icon: User,
+      tone: 'info',
+      title: `With ${getName(conversation.assigneeId ?? '')}`,
+      text: 'Only they can reply for now.',
+    },
+    closed: {
+      icon: Check,
+      tone: 'neutral',
+      title: 'Closed',
+      text: 'It reopens when the customer writes.',
+    },
   } as const;
   const { icon, tone, title, text } = summaries[conversation.status];
 
@@ -44,7 +64,12 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
       </View>
       <View style={styles.row}>
         {conversation.status !== 'closed' && canManageConversation(conversation, user) && (
-          <Button variant="secondary" label="Close" isLoading={close.isSubmitting} onPress={() => close.submit()} />
+          <Button
+            variant="secondary"
+            label="Close"
+            isLoading={close.isSubmitting}
+            onPress={() => close.submit()}
+          />
         )}
         <Button
           label="Take over"

@@ -17,7 +17,10 @@ export function getWaitingTime({ statusChangedAt }: Conversation, nowMs: number)
   return formatDuration(nowMs - statusChangedAt);
 }
 
-export function getConversationSubtitle({ channel, customerHandle, lastCustomerMessageAt }: Conversation, nowMs: number): string {
+export function getConversationSubtitle(
+  { channel, customerHandle, lastCustomerMessageAt }: Conversation,
+  nowMs: number,
+): string {
   const { label } = CHANNEL_DISPLAY[channel];
   const remainingMs = getReplyWindowRemainingMs(channel, lastCustomerMessageAt, nowMs);
   if (remainingMs === Infinity) {

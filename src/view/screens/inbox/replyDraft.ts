@@ -1,6 +1,9 @@
 import type { ActionInput } from '../../../../contracts/actions';
 
-export interface DraftPhoto extends Pick<ActionInput<'createAttachmentUpload'>, 'contentType' | 'byteCount'> {
+export interface DraftPhoto extends Pick<
+  ActionInput<'createAttachmentUpload'>,
+  'contentType' | 'byteCount'
+> {
   relativePath: string;
 }
 
@@ -23,5 +26,7 @@ export function joinDraftText(sendingText: string, typedText: string): string {
 
 /** The inverse of joinDraftText. */
 export function getTypedText(draftText: string, sendingText: string): string {
-  return sendingText !== '' && draftText.startsWith(sendingText) ? draftText.slice(sendingText.length).replace(/^\n/, '') : draftText;
+  return sendingText !== '' && draftText.startsWith(sendingText)
+    ? draftText.slice(sendingText.length).replace(/^\n/, '')
+    : draftText;
 }

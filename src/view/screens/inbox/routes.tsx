@@ -6,5 +6,11 @@ export type InboxStackParams = {
 };
 
 export function renderInboxScreens() {
-  return <Stack.Screen name="Conversation" getComponent={() => ConversationScreen} getId={({ params }) => params.conversationId} />;
+  return (
+    <Stack.Screen
+      name="Conversation"
+      getComponent={() => ConversationScreen}
+      getId={({ params }) => params.conversationId}
+    />
+  );
 }

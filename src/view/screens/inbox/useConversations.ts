@@ -3,7 +3,12 @@ import type { Conversation } from '../../../../contracts/inbox/models';
 import { getLongestWord } from '../../../../contracts/search';
 import { usePagedQuery, type PagedLoadable } from '../../../hooks/data/useLiveQuery';
 import { useEffect } from 'react';
-import { getAssignedConversationsSource, getConversationsSource, getCustomerSearchSource, getWaitingConversationsSource } from '../../../services/backend/inbox';
+import {
+  getAssignedConversationsSource,
+  getConversationsSource,
+  getCustomerSearchSource,
+  getWaitingConversationsSource,
+} from '../../../services/backend/inbox';
 import { useSession } from '../../../shared/context/SessionContext';
 import { selectIsOnline } from '../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -13,7 +18,10 @@ export type InboxFilter = 'all' | 'needsPerson' | 'mine';
 const MIN_VISIBLE_MATCH_COUNT = 10;
 
 /** Lists the conversations of `filter`. A search covers all conversations, or offline the stored ones. */
-export function useConversations(filter: InboxFilter, searchText: string): PagedLoadable<Conversation> {
+export function useConversations(
+  filter: InboxFilter,
+  searchText: string,
+): PagedLoadable<Conversation> {
   const { business, user } = useSession();
   const isOnline = useAppSelector(selectIsOnline);
   const searchWords = parseCustomerSearch(searchText);
@@ -25,13 +33,18 @@ export function useConversations(filter: InboxFilter, searchText: string): Paged
     mine: getAssignedConversationsSource(business.id, user.id),
   };
   const page = usePagedQuery(
-    isServerSearch ? getCustomerSearchSource(business.id, getLongestWord(searchWords)) : sourcesByFilter[isSearching ? 'all' : filter],
+    isServerSearch
+      ? getCustomerSearchSource(business.id, getLongestWord(searchWords))
+      : sourcesByFilter[isSearching ? 'all' : filter],
     { isMirrored: !isServerSearch },
   );
 
   // The query matches one word. The other words filter its pages, so a page can have few matches.
-  const matches = page.data?.filter(({ searchTokens }) => searchWords.every(word => searchTokens.includes(word)));
-  const needsMoreMatches = isServerSearch && page.hasMore && (matches?.length ?? 0) < MIN_VISIBLE_MATCH_COUNT;
+  const matches = page.data?.filter(({ searchTokens }) =>
+    searchWords.every(word => searchTokens.includes(word)),
+  );
+  const needsMoreMatches =
+    isServerSearch && page.hasMore && (matches?.length ?? 0) < MIN_VISIBLE_MATCH_COUNT;
   useEffect(() => {
     if (needsMoreMatches) {
       page.loadMore();

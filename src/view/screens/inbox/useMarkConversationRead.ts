@@ -11,8 +11,11 @@ export function useMarkConversationRead(conversation: Conversation | null | unde
   const { backend } = useServices();
   const { user } = useSession();
   const isFocused = useIsFocused();
-  const isActive = useAppSelector(({ connection }) => connection.isForeground && connection.isOnline);
-  const unreadCount = conversation && !isAssignedToColleague(conversation, user.id) ? conversation.unreadCount : 0;
+  const isActive = useAppSelector(
+    ({ connection }) => connection.isForeground && connection.isOnline,
+  );
+  const unreadCount =
+    conversation && !isAssignedToColleague(conversation, user.id) ? conversation.unreadCount : 0;
   const conversationId = conversation?.id;
 
   useEffect(() => {

@@ -12,17 +12,33 @@ import type { ImageSource } from '../../../services/device/imagePicker';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { useSession } from '../../../shared/context/SessionContext';
 import { getUserDirectory } from '../../../shared/storage/keys';
-import { createDraft, getTypedText, joinDraftText, type DraftPhoto, type ReplyDraft } from './replyDraft';
+import {
+  createDraft,
+  getTypedText,
+  joinDraftText,
+  type DraftPhoto,
+  type ReplyDraft,
+} from './replyDraft';
 
-const photoSchema = inboxActions.createAttachmentUpload.input.pick({ contentType: true, byteCount: true });
+const photoSchema = inboxActions.createAttachmentUpload.input.pick({
+  contentType: true,
+  byteCount: true,
+});
 
-async function uploadPhoto({ backend, device }: AppServices, ids: { conversationId: string; messageId: string }, { relativePath, ...metadata }: DraftPhoto) {
+async function uploadPhoto(
+  { backend, device }: AppServices,
+  ids: { conversationId: string; messageId: string },
+  { relativePath, ...metadata }: DraftPhoto,
+) {
   const uri = await device.files.getUri(relativePath);
   if (!uri) {
     throw new AppError({ code: 'upload_refused' });
   }
   try {
-    await device.files.uploadFile(uri, await backend.callAction('createAttachmentUpload', { ...ids, ...metadata }));
+    await device.files.uploadFile(
+      uri,
+      await backend.callAction('createAttachmentUpload', { ...ids, ...metadata }),
+    );
   } catch (error) {
     // already_attached means that an earlier attempt succeeded and its response was lost.
     if (!(error instanceof AppError && error.details.code === 'already_attached')) {
@@ -100,7 +116,8 @@ export function useReply(conversationId: string) {
     /** The latest reply, for the thread to show until its listener has it. */
     outgoingMessage,
     isSending: send.isSubmitting,
-    setText: (text: string) => updateDraft(current => createDraft(joinDraftText(sendingText, text), current?.photo)),
+    setText: (text: string) =>
+      updateDraft(current => createDraft(joinDraftText(sendingText, text), current?.photo)),
     attachPhoto: attach.submit,
     removePhoto: () => replacePhoto(undefined),
     send: send.submit,

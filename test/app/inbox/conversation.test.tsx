@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import {
+  ASSIGNED_TO_STAFF,
+  CONVERSATIONS_PATH,
+  createConversation,
+  createMessage,
+  MESSAGES_PATH,
+  openConversation,
+} from '../../support/app/inbox';
+import { colleague, manager, staff } from '../../support/app/members';
+import { applyChange, press } from '../../support/app/testApp';
+
+const conversationInput = { conversationId: 'hannah' };
+const assignedToColleague = { status: 'staff', assigneeId: colleague.id } as const;
+
+it('marks an AI reply', async () => {
+  const { backend } = await openConversation();
+  await applyChange(() => backend.putDocuments(MESSAGES_PATH, createMessage({ sender: 'ai' })));
+  expect(await screen.findByText('AI')).toBeOnTheScreen();
+});
+
+it('takes over with one tap', async () => {
+  const { backend } = await openConversation();
+  await press('Take over');
+  expect(backend.getActionInputs('takeOverConversation')).toEqual([conversationInput]);
+});
+
+it('names the assignee when a take-over is refused', async () => {
+  const { backend } = await openConversation(assignedToColleague);
+  backend.rejectAction('takeOverConversation', {
+    code: 'conversation_taken',
+    assigneeName: 'Priya Shah',
+  });
+  await press('Take over');
+  expect(await screen.findByText('Taken by Priya Shah')).toBeOnTheScreen();
+});
+
+it("updates the open thread after a colleague's take-over", async () => {
+  const { backend } = await openConversation();
+  await applyChange(() =>
+    backend.putDocuments(CONVERSATIONS_PATH, createConversation(assignedToColleague)),
+  );
+  expect(await screen.findByText('With Priya Shah')).toBeOnTheScreen();
+});
+
+it('refuses a take-over offline and does not send it later', async () => {
+  const app = await openConversation();
+  await app.setOnline(false);
+  await press('Take over');
+  await screen.findByText("You're offline");
+  await app.setOnline(true);
+  expect(app.backend.getActionInputs('takeOverConversation')).toEqual([]);
+});
+
+it('hands back to the AI', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  await press('More actions');
+  await press('Hand back to AI');
+  expect(backend.getActionInputs('handBackConversation')).toEqual([conversationInput]);
+});
+
+it("lets a manager transfer a colleague's conversation", async () => {
+  const { backend } = await openConversation(assignedToColleague, manager);
+  await press('More actions');
+  await press('Transfer to a colleague');
+  await press(/Ben Okafor/);
+  expect(backend.getActionInputs('transferConversation')).toEqual([
+    { ...conversationInput, assigneeId: staff.id },
+  ]);
+});
+
+it("offers staff no Close on a colleague's conversation", async () => {
+  await openConversation(assignedToColleague);
+  await screen.findByText('With Priya Shah');
+  expect(screen.queryByRole('button', { name: /Close|More actions/ })).toBeNull();
+});
+
+it('asks before it closes on a waiting customer', async () => {
+  const { backend } = await openConversation();
+  await press('Close');
+  expect(backend.getActionInputs('closeConversation')).toEqual([]);
+  await press('Close conversation');
+  expect(backend.getActionInputs('closeConversation')).toEqual([conversationInput]);
+});
+
+it('marks an unread conversation read when it opens', async () => {
+  const { backend } = await openConversation({ unreadCount: 2 });
+  await screen.findByRole('button', { name: 'Take over' });
+  expect(backend.getActionInputs('markConversationRead')).toEqual([conversationInput]);
+});
+
+it('retries a failed delivery with the same message id', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  const message = createMessage({ sender: 'staff', staffId: staff.id, deliveryState: 'failed' });
+  await applyChange(() => backend.putDocuments(MESSAGES_PATH, message));
+  await press(/Retry/);
+  expect(backend.getActionInputs('retryReplyDelivery')).toEqual([
+    { ...conversationInput, messageId: message.id },
+  ]);
+});

@@ -1,0 +1,108 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { PAGE_SIZE } from '../../../src/hooks/data/useLiveQuery';
+import { ASSIGNED_TO_STAFF, CONVERSATIONS_PATH, createConversation } from '../../support/app/inbox';
+import { staff } from '../../support/app/members';
+import {
+  applyChange,
+  createTestApp,
+  enterText,
+  press,
+  type TestApp,
+} from '../../support/app/testApp';
+
+const waiting = createConversation();
+const assigned = createConversation({
+  id: 'zoe',
+  customerName: 'Zoë Müller',
+  customerHandle: 'zoe@example.com',
+  ...ASSIGNED_TO_STAFF,
+});
+
+async function launchWithConversations(...conversations: { id: string }[]): Promise<TestApp> {
+  const app = createTestApp();
+  app.backend.putDocuments(CONVERSATIONS_PATH, ...conversations);
+  await app.launchAs(staff);
+  return app;
+}
+
+function getListedNames(): unknown[] {
+  return screen.queryAllByText(/Hannah Webb|Zoë Müller/).map(text => text.props.children);
+}
+
+it('shows the empty state without conversations', async () => {
+  await launchWithConversations();
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+it('shows how long a customer has waited', async () => {
+  await launchWithConversations(waiting);
+  expect(await screen.findByText('Needs person · 4 min')).toBeOnTheScreen();
+});
+
+it.each([
+  [/Needs person/, 'Hannah Webb'],
+  [/Mine/, 'Zoë Müller'],
+])('filters by %s', async (filter, expectedName) => {
+  await launchWithConversations(waiting, assigned);
+  await press(filter, 'radio');
+  await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
+});
+
+it.each([
+  ['muller zo', 'Zoë Müller'],
+  ['ZOE@example', 'Zoë Müller'],
+  ['07700 900123', 'Hannah Webb'],
+])('finds a customer by "%s"', async (searchText, expectedName) => {
+  await launchWithConversations(waiting, assigned);
+  await enterText('Search customers', searchText);
+  await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
+});
+
+it('finds a customer beyond the first page of matches for the longest word', async () => {
+  const namesakes = Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
+    createConversation({
+      id: `namesake-${index}`,
+      customerName: 'Hannah Jones',
+      lastMessageAt: Date.now(),
+    }),
+  );
+  await launchWithConversations(waiting, ...namesakes);
+  await enterText('Search customers', 'hannah w');
+  expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
+});
+
+it('shows the mirrored list with a banner after an offline restart', async () => {
+  const app = await launchWithConversations(waiting);
+  await screen.findByText('Hannah Webb');
+  await app.setOnline(false);
+  await app.launch();
+  expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
+  expect(screen.getByText(/You're offline.*Last updated/)).toBeOnTheScreen();
+});
+
+it('resumes a failed listener when the app returns from the background', async () => {
+  const { backend, device } = await launchWithConversations();
+  await applyChange(() => device.appState.setForeground(false));
+  await applyChange(() => backend.setListenerError(CONVERSATIONS_PATH, { code: 'unavailable' }));
+  backend.setListenerError(CONVERSATIONS_PATH, undefined);
+  backend.putDocuments(CONVERSATIONS_PATH, waiting);
+  await applyChange(() => device.appState.setForeground(true));
+  expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
+});
+
+it('loads the list on Retry after an error', async () => {
+  const app = createTestApp();
+  app.backend.setListenerError(CONVERSATIONS_PATH, { code: 'internal' });
+  await app.launchAs(staff);
+  await screen.findByText("Couldn't load this");
+  app.backend.setListenerError(CONVERSATIONS_PATH, undefined);
+  await press('Retry');
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+it('hides the list when the server denies access', async () => {
+  const { backend } = await launchWithConversations(waiting);
+  await applyChange(() => backend.setListenerError(CONVERSATIONS_PATH, { code: 'forbidden' }));
+  await screen.findByText('No access');
+  expect(getListedNames()).toEqual([]);
+});

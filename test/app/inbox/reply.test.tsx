@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../../../contracts/durations';
+import { getFaqsPath } from '../../../contracts/inbox/models';
+import { FileTransferError } from '../../../src/services/device/files';
+import { ASSIGNED_TO_STAFF, openConversation } from '../../support/app/inbox';
+import { business } from '../../support/app/members';
+import { applyChange, enterText, press, type TestApp } from '../../support/app/testApp';
+
+const uploadTarget = { url: 'https://media.example/upload', headers: {} };
+const photo = {
+  uri: 'file:///cake.jpg',
+  name: 'cake.jpg',
+  contentType: 'image/jpeg',
+  byteCount: 900,
+  width: 2048,
+  height: 1536,
+};
+
+async function sendText(text: string) {
+  await enterText('Message', text);
+  await press('Send');
+}
+
+async function attachPhoto({ backend, device }: TestApp, image = photo) {
+  backend.handleAction('createAttachmentUpload', () => uploadTarget);
+  device.imagePicker.pickImage.mockResolvedValue(image);
+  await press('Attach');
+  await press('Choose a photo');
+}
+
+it('shows the reply in the thread before the server responds', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  backend.handleAction('sendReply', () => new Promise(() => {}));
+  await sendText('Hello Hannah');
+  expect(screen.getByText('Hello Hannah')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+});
+
+it('keeps text that is typed while a reply is in flight', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  let resolveSend = () => {};
+  backend.handleAction('sendReply', () => new Promise(resolve => (resolveSend = resolve)));
+  await sendText('First');
+  await enterText('Message', 'Second');
+  await applyChange(resolveSend);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Second');
+});
+
+it('keeps the draft of a reply that is typed inside the window and sent outside it', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  backend.rejectAction('sendReply', { code: 'reply_window_closed' });
+  await sendText('Sorry for the wait');
+  await screen.findByText(/over 24 hours/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Sorry for the wait');
+});
+
+it('reuses the message id when an unchanged draft is sent again', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  backend.rejectAction('sendReply', { code: 'unavailable' });
+  await sendText('Hello');
+  await press('Send');
+  const [first, second] = backend.getActionInputs('sendReply');
+  expect(second).toEqual(first);
+});
+
+it('uses a new message id after the draft is edited', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  backend.rejectAction('sendReply', { code: 'unavailable' });
+  await sendText('Hello');
+  await sendText('Hello again');
+  const messageIds = backend.getActionInputs('sendReply').map(input => input.messageId);
+  expect(new Set(messageIds).size).toBe(2);
+});
+
+it('restores a draft after a restart', async () => {
+  const app = await openConversation(ASSIGNED_TO_STAFF);
+  await enterText('Message', 'Half a sentence');
+  await app.launch();
+  await press(/Hannah Webb/);
+  expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
+});
+
+it('disables Send offline', async () => {
+  const app = await openConversation(ASSIGNED_TO_STAFF);
+  await enterText('Message', 'Hello');
+  await app.setOnline(false);
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('explains a closed reply window and disables Send', async () => {
+  await openConversation({ ...ASSIGNED_TO_STAFF, lastCustomerMessageAt: Date.now() - DAY_MS });
+  await enterText('Message', 'Hello');
+  expect(screen.getByText(/only allows replies within 24 hours/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+it('inserts the saved reply that matches a search', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  const faqs = [
+    { id: 'hours', question: 'When are you open?', answer: 'From 8 to 5.' },
+    { id: 'dogs', question: 'Are dogs allowed?', answer: 'Dogs are welcome.' },
+  ];
+  await applyChange(() => backend.putDocuments(getFaqsPath(business.id), ...faqs));
+  await press('Saved replies');
+  await enterText('Search saved replies', 'dog');
+  await press(/\?/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Dogs are welcome.');
+});
+
+it('uploads a photo and sends it', async () => {
+  const app = await openConversation(ASSIGNED_TO_STAFF);
+  await attachPhoto(app);
+  await press('Send');
+  expect(app.device.files.uploadFile).toHaveBeenCalledWith(expect.any(String), uploadTarget);
+  expect(app.backend.getActionInputs('sendReply')).toMatchObject([{ hasAttachment: true }]);
+});
+
+it('keeps the photo in the draft when its upload fails', async () => {
+  const app = await openConversation(ASSIGNED_TO_STAFF);
+  app.device.files.uploadFile.mockRejectedValue(new FileTransferError('failed', 'HTTP 503'));
+  await attachPhoto(app);
+  await press('Send');
+  await screen.findByText(/upload didn't finish/);
+  expect(screen.getByText('Photo attached')).toBeOnTheScreen();
+});
+
+it('refuses an oversized photo and names the limit', async () => {
+  await attachPhoto(await openConversation(ASSIGNED_TO_STAFF), { ...photo, byteCount: 11_000_000 });
+  expect(await screen.findByText('A photo can be up to 10 MB.')).toBeOnTheScreen();
+});

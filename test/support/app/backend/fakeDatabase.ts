@@ -1,0 +1,93 @@
+import type { ErrorDetails } from '../../../../contracts/errors';
+import type {
+  Database,
+  DocumentSource,
+  Observer,
+  QuerySource,
+} from '../../../../src/services/backend/backend';
+import { createRestartableListeners } from '../../../../src/services/backend/restartableListeners';
+import { evaluateQuery, type Fields } from './evaluateQuery';
+
+interface ActiveListener {
+  path: string;
+  emitIfChanged(): void;
+  onError(error: ErrorDetails): void;
+}
+
+/** An in-memory Database, with controls that play the server. */
+export function createFakeDatabase() {
+  const documentsByPath = new Map<string, Fields>();
+  const errorsByPath = new Map<string, ErrorDetails>();
+  const activeListeners = new Set<ActiveListener>();
+  const restartableListeners = createRestartableListeners();
+  let isReachable = true;
+
+  function notifyListeners() {
+    for (const listener of [...activeListeners]) {
+      const error = errorsByPath.get(listener.path);
+      if (error) {
+        activeListeners.delete(listener);
+        listener.onError(error);
+      } else if (isReachable && activeListeners.has(listener)) {
+        listener.emitIfChanged();
+      }
+    }
+  }
+
+  function watch<Value>(path: string, read: () => Value, observer: Observer<Value>) {
+    return restartableListeners.add<Value>(({ onValue, onError }) => {
+      let previousJson: string | undefined;
+      function emitIfChanged() {
+        const json = JSON.stringify(read());
+        if (json !== previousJson) {
+          previousJson = json;
+          onValue(JSON.parse(json));
+        }
+      }
+      const listener = { path, emitIfChanged, onError };
+      activeListeners.add(listener);
+      void Promise.resolve().then(notifyListeners);
+      return () => activeListeners.delete(listener);
+    }, observer);
+  }
+
+  const readDocument = <Model>({ path }: DocumentSource<Model>) =>
+    (documentsByPath.get(path) ?? null) as Model | null;
+
+  const database: Database = {
+    watchQuery: <Model>(source: QuerySource<Model>, observer: Observer<Model[]>) =>
+      watch(source.path, () => evaluateQuery(documentsByPath, source) as Model[], observer),
+    watchDocument: (source, observer) => watch(source.path, () => readDocument(source), observer),
+    getDocument: async source => readDocument(source),
+    reconnect: async () => restartableListeners.restartFailed(),
+  };
+
+  return {
+    ...database,
+    /** Creates or replaces each document of the collection at `collectionPath`. */
+    putDocuments(collectionPath: string, ...documents: { id: string }[]) {
+      documents.forEach(document =>
+        documentsByPath.set(`${collectionPath}/${document.id}`, { ...document }),
+      );
+      notifyListeners();
+    },
+    removeDocument(path: string) {
+      documentsByPath.delete(path);
+      notifyListeners();
+    },
+    /** Ends each listener of `path` with `error`, now and in future. Undefined lifts the failure. */
+    setListenerError(path: string, error: ErrorDetails | undefined) {
+      if (error) {
+        errorsByPath.set(path, error);
+      } else {
+        errorsByPath.delete(path);
+      }
+      notifyListeners();
+    },
+    /** While false, listeners receive nothing. */
+    setReachable(value: boolean) {
+      isReachable = value;
+      notifyListeners();
+    },
+  };
+}

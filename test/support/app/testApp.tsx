@@ -1,0 +1,80 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import type { User } from '../../../contracts/account/models';
+import { App } from '../../../src/App';
+import { serverApi } from '../../../src/shared/redux/serverApi';
+import { writeJson } from '../../../src/shared/storage/json';
+import { SESSION_KEY } from '../../../src/shared/storage/keys';
+import { startApp } from '../../../src/startApp';
+import { createFakeBackend } from './backend';
+import { createFakeDevice } from './device';
+import { business, colleague, manager, owner, staff } from './members';
+
+let quitRunningApp: (() => Promise<void>) | undefined;
+
+async function quit(): Promise<void> {
+  await quitRunningApp?.();
+  quitRunningApp = undefined;
+}
+
+afterEach(quit);
+
+export type TestApp = ReturnType<typeof createTestApp>;
+
+/** The whole app on a fake phone and a fake backend that holds one business and its members. */
+export function createTestApp() {
+  const backend = createFakeBackend();
+  const device = createFakeDevice();
+  backend.putDocuments('businesses', business);
+  backend.putDocuments('users', owner, manager, staff, colleague);
+
+  /** Starts the app with whatever the phone has stored. A second call is a restart. */
+  async function launch() {
+    await quit();
+    const services = { backend, device };
+    const { store, stop } = startApp(services);
+    const { unmount } = render(<App services={services} store={store} />);
+    quitRunningApp = async () => {
+      unmount();
+      stop();
+      await act(async () => store.dispatch(serverApi.util.resetApiState()));
+    };
+    await act(async () => {});
+  }
+
+  return {
+    backend,
+    device,
+    launch,
+    /** Starts the app with a stored session of `user` and waits for the Inbox. */
+    async launchAs(user: User) {
+      backend.putDocuments('users', user);
+      backend.auth.setUserId(user.id);
+      await writeJson(device.storage, SESSION_KEY, { user, business });
+      await launch();
+      await screen.findByRole('heading', { name: 'Inbox' });
+    },
+    setOnline: (isOnline: boolean) =>
+      act(async () => {
+        backend.setReachable(isOnline);
+        device.connectivity.setOnline(isOnline);
+      }),
+  };
+}
+
+/** Waits for a control, presses it, and lets the promises that it starts resolve. */
+export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Applies a change from outside the app, such as a server write, and lets the app react to it. */
+export function applyChange(change: () => unknown): Promise<void> {
+  return act(async () => {
+    await change();
+  });
+}
