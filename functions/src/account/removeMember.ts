@@ -7,7 +7,7 @@ import { definePlatformRoute } from '../platform/platformRoute';
 import { getPushTokens, getUsers } from './collections';
 import { unregisterPushToken } from './syncPushToken';
 
-/** Ends the membership and deletes the sign-in. Does nothing if `userId` is not a member of the business. */
+/** Ends the membership and deletes the sign-in and private data. Does nothing if `userId` is not a member of the business. */
 export async function removeMember(context: BusinessContext, userId: string): Promise<void> {
   const userRef = getUsers(context).doc(userId);
   if ((await userRef.get()).data()?.businessId !== context.businessId) {
@@ -21,6 +21,7 @@ export async function removeMember(context: BusinessContext, userId: string): Pr
     transaction.delete(userRef);
     enqueueJob(context, transaction, releaseConversationsJob, { userId });
   });
+  await context.firestore.recursiveDelete(userRef);
 }
 
 export const removeMemberRoute = definePlatformRoute({

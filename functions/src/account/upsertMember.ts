@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
+import type { Auth } from 'firebase-admin/auth';
 import { z } from 'zod';
 import { displayNameSchema, emailSchema } from '../../../contracts/account/models';
 import { idSchema } from '../../../contracts/ids';
@@ -30,14 +30,18 @@ async function upsertAuthUser(
       await auth.updateUser(uid, { email });
     }
   } catch (error) {
-    if (error instanceof FirebaseAuthError && error.hasCode('email-already-exists')) {
+    const [emailOwner] = (await auth.getUsers([{ email }])).users;
+    if (!emailOwner) {
+      throw error;
+    }
+    // If the owner is `uid`, a concurrent copy of this request has already made the change.
+    if (emailOwner.uid !== uid) {
       throw new PlatformError(
         409,
         'email_in_use',
         `The email of member "${uid}" belongs to another user`,
       );
     }
-    throw error;
   }
 }
 

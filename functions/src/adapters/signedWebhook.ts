@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { Webhook } from 'standardwebhooks';
 
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -5,6 +6,14 @@ const REQUEST_TIMEOUT_MS = 10_000;
 export interface WebhookEndpoint {
   url: string;
   secret: string;
+}
+
+/**
+ * Returns a webhook id for `eventId`, which is unique only within the business or user `scopeId`.
+ * It is a hash because a dot, which `eventId` may contain, separates the parts of the signed content.
+ */
+export function deriveWebhookId(scopeId: string, eventId: string): string {
+  return createHash('sha256').update(`${scopeId}/${eventId}`).digest('hex');
 }
 
 /** Posts `payload` as JSON with the headers that Standard Webhooks specifies. */

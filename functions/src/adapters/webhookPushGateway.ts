@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { PushGateway } from '../ports/pushGateway';
-import { sendWebhook, type WebhookEndpoint } from './signedWebhook';
+import { deriveWebhookId, sendWebhook, type WebhookEndpoint } from './signedWebhook';
 
 export function createWebhookPushGateway(endpoint: WebhookEndpoint): PushGateway {
   return {
@@ -9,7 +9,7 @@ export function createWebhookPushGateway(endpoint: WebhookEndpoint): PushGateway
     unregisterToken: token =>
       sendWebhook(endpoint, randomUUID(), { type: 'push.unregister', data: { token } }),
     send: (userId, payload) =>
-      sendWebhook(endpoint, `${payload.id}.${userId}`, {
+      sendWebhook(endpoint, deriveWebhookId(userId, payload.id), {
         type: 'push.send',
         data: { userId, ...payload },
       }),

@@ -1,5 +1,5 @@
 export interface OutgoingEvent {
-  /** Identical in every attempt, so that the platform can discard a duplicate. */
+  /** Unique in the business and identical in every attempt, so that the platform can discard a duplicate. */
   id: string;
   type: string;
   businessId: string;

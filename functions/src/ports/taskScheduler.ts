@@ -1,4 +1,4 @@
 export interface TaskScheduler {
-  /** Causes `processJob(jobId)` to be called at least once, at `runAtMs` or later. */
+  /** Causes `processJob(jobId)` to be called at least once: at `runAtMs`, or earlier if that is weeks away. */
   scheduleJob(jobId: string, runAtMs: number): Promise<void>;
 }
