@@ -59,6 +59,14 @@ describe('findFaqId', () => {
     expect(await matcher.findFaqId('Do you do funeral flowers?', floristFaqs)).toBeUndefined();
   });
 
+  it.each([
+    ['Where is the toyshop?', 'what is your address'],
+    ['How much does window cleaning cost?', 'what are your rates'],
+    ['How long does framing take?', 'what is the turnaround time'],
+  ])('finds the topic of %j despite its noun', async (question, text) => {
+    expect(await matcher.findFaqId(text, createFaqs({ only: question }))).toBe('only');
+  });
+
   it('uses the new question after an FAQ is edited', async () => {
     await matcher.findFaqId('Where can I park?', createFaqs({ first: 'Do you have parking?' }));
     const editedFaqs = createFaqs({ first: 'Do you sell gift cards?' });

@@ -1,6 +1,5 @@
 import type { MatchableFaq } from '../../../ports/faqMatcher';
 import type { EncodeSentences } from '../sentenceEncoder';
-import { PRICE_STEM } from '../text/contentStems';
 import { normalizeText } from '../text/normalizeText';
 import { PRICES_TOPIC_ID } from '../topics/topic';
 import { createPhrase, getSimilarity, type Phrase, type Profile } from './similarity';
@@ -32,17 +31,30 @@ const TYPICAL_TOPIC_SIMILARITY = 0.68;
 /** An FAQ also takes each topic whose similarity is within this distance of its best. */
 const TOPIC_TOLERANCE = 0.04;
 
+/** Forms whose topic is known although the item's name dominates: "How much is a haircut?". */
+const QUESTION_FORMS = [
+  {
+    topicId: PRICES_TOPIC_ID,
+    pattern: /\b(?:how much (?:is|are|does|for|do you charge)|costs?|prices?)\b/,
+  },
+  {
+    topicId: 'duration',
+    pattern: /^how long (?:does|do|will) (?!.*(?:deliver|ship|refund)).* take$/,
+  },
+];
+/** A topic this similar overrides QUESTION_FORMS: "How much is delivery?". */
+const FORM_OVERRIDE_SIMILARITY = 0.72;
+
 function findTopics(questions: Question[]): Pick<FaqProfile, 'topics' | 'topicDistance'> {
   const similarities = getMeanVector(questions.map(question => question.topicSimilarities));
   const maxSimilarity = Math.max(...similarities);
   const minSimilarity = Math.max(MIN_TOPIC_SIMILARITY, maxSimilarity - TOPIC_TOLERANCE);
   const topics = TOPIC_PROFILES.filter((_, index) => (similarities[index] ?? 0) >= minSimilarity);
-  // The item's name dominates a question such as "How much is a haircut?".
-  if (topics.length === 0 && questions.every(({ stems }) => stems.includes(PRICE_STEM))) {
-    return {
-      topics: TOPIC_PROFILES.filter(topic => topic.id === PRICES_TOPIC_ID),
-      topicDistance: 0,
-    };
+  const formTopicId = QUESTION_FORMS.find(({ pattern }) =>
+    questions.every(({ text }) => pattern.test(text)),
+  )?.topicId;
+  if (formTopicId && maxSimilarity < FORM_OVERRIDE_SIMILARITY) {
+    return { topics: TOPIC_PROFILES.filter(topic => topic.id === formTopicId), topicDistance: 0 };
   }
   return { topics, topicDistance: Math.max(0, TYPICAL_TOPIC_SIMILARITY - maxSimilarity) };
 }

@@ -8,6 +8,7 @@ import { TOPIC_PROFILES } from './topicProfiles';
 const MIN_CONFIDENCE = 0.86;
 
 const MIN_FAQ_MARGIN = 0.02;
+const MIN_TOPIC_MARGIN = -0.1;
 const MAX_MARGIN = 0.25;
 const FAQ_MARGIN_WEIGHT = 1.5;
 const TOPIC_MARGIN_WEIGHT = 0.5;
@@ -46,5 +47,6 @@ export function selectFaqId(
     TOPIC_MARGIN_WEIGHT * Math.min(topicMargin, MAX_MARGIN) +
     (isQuestion ? QUESTION_BONUS : 0) -
     DOUBLING_PENALTY * Math.log2(Math.max(1, questionCount / BASE_QUESTION_COUNT));
-  return faqMargin >= MIN_FAQ_MARGIN && confidence >= MIN_CONFIDENCE ? best.faq.id : undefined;
+  const isAmbiguous = faqMargin < MIN_FAQ_MARGIN || topicMargin < MIN_TOPIC_MARGIN;
+  return !isAmbiguous && confidence >= MIN_CONFIDENCE ? best.faq.id : undefined;
 }

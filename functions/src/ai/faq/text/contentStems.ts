@@ -21,6 +21,7 @@ function getStem(word: string): string {
     .replace(/(?<=..)ies$/, 'y')
     .replace(/(?<=..[^s])s$/, '')
     .replace(/(?<=...)(?:ing|ed)$/, '')
+    .replace(/(?<=.{5})at(?:ion|e)?$/, '')
     .replace(/(?<=...)e$/, '')
     .replace(/(?<=..)([^ls])\1$/, '$1');
 }

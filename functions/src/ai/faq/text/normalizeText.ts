@@ -67,6 +67,10 @@ const EXPANSIONS = new Map(
 const COMPOUND =
   /\b(wi fi|e (?:mail|bikes?)|walk ins|second hand|pre (?:owned|order)|plant based|same day|next day|no show|sold out|take away|high chairs?|post code)\b/g;
 
+/** The kind of shop does not change a question's topic: "Where is the bakery?". */
+const SHOP_NOUN =
+  /(?<=\b(?:the|your) )(?:\w+shop|\w+store|cafe|salon|studio|bakery|restaurant|barbers?|clinic|spa|gym|boutique|deli)\b/g;
+
 /**
  * Returns text as lower-case words separated by single spaces, with accents and punctuation
  * removed and contractions and chat abbreviations expanded.
@@ -82,5 +86,6 @@ export function normalizeText(text: string): string {
   return (words ?? [])
     .map(word => EXPANSIONS.get(word) ?? word)
     .join(' ')
-    .replace(COMPOUND, compound => compound.replace(' ', ''));
+    .replace(COMPOUND, compound => compound.replace(' ', ''))
+    .replace(SHOP_NOUN, 'shop');
 }

@@ -60,7 +60,7 @@ export const UNANSWERABLE_TOPICS: Topic[] = [
   },
   {
     id: 'other_businesses',
-    keywords: 'nearest pharmacy supermarket bank atm hotel museum',
+    keywords: 'nearest pharmacy supermarket bank atm hotel museum library cinema',
     examples: [
       'Where is the nearest cash machine?',
       'Is the pharmacy across the road open?',
