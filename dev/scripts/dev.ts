@@ -11,7 +11,6 @@ import {
   getWaitCommand,
   runServices,
   VITE_CONFIG_OPTION,
-  VITE_SERVER_OPTIONS,
 } from './services';
 
 const METRO_STATUS_URL = `http://${LOOPBACK_HOST}:${PORTS.metro}/status`;
@@ -28,7 +27,7 @@ runScript(async () => {
         name: 'metro',
         command: `react-native start --host ${LOOPBACK_HOST} --port ${PORTS.metro} --no-interactive`,
       },
-      { name: 'preview', command: `vite ${VITE_CONFIG_OPTION} ${VITE_SERVER_OPTIONS}` },
+      { name: 'preview', command: `vite ${VITE_CONFIG_OPTION}` },
       {
         name: 'seed',
         command: `${getWaitCommand([...BACKEND_URLS, METRO_STATUS_URL, PREVIEW_URL])} && tsx dev/seed/main.ts`,

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { PREVIEW_URL } from '../environment';
 import { buildFunctions, DEV_FUNCTIONS } from './functionsBundle';
 import { checkPrerequisites, getChromiumPath } from './prerequisites';
@@ -10,10 +9,7 @@ import {
   getWaitCommand,
   runServices,
   VITE_CONFIG_OPTION,
-  VITE_SERVER_OPTIONS,
 } from './services';
-
-const viteOptions = `${VITE_CONFIG_OPTION} --outDir "${path.resolve('build/preview')}" --logLevel error`;
 
 // The preview builds while the emulators start. This script's arguments go to `playwright test`.
 runScript(async () => {
@@ -25,7 +21,7 @@ runScript(async () => {
       ...BACKEND_SERVICES,
       {
         name: 'preview',
-        command: `vite build ${viteOptions} --emptyOutDir && vite preview ${viteOptions} ${VITE_SERVER_OPTIONS}`,
+        command: `vite build ${VITE_CONFIG_OPTION} --logLevel error && vite preview ${VITE_CONFIG_OPTION}`,
       },
       {
         name: 'playwright',

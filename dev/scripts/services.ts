@@ -1,5 +1,5 @@
 import { concurrently } from 'concurrently';
-import { LOOPBACK_HOST, PLATFORM_API_URL, PORTS, PROJECT_ID, SIMULATOR_URL } from '../environment';
+import { PLATFORM_API_URL, PROJECT_ID, SIMULATOR_URL } from '../environment';
 import { DEV_FUNCTIONS } from './functionsBundle';
 
 const START_TIMEOUT_MS = 180_000;
@@ -22,7 +22,6 @@ interface Service {
 }
 
 export const VITE_CONFIG_OPTION = '--config dev/preview/vite.config.mts';
-export const VITE_SERVER_OPTIONS = `--host ${LOOPBACK_HOST} --port ${PORTS.preview} --strictPort`;
 
 export const BACKEND_PORT_NAMES = ['auth', 'firestore', 'functions', 'simulator'] as const;
 export const BACKEND_URLS = [PLATFORM_API_URL, SIMULATOR_URL];
