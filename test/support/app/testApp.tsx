@@ -64,7 +64,10 @@ export function createTestApp() {
 /** Waits for a control, presses it, and lets the promises that it starts resolve. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => {
+    // The handler's promise is not awaited: it can wait for a dialog.
+    fireEvent.press(control);
+  });
 }
 
 export async function enterText(label: string, text: string): Promise<void> {
