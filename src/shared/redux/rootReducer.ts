@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { appearanceSlice } from './appearanceSlice';
+import { callSlice } from './calls/callSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { serverApi } from './serverApi';
@@ -7,6 +8,7 @@ import { sessionSlice, signedOut } from './session/sessionSlice';
 
 const combinedReducer = combineSlices(
   appearanceSlice,
+  callSlice,
   connectionSlice,
   draftsSlice,
   serverApi,
