@@ -7,3 +7,6 @@ export interface UploadTarget {
   url: string;
   headers: Record<string, string>;
 }
+
+export const DOCX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.wordprocessingml.document';
