@@ -2,9 +2,11 @@ import { renderAccountScreens } from '../view/screens/account/routes';
 import { renderInboxScreens } from '../view/screens/inbox/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
+import { useOpenPressedNotification } from './useOpenPressedNotification';
 import { useStackOptions } from './useStackOptions';
 
 export function SignedInStack() {
+  useOpenPressedNotification();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={MainTabs} />

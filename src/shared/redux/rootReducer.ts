@@ -3,6 +3,7 @@ import { appearanceSlice } from './appearanceSlice';
 import { callSlice } from './calls/callSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
 import { serverApi } from './serverApi';
 import { sessionSlice, signedOut } from './session/sessionSlice';
 
@@ -11,6 +12,7 @@ const combinedReducer = combineSlices(
   callSlice,
   connectionSlice,
   draftsSlice,
+  notificationsSlice,
   serverApi,
   sessionSlice,
 );

@@ -1,4 +1,5 @@
 import { draftsRestored, type Drafts } from '../draftsSlice';
+import { watchNotifications } from '../notifications/watchNotifications';
 import { persistUserState } from './persistUserState';
 import { registerPushToken } from './registerPushToken';
 import type { SessionTask } from './sessionTask';
@@ -7,5 +8,6 @@ import { watchMembership } from './watchMembership';
 export const sessionTasks: SessionTask[] = [
   watchMembership,
   registerPushToken,
+  watchNotifications,
   persistUserState<Drafts>('drafts', state => state.drafts, draftsRestored),
 ];
