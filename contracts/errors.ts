@@ -1,5 +1,6 @@
 import type { AccountErrorDetails } from './account/errors';
 import type { InboxErrorDetails } from './inbox/errors';
+import type { ShopErrorDetails } from './shop/errors';
 
 export interface InputIssue {
   path: string;
@@ -19,7 +20,8 @@ export type CommonErrorDetails =
   | { code: 'upload_failed' };
 
 /** An expected failure: a code and its data. The app turns it into the user's words. */
-export type ErrorDetails = CommonErrorDetails | AccountErrorDetails | InboxErrorDetails;
+export type ErrorDetails =
+  CommonErrorDetails | AccountErrorDetails | InboxErrorDetails | ShopErrorDetails;
 
 export class AppError extends Error {
   constructor(readonly details: ErrorDetails) {

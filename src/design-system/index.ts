@@ -9,6 +9,7 @@ export * from './components/Chip';
 export * from './components/ChipGroup';
 export * from './components/CountBadge';
 export * from './components/DetailRow';
+export * from './components/FieldFrame';
 export * from './components/GroupedRow';
 export * from './components/HeroGradient';
 export * from './components/Icon';

@@ -1,11 +1,8 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { spacing } from '../tokens';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { InputBox, type InputBoxProps } from './InputBox';
 
@@ -37,10 +34,7 @@ export function TextField({
   );
 
   return (
-    <View style={[styles.field, containerStyle]}>
-      <AppText variant="detailStrong" color="tertiary" style={styles.inset}>
-        {label}
-      </AppText>
+    <FieldFrame label={label} error={error} hint={hint} style={containerStyle}>
       <InputBox
         aria-label={label}
         accessibilityHint={error ?? hint}
@@ -49,27 +43,6 @@ export function TextField({
         secureTextEntry={secureTextEntry && !isRevealed}
         trailing={secureTextEntry && revealButton}
       />
-      {error ? (
-        <View accessible role="alert" aria-live="polite" style={[styles.error, styles.inset]}>
-          <Icon icon={CircleAlert} size={16} color="error" />
-          <AppText variant="detail" color="error" style={styles.errorText}>
-            {error}
-          </AppText>
-        </View>
-      ) : (
-        Boolean(hint) && (
-          <AppText variant="detail" color="tertiary" style={styles.inset}>
-            {hint}
-          </AppText>
-        )
-      )}
-    </View>
+    </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: 6 },
-  inset: { paddingHorizontal: spacing.xs },
-  error: { flexDirection: 'row', gap: 6 },
-  errorText: { flex: 1 },
-});

@@ -2,6 +2,7 @@ import type { ErrorDetails } from '../../../contracts/errors';
 import { accountErrorMessages } from './accountErrorMessages';
 import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
+import { shopErrorMessages } from './shopErrorMessages';
 
 const errorMessages: ErrorMessages<ErrorDetails> = {
   offline: "You're offline",
@@ -16,6 +17,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   upload_failed: "The upload didn't finish. Try again.",
   ...accountErrorMessages,
   ...inboxErrorMessages,
+  ...shopErrorMessages,
 };
 
 type UntypedMessage = string | ((details: ErrorDetails) => string) | undefined;

@@ -1,12 +1,15 @@
 import type { Business } from '../../../contracts/account/models';
 import { DAY_MS } from '../../../contracts/durations';
 import { getCurrencyDecimals } from '../../../contracts/money';
+import { fromQuantityMilli } from '../../../contracts/quantity';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
+const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-digit' };
+
 /** Constructing an Intl formatter takes milliseconds on a phone, so each is made once. */
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
-const moneyFormats = new Map<string, Intl.NumberFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
 
 function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
   const value = cache.get(key) ?? create();
@@ -36,7 +39,7 @@ export function createFormatter(
 ) {
   const formatDate = (timeMs: number, options: Intl.DateTimeFormatOptions) =>
     formatWithIntl(timeMs, locale, { timeZone, ...options });
-  const formatTime = (timeMs: number) => formatDate(timeMs, { hour: 'numeric', minute: '2-digit' });
+  const formatTime = (timeMs: number) => formatDate(timeMs, TIME_OPTIONS);
 
   /** Returns the business day of `timeMs` as YYYY-MM-DD. */
   function getDate(timeMs: number): string {
@@ -94,6 +97,20 @@ export function createFormatter(
     return formatDate(Date.parse(date), { ...options, timeZone: 'UTC' });
   }
 
+  /** Formats an HH:mm wall-clock time, which has no time zone. */
+  function formatClockTime(time: string, options = TIME_OPTIONS): string {
+    return formatDate(Date.parse(`1970-01-01T${time}:00Z`), { ...options, timeZone: 'UTC' });
+  }
+
+  function formatQuantity(quantityMilli: number): string {
+    const format = getOrCreate(
+      numberFormats,
+      locale,
+      () => new Intl.NumberFormat(locale, { maximumFractionDigits: 3 }),
+    );
+    return format.format(fromQuantityMilli(quantityMilli)).replace('-', '−');
+  }
+
   function formatMoney(amountMinor: number, currency = businessCurrency): string {
     const decimals = getCurrencyDecimals(currency);
     const options = {
@@ -103,7 +120,7 @@ export function createFormatter(
       maximumFractionDigits: decimals,
     } as const;
     const format = getOrCreate(
-      moneyFormats,
+      numberFormats,
       locale + currency,
       () => new Intl.NumberFormat(locale, options),
     );
@@ -112,10 +129,12 @@ export function createFormatter(
 
   return {
     formatCalendarDate,
+    formatClockTime,
     formatDate,
     formatDateTime,
     formatDay,
     formatMoney,
+    formatQuantity,
     formatRecentTime,
     formatTime,
     getDate,

@@ -1,0 +1,1 @@
+export type ShopErrorDetails = { code: 'sku_taken'; sku: string; itemName: string };
