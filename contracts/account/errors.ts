@@ -1,1 +1,5 @@
-export type AccountErrorDetails = { code: 'wrong_credentials' } | { code: 'too_many_attempts' };
+export type AccountErrorDetails =
+  | { code: 'wrong_credentials' }
+  | { code: 'too_many_attempts' }
+  | { code: 'password_required' }
+  | { code: 'grace_period_ended' };

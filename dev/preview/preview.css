@@ -31,3 +31,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -12,6 +12,8 @@ const LOCAL_ENVIRONMENT = {
   npm_config_offline: 'true',
   // The emulator starts one process per concurrent request, up to this limit.
   FUNCTIONS_EMULATOR_PARALLEL: process.env.FUNCTIONS_EMULATOR_PARALLEL ?? '3',
+  // The Vite config imports dev/environment.ts, which the bundling config loader supports.
+  VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
   // In seconds. The default of 10 is too short while the other services start.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
 };

@@ -9,7 +9,7 @@ test('sign-in and password reset', async ({ shop, openApp }) => {
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await captureScreen(page, 'sign-in', 'content');
   await submitSignInForm(page, { ...shop.ben, password: 'incorrect' });
-  await expect(page.getByText(/don't match/)).toBeVisible();
+  await expect(page.getByText(/doesn't match/)).toBeVisible();
   await captureScreen(page, 'sign-in', 'error');
   await getButton(page, 'Forgot password?').click();
   await captureScreen(page, 'forgot-password', 'content');

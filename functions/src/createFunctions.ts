@@ -2,8 +2,10 @@ import { onInit } from 'firebase-functions/v2/core';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest, type CallableOptions } from 'firebase-functions/v2/https';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/v2/options';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { onTaskDispatched } from 'firebase-functions/v2/tasks';
 import type { CallableName } from '../../contracts/actions';
+import { eraseDueData } from './account/deletion/eraseDueData';
 import { runAction } from './actions/runAction';
 import { toHttpsError } from './actions/toHttpsError';
 import type { Dependencies } from './dependencies';
@@ -30,11 +32,12 @@ export function createFunctions(
   setGlobalOptions({ region, secrets, memory: '512MiB', timeoutSeconds: 60, maxInstances: 20 });
 
   function createCallable(callableName: CallableName, options: CallableOptions = {}) {
-    return onCall(options, request =>
-      runAction(dependencies, callableName, request.auth?.uid, request.data).catch(error => {
+    return onCall(options, ({ auth, data }) => {
+      const caller = auth && { userId: auth.uid, signedInAtMs: auth.token.auth_time * 1000 };
+      return runAction(dependencies, callableName, caller, data).catch(error => {
         throw toHttpsError(error);
-      }),
-    );
+      });
+    });
   }
 
   const callables = {
@@ -48,6 +51,10 @@ export function createFunctions(
       const { status, body } = await handlePlatformRequest(dependencies, request);
       response.status(status).json(body);
     }),
+    eraseDueData: onSchedule(
+      { schedule: 'every 60 minutes', timeoutSeconds: 1800, maxInstances: 1 },
+      () => eraseDueData(dependencies),
+    ),
     runNewJob: onDocumentCreated({ ...JOB_OPTIONS, document: 'jobs/{jobId}', retry: true }, event =>
       processJob(dependencies, event.params.jobId),
     ),

@@ -36,26 +36,29 @@ export function FloatingTabBar({ state, descriptors, navigation }: BottomTabBarP
   }
 
   return (
-    <View style={[styles.bar, { bottom }]}>
-      <View
-        role="tablist"
-        onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
-        style={styles.track}
-      >
-        {trackWidth > 0 && (
-          <Indicator index={state.index} width={trackWidth / state.routes.length} />
-        )}
-        {state.routes.map((route, index) => (
-          <Tab
-            key={route.key}
-            routeName={route.name}
-            options={descriptors[route.key]?.options}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route, index === state.index)}
-          />
-        ))}
+    <>
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View style={[styles.bar, { bottom }]}>
+        <View
+          role="tablist"
+          onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
+          style={styles.track}
+        >
+          {trackWidth > 0 && (
+            <Indicator index={state.index} width={trackWidth / state.routes.length} />
+          )}
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              routeName={route.name}
+              options={descriptors[route.key]?.options}
+              isSelected={index === state.index}
+              onPress={() => selectTab(route, index === state.index)}
+            />
+          ))}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -107,6 +110,14 @@ function Tab({ routeName, options = {}, isSelected, onPress }: TabProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  /** Hides the rows that scroll past below the bar. */
+  backdrop: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     ...elevation.floating,
     position: 'absolute',

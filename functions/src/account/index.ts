@@ -1,5 +1,7 @@
 import type { accountActions } from '../../../contracts/account/actions';
 import type { ActionHandlers } from '../actions/actionHandler';
+import { cancelDeletion } from './deletion/cancelDeletion';
+import { requestDeletion } from './deletion/requestDeletion';
 import { endSession } from './endSession';
 import { registerPushToken } from './registerPushToken';
 import { removeMemberRoute } from './removeMember';
@@ -9,7 +11,9 @@ import { upsertBusinessRoute } from './upsertBusiness';
 import { upsertMemberRoute } from './upsertMember';
 
 export const accountHandlers: ActionHandlers<typeof accountActions> = {
+  cancelDeletion,
   endSession,
+  requestDeletion,
   registerPushToken,
   setOnDuty,
 };

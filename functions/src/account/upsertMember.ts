@@ -7,6 +7,7 @@ import { ALL_ROLES } from '../../../contracts/roles';
 import { PlatformError } from '../platform/platformError';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getUsers, type StoredUser } from './collections';
+import { assertNotErased } from './deletion/tombstones';
 
 const memberSchema = z.object({
   memberId: idSchema,
@@ -62,6 +63,7 @@ export const upsertMemberRoute = definePlatformRoute({
     const { memberId, role, displayName } = member;
     const userRef = getUsers(context).doc(memberId);
     assertSameBusiness((await userRef.get()).data(), businessId);
+    await assertNotErased(context, 'account', memberId);
     await upsertAuthUser(context.auth, member);
 
     await context.firestore.runTransaction(async transaction => {

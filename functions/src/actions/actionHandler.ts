@@ -6,6 +6,8 @@ import type { BusinessContext } from '../dependencies';
 export interface ActionContext extends BusinessContext {
   /** The caller's membership document, read for this request. */
   user: StoredUser;
+  /** When the caller last entered their password. */
+  signedInAtMs: number;
 }
 
 /** Runs after the caller's membership, role and input have been checked. It must be safe to repeat. */

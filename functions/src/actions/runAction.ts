@@ -8,6 +8,12 @@ import type { Dependencies } from '../dependencies';
 import type { ActionContext } from './actionHandler';
 import { actionHandlers } from './actionHandlers';
 
+/** The claims of a verified ID token. */
+export interface Caller {
+  userId: string;
+  signedInAtMs: number;
+}
+
 type UntypedHandler = (input: unknown, context: ActionContext) => Promise<unknown>;
 
 const requestSchema = z.object({ action: z.string().max(100), input: z.unknown() });
@@ -16,14 +22,14 @@ const requestSchema = z.object({ action: z.string().max(100), input: z.unknown()
 export async function runAction(
   dependencies: Dependencies,
   callableName: CallableName,
-  userId: string | undefined,
+  caller: Caller | undefined,
   request: unknown,
 ): Promise<ActionResponse> {
-  if (userId === undefined) {
+  if (!caller) {
     throw new AppError({ code: 'unauthenticated' });
   }
   // An ID token outlives a dismissal by up to an hour, so membership is read on every request.
-  const user = (await getUsers(dependencies).doc(userId).get()).data();
+  const user = (await getUsers(dependencies).doc(caller.userId).get()).data();
   if (!user) {
     throw new AppError({ code: 'not_member' });
   }
@@ -40,7 +46,12 @@ export async function runAction(
   }
 
   const handler = actionHandlers[action as ActionName] as UntypedHandler;
-  const context = { ...dependencies, businessId: user.businessId, user };
+  const context = {
+    ...dependencies,
+    businessId: user.businessId,
+    user,
+    signedInAtMs: caller.signedInAtMs,
+  };
   const output = await handler(parseInput(contract.input, input), context);
   return { output, serverTimeMs: dependencies.clock.getTimeMs() };
 }

@@ -28,8 +28,11 @@ export const replyToCustomerJob: Job<{ conversationId: string; messageId: string
         return thread.requestPerson('passed_to_team', conversation.lastMessagePreview);
       }
 
+      const customerPreview = conversation.lastMessagePreview;
       sendToCustomer(context, thread, { id: replyId, sender: 'ai', text });
       if (handoffEvent) {
+        // The list shows what a waiting customer wrote, not the AI's acknowledgement.
+        conversation.lastMessagePreview = customerPreview;
         thread.requestPerson(handoffEvent, message.text || 'Photo');
       } else {
         conversation.unreadCount = Math.max(0, conversation.unreadCount - 1);

@@ -7,6 +7,7 @@ import { AppError } from '../../../contracts/errors';
 import { idSchema } from '../../../contracts/ids';
 import { parseInput } from '../../../contracts/parseInput';
 import { getBusinesses } from '../account/collections';
+import { assertNotErased } from '../account/deletion/tombstones';
 import { getCollection, getTimestamp } from '../database/documents';
 import type { Dependencies } from '../dependencies';
 import { PlatformError } from './platformError';
@@ -51,6 +52,7 @@ async function runRoute(dependencies: Dependencies, request: PlatformRequest): P
   const [business, record] = await Promise.all([
     getBusinesses(dependencies).doc(businessId).get(),
     recordRef.get(),
+    assertNotErased(dependencies, 'business', businessId),
   ]);
   if (!business.exists && !route.createsBusiness) {
     throw new PlatformError(404, 'unknown_business', `No business has id "${businessId}"`);

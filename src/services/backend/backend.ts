@@ -30,6 +30,8 @@ export interface AuthService {
   /** Resolves to the user id. */
   signIn(email: string, password: string): Promise<string>;
   signOut(): Promise<void>;
+  /** Checks the signed-in user's password and renews the sign-in time of their token. */
+  confirmPassword(password: string): Promise<void>;
   /** Resolves for an unknown address too. */
   sendPasswordReset(email: string): Promise<void>;
   /** Calls `listener` once Auth has loaded, then on each change. */
@@ -49,6 +51,8 @@ export interface Database {
   ): Unsubscribe;
   /** Reads from the server. */
   getDocument<Model>(source: DocumentSource<Model>): Promise<Model | null>;
+  /** Sets fields by dotted path. It fails when the server is unreachable and is never sent later. */
+  updateDocument(path: string, fields: Record<string, string | boolean>): Promise<void>;
   /** Reopens the connection without its backoff delay and restarts each failed listener. */
   reconnect(): Promise<void>;
 }

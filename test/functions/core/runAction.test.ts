@@ -15,7 +15,8 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 function callAccount(userId: string | undefined, request: unknown) {
-  return runAction(shop.context, 'handleAccountAction', userId, request);
+  const caller = userId === undefined ? undefined : { userId, signedInAtMs: 0 };
+  return runAction(shop.context, 'handleAccountAction', caller, request);
 }
 
 it('returns the server time', async () => {

@@ -30,7 +30,12 @@ it.each(Object.keys(inboxActions))(
     };
 
     await expectRefusal(
-      runAction(shop.context, 'handleInboxAction', otherShop.owner.id, { action, input }),
+      runAction(
+        shop.context,
+        'handleInboxAction',
+        { userId: otherShop.owner.id, signedInAtMs: 0 },
+        { action, input },
+      ),
       { code: 'not_found' },
     );
   },

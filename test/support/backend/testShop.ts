@@ -64,7 +64,8 @@ export async function createTestShop(overrides: Partial<BusinessContext> = {}) {
     action: Name,
     input: ActionInput<Name>,
   ) {
-    const { output } = await runAction(context, getCallableName(action), member.id, {
+    const caller = { userId: member.id, signedInAtMs: context.clock.getTimeMs() };
+    const { output } = await runAction(context, getCallableName(action), caller, {
       action,
       input,
     });

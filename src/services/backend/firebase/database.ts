@@ -4,6 +4,7 @@ import {
   enableNetwork,
   getDocFromServer,
   onSnapshot,
+  runTransaction,
   type Firestore,
 } from 'firebase/firestore';
 import type { Database, DocumentSource, Observer, QuerySource } from '../backend';
@@ -50,6 +51,16 @@ export function createDatabase(firestore: Firestore): Database {
       const snapshot = await getDocFromServer(doc(firestore, source.path)).catch(rethrowAsAppError);
       return snapshot.exists() ? toModel<Model>(snapshot) : null;
     },
+
+    // updateDoc would queue the write while offline.
+    updateDocument: (path, fields) =>
+      runTransaction(
+        firestore,
+        async transaction => {
+          transaction.update(doc(firestore, path), fields);
+        },
+        { maxAttempts: 1 },
+      ).catch(rethrowAsAppError),
 
     async reconnect() {
       await disableNetwork(firestore);

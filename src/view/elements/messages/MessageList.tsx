@@ -48,6 +48,7 @@ export function MessageList<Item>({
   return (
     <FlashList
       ref={listRef}
+      tabIndex={0}
       data={rows}
       keyExtractor={row => row.key}
       renderItem={({ item: row }) => (

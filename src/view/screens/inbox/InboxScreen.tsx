@@ -8,6 +8,7 @@ import { GroupedList } from '../../elements/GroupedList';
 import { LoadableView } from '../../elements/LoadableView';
 import { OfflineBanner } from '../../elements/OfflineBanner';
 import { TabScreen } from '../../elements/TabScreen';
+import { DeletionBanner } from '../account/DeletionBanner';
 import { ConversationRow } from './ConversationRow';
 import { CLOCK_INTERVAL_MS } from './labels';
 import { useConversations, type InboxFilter } from './useConversations';
@@ -47,6 +48,7 @@ export function InboxScreen() {
 
   return (
     <TabScreen title="Inbox">
+      <DeletionBanner />
       <OfflineBanner loadable={conversations} />
       <View style={styles.controls}>
         <SearchField

@@ -27,6 +27,11 @@ export function createFakeAuth() {
       setUserId(userId);
       return userId;
     }),
+    async confirmPassword(password: string) {
+      if (password !== PASSWORD) {
+        throw new AppError({ code: 'wrong_credentials' });
+      }
+    },
     signOut: async () => setUserId(null),
     sendPasswordReset: jest.fn(async (_email: string) => {}),
     watchUserId(listener: (userId: string | null) => void) {

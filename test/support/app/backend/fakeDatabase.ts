@@ -59,6 +59,17 @@ export function createFakeDatabase() {
       watch(source.path, () => evaluateQuery(documentsByPath, source) as Model[], observer),
     watchDocument: (source, observer) => watch(source.path, () => readDocument(source), observer),
     getDocument: async source => readDocument(source),
+    async updateDocument(path, fields) {
+      const document = { ...documentsByPath.get(path) };
+      for (const [fieldPath, value] of Object.entries(fields)) {
+        const [name = '', nestedName] = fieldPath.split('.');
+        document[name] = nestedName
+          ? { ...(document[name] as Fields), [nestedName]: value }
+          : value;
+      }
+      documentsByPath.set(path, document);
+      notifyListeners();
+    },
     reconnect: async () => restartableListeners.restartFailed(),
   };
 

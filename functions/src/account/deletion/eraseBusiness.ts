@@ -1,0 +1,25 @@
+import { getBusinessPath } from '../../../../contracts/paths';
+import { deleteMatchingDocuments, deleteTree } from '../../database/deleteData';
+import type { BusinessContext } from '../../dependencies';
+import { getJobs } from '../../jobs/job';
+import { getMembersQuery } from '../collections';
+import { removeMember } from '../removeMember';
+import { syncPushTokenJob } from '../syncPushToken';
+
+/** Removes the business with its members, documents, media and queued work. Safe to repeat. */
+export async function eraseBusiness(context: BusinessContext): Promise<void> {
+  const { businessId, firestore } = context;
+  for (const member of (await getMembersQuery(context).get()).docs) {
+    await removeMember(context, member.id);
+  }
+
+  // A queued job can hold text or write data again. Push tokens must still be unregistered.
+  const jobs = await getJobs(context).where('businessId', '==', businessId).get();
+  await Promise.all(
+    jobs.docs.filter(job => job.data().name !== syncPushTokenJob.name).map(job => job.ref.delete()),
+  );
+  await deleteMatchingDocuments(
+    firestore.collection('platformEvents').where('businessId', '==', businessId),
+  );
+  await deleteTree(context, getBusinessPath(businessId));
+}

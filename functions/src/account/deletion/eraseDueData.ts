@@ -1,0 +1,66 @@
+import * as logger from 'firebase-functions/logger';
+import {
+  DELETION_GRACE_PERIOD_MS,
+  type DeletionScope,
+} from '../../../../contracts/account/deletion';
+import { getTimestamp, listData } from '../../database/documents';
+import type { Dependencies } from '../../dependencies';
+import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
+import { getBusinesses, getUsers } from '../collections';
+import { eraseBusiness } from './eraseBusiness';
+import { eraseUser } from './eraseUser';
+import { getTombstoneRef, getTombstones, type Tombstone } from './tombstones';
+
+/** The transaction orders this against a cancellation: either the request is cleared, or it is final. */
+function createDueTombstones(dependencies: Dependencies): Promise<void> {
+  const cutoff = getTimestamp(dependencies.clock, -DELETION_GRACE_PERIOD_MS);
+  return dependencies.firestore.runTransaction(async transaction => {
+    const users = await transaction.get(
+      getUsers(dependencies).where('deletionRequestedAt', '<=', cutoff),
+    );
+    const businesses = await transaction.get(
+      getBusinesses(dependencies).where('deletionRequestedAt', '<=', cutoff),
+    );
+    const addTombstone = (scope: DeletionScope, subjectId: string, businessId: string) =>
+      transaction.set(getTombstoneRef(dependencies, scope, subjectId), {
+        scope,
+        subjectId,
+        businessId,
+        isComplete: false,
+      });
+
+    listData(users).forEach(user => addTombstone('account', user.id, user.businessId));
+    listData(businesses).forEach(business => addTombstone('business', business.id, business.id));
+  });
+}
+
+async function completeErasure(
+  dependencies: Dependencies,
+  { scope, subjectId, businessId }: Tombstone,
+): Promise<void> {
+  const context = { ...dependencies, businessId };
+  await (scope === 'account' ? eraseUser(context, subjectId) : eraseBusiness(context));
+  await context.firestore.runTransaction(async transaction => {
+    transaction.update(getTombstoneRef(context, scope, subjectId), { isComplete: true });
+    sendPlatformEvent(context, transaction, {
+      id: `erased.${scope}.${subjectId}`,
+      ...(scope === 'account'
+        ? { type: 'member.erased', data: { memberId: subjectId } }
+        : { type: 'business.erased', data: {} }),
+    });
+  });
+}
+
+/** Erases each user and business whose grace period has ended, and resumes interrupted erasures. */
+export async function eraseDueData(dependencies: Dependencies): Promise<void> {
+  await createDueTombstones(dependencies);
+  const tombstones = await getTombstones(dependencies).where('isComplete', '==', false).get();
+  for (const tombstone of listData(tombstones)) {
+    await completeErasure(dependencies, tombstone).catch(error =>
+      logger.error('Erasure failed; the next run resumes it', {
+        ...tombstone,
+        cause: String(error),
+      }),
+    );
+  }
+}

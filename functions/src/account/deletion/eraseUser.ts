@@ -1,0 +1,23 @@
+import { getNotificationsPath } from '../../../../contracts/notifications/models';
+import { getUserPath } from '../../../../contracts/paths';
+import { deleteMatchingDocuments, deleteTree } from '../../database/deleteData';
+import type { BusinessContext } from '../../dependencies';
+import { getJobs } from '../../jobs/job';
+import { getMembersQuery } from '../collections';
+import { removeMember } from '../removeMember';
+
+/** Deletes colleagues' notifications that name or quote the user, sent or still queued. */
+async function eraseAuthoredNotifications(context: BusinessContext, userId: string) {
+  await deleteMatchingDocuments(getJobs(context).where('payload.content.authorId', '==', userId));
+  for (const member of (await getMembersQuery(context).get()).docs) {
+    const notifications = context.firestore.collection(getNotificationsPath(member.id));
+    await deleteMatchingDocuments(notifications.where('authorId', '==', userId));
+  }
+}
+
+/** Removes the user's sign-in, name and private data. Shop records keep the opaque id. Safe to repeat. */
+export async function eraseUser(context: BusinessContext, userId: string): Promise<void> {
+  await removeMember(context, userId);
+  await deleteTree(context, getUserPath(userId));
+  await eraseAuthoredNotifications(context, userId);
+}
