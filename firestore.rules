@@ -57,6 +57,22 @@ service cloud.firestore {
         allow read: if isMember(businessId);
       }
 
+      match /receipts/{receiptId} {
+        allow read: if isManager(businessId);
+      }
+
+      match /bookings/{bookingId} {
+        allow read: if isManager(businessId);
+      }
+
+      match /stockItems/{itemId} {
+        allow read: if isManager(businessId);
+      }
+
+      match /tillApprovals/{approvalId} {
+        allow read: if isManager(businessId);
+      }
+
       match /conversations/{conversationId} {
         allow read: if isMember(businessId);
 

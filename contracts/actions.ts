@@ -2,11 +2,13 @@ import type { z } from 'zod';
 import { accountActions } from './account/actions';
 import type { OutputOf } from './actionContract';
 import { inboxActions } from './inbox/actions';
+import { shopActions } from './shop/actions';
 
 /** Every callable function, with the actions that it serves. Action names are globally unique. */
 export const actionsByCallable = {
   handleAccountAction: accountActions,
   handleInboxAction: inboxActions,
+  handleShopAction: shopActions,
 };
 
 export type CallableName = keyof typeof actionsByCallable;

@@ -43,6 +43,7 @@ export function createFunctions(
   const callables = {
     handleAccountAction: createCallable('handleAccountAction'),
     handleInboxAction: createCallable('handleInboxAction'),
+    handleShopAction: createCallable('handleShopAction'),
   } satisfies Record<CallableName, unknown>;
 
   return {

@@ -5,6 +5,7 @@ import { browserAppState } from './appState';
 import { createBrowserAudioPlayer } from './audioPlayer';
 import { createBrowserAudioRecorder } from './audioRecorder';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserBiometrics } from './biometrics';
 import { createBrowserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { createBrowserNotifier } from './notifier';
@@ -19,6 +20,7 @@ export function createBrowserDevice(): DeviceServices {
     appState: browserAppState,
     audioPlayer: createBrowserAudioPlayer(audioRecorder),
     audioRecorder,
+    biometrics: browserBiometrics,
     connectivity: createBrowserConnectivity(),
     dateTimePicker: BrowserDateTimePicker,
     documentPicker: browserDocumentPicker,

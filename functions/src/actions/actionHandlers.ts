@@ -1,9 +1,11 @@
 import type { ActionName } from '../../../contracts/actions';
 import { accountHandlers } from '../account';
 import { inboxHandlers } from '../inbox';
+import { shopHandlers } from '../shop';
 import type { ActionHandler } from './actionHandler';
 
 export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...accountHandlers,
   ...inboxHandlers,
+  ...shopHandlers,
 };

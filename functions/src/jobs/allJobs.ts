@@ -2,6 +2,7 @@ import { accountJobs } from '../account';
 import { inboxJobs } from '../inbox';
 import { notifyUsersJob } from '../notifications/notifyUsers';
 import { sendPlatformEventJob } from '../platform/sendPlatformEvent';
+import { shopJobs } from '../shop';
 import type { Job } from './job';
 
 export const allJobs: Job<unknown>[] = [
@@ -9,4 +10,5 @@ export const allJobs: Job<unknown>[] = [
   sendPlatformEventJob,
   ...accountJobs,
   ...inboxJobs,
+  ...shopJobs,
 ];

@@ -1,8 +1,10 @@
 import { accountRoutes } from '../account';
 import { inboxRoutes } from '../inbox';
+import { shopRoutes } from '../shop';
 
 /** Every platform route, by the `type` field of the request body. */
 export const platformRoutes = {
   ...accountRoutes,
   ...inboxRoutes,
+  ...shopRoutes,
 };

@@ -2,6 +2,7 @@ import type { AppInfo } from './appInfo';
 import type { AppState } from './appState';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
+import type { Biometrics } from './biometrics';
 import type { Connectivity } from './connectivity';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DocumentPicker } from './documentPicker';
@@ -18,6 +19,7 @@ export interface DeviceServices {
   appState: AppState;
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
+  biometrics: Biometrics;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;

@@ -38,6 +38,25 @@ export async function findItemsBySku(
   return new Map(snapshots.flatMap(listData).map(item => [item.skuKey, item]));
 }
 
+/** Adds the search fields. Throws `sku_taken` if a SKU belongs to another item, stored or in `items`. */
+export async function indexItems(
+  context: BusinessContext,
+  transaction: Transaction,
+  items: readonly StockItem[],
+): Promise<IndexedStockItem[]> {
+  const skus = items.map(item => item.sku);
+  const itemsBySkuKey = await findItemsBySku(context, skus, transaction);
+  return items.map(item => {
+    const indexedItem = { ...item, ...createStockSearchFields(item.name, item.sku) };
+    const existing = itemsBySkuKey.get(indexedItem.skuKey);
+    if (existing && existing.id !== item.id) {
+      throw new AppError({ code: 'sku_taken', sku: item.sku, itemName: existing.name });
+    }
+    itemsBySkuKey.set(indexedItem.skuKey, indexedItem);
+    return indexedItem;
+  });
+}
+
 function generateSku(): string {
   const characters = Array.from({ length: GENERATED_SKU_LENGTH }, () =>
     SKU_ALPHABET.charAt(randomInt(SKU_ALPHABET.length)),
@@ -66,16 +85,8 @@ export async function createStockItems(
     quantityMilli,
     unit,
   }));
-  const skus = items.map(item => item.sku);
-  const itemsBySkuKey = await findItemsBySku(context, skus, transaction);
-  for (const item of items) {
-    const indexedItem = { ...item, ...createStockSearchFields(item.name, item.sku) };
-    const existing = itemsBySkuKey.get(indexedItem.skuKey);
-    if (existing) {
-      throw new AppError({ code: 'sku_taken', sku: item.sku, itemName: existing.name });
-    }
-    itemsBySkuKey.set(indexedItem.skuKey, indexedItem);
-    transaction.create(stockItems.doc(item.id), indexedItem);
+  for (const item of await indexItems(context, transaction, items)) {
+    transaction.create(stockItems.doc(item.id), item);
   }
   return items;
 }

@@ -3,6 +3,7 @@ import { getNativeAppInfo } from './appInfo';
 import { nativeAppState } from './appState';
 import { createNativeAudioPlayer } from './audioPlayer';
 import { createNativeAudioRecorder } from './audioRecorder';
+import { nativeBiometrics } from './biometrics';
 import { createNativeConnectivity } from './connectivity';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFiles } from './files';
@@ -26,6 +27,7 @@ export function createNativeDevice({ reachabilityUrl }: NativeDeviceOptions): De
     appState: nativeAppState,
     audioPlayer: createNativeAudioPlayer(audioRecorder),
     audioRecorder,
+    biometrics: nativeBiometrics,
     connectivity: createNativeConnectivity(reachabilityUrl),
     dateTimePicker: NativeDateTimePicker,
     documentPicker: nativeDocumentPicker,

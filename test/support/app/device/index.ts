@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../../../src/services/device';
 import type { AppInfo } from '../../../../src/services/device/appInfo';
 import { createFakeAudioPlayer, createFakeAudioRecorder } from './audio';
+import { createFakeBiometrics } from './biometrics';
 import { createFakeFiles } from './files';
 import { createFakeForegroundService, createFakeNotifier } from './notifications';
 import { createFakePermissions } from './permissions';
@@ -19,6 +20,7 @@ export function createFakeDevice() {
     appState: createFakeAppState(),
     audioPlayer: createFakeAudioPlayer(audioRecorder),
     audioRecorder,
+    biometrics: createFakeBiometrics(),
     connectivity: createFakeConnectivity(),
     dateTimePicker: FakeDateTimePicker,
     documentPicker: createFakeDocumentPicker(),

@@ -1,0 +1,17 @@
+import { DAY_MS } from './durations';
+
+/** What a calendar and a clock on the wall show. It has no time zone. */
+export interface WallClock {
+  /** YYYY-MM-DD. */
+  date: string;
+  /** HH:mm. */
+  time: string;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function formatWallClock({ date, time }: WallClock): string {
+  return `${date}T${time}`;
+}

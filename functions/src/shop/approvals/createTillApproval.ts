@@ -1,0 +1,87 @@
+import { z } from 'zod';
+import { idSchema } from '../../../../contracts/ids';
+import { getCurrencyDecimals } from '../../../../contracts/money';
+import { APPROVAL_LIFETIME_MS } from '../../../../contracts/shop/approvals';
+import { getUsers } from '../../account/collections';
+import { getTimestamp } from '../../database/documents';
+import { enqueueJob } from '../../jobs/job';
+import { notifyUsers } from '../../notifications/notifyUsers';
+import { PlatformError } from '../../platform/platformError';
+import { definePlatformRoute } from '../../platform/platformRoute';
+import { readBusiness } from '../readBusiness';
+import { amountSchema } from '../schemas';
+import { describeApproval, getTillApprovals, type StoredApproval } from './approvals';
+import { expireTillApprovalJob } from './expireTillApproval';
+
+const requestSchema = z.object({
+  approvalId: idSchema,
+  tillId: idSchema,
+  tillName: z.string().trim().min(1).max(80),
+  requestedBy: idSchema,
+  reason: z.string().trim().max(500).default(''),
+});
+
+function getNotificationTitle({ amountMinor, currency }: StoredApproval, locale: string): string {
+  if (amountMinor === null) {
+    return 'Open the cash drawer?';
+  }
+  const decimals = getCurrencyDecimals(currency);
+  const amount = (amountMinor / 10 ** decimals).toLocaleString(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+  return `Refund ${amount}?`;
+}
+
+export const createTillApprovalRoute = definePlatformRoute({
+  schema: z.discriminatedUnion('type', [
+    requestSchema.extend({ type: z.literal('refund'), amountMinor: amountSchema.positive() }),
+    requestSchema.extend({ type: z.literal('drawer_open') }),
+  ]),
+
+  async handle({ approvalId, ...request }, context) {
+    const [business, requesterSnapshot] = await Promise.all([
+      readBusiness(context),
+      getUsers(context).doc(request.requestedBy).get(),
+    ]);
+    if (!business.tillIds.includes(request.tillId)) {
+      throw new PlatformError(404, 'unknown_till', `No till has id "${request.tillId}"`);
+    }
+    const requester = requesterSnapshot.data();
+    if (requester?.businessId !== context.businessId) {
+      throw new PlatformError(404, 'unknown_member', `No member has id "${request.requestedBy}"`);
+    }
+
+    return context.firestore.runTransaction(async transaction => {
+      const approvalRef = getTillApprovals(context).doc(approvalId);
+      const existing = (await transaction.get(approvalRef)).data();
+      if (existing) {
+        return describeApproval(context, existing);
+      }
+      const approval: StoredApproval = {
+        id: approvalId,
+        amountMinor: null,
+        ...request,
+        currency: business.currency,
+        state: 'pending',
+        createdAt: getTimestamp(context.clock),
+        expiresAt: getTimestamp(context.clock, APPROVAL_LIFETIME_MS),
+        decidedBy: null,
+        decidedAt: null,
+      };
+      transaction.create(approvalRef, approval);
+      enqueueJob(context, transaction, expireTillApprovalJob, { approvalId }, approval.expiresAt);
+      notifyUsers(context, transaction, 'managers', {
+        id: `till_request.${approvalId}`,
+        kind: 'till_request',
+        title: getNotificationTitle(approval, business.locale),
+        body: [requester.displayName, request.tillName, request.reason].filter(Boolean).join(' · '),
+        target: { type: 'tillApproval', id: approvalId },
+        authorId: requester.id,
+      });
+      return describeApproval(context, approval);
+    });
+  },
+});
