@@ -53,6 +53,10 @@ service cloud.firestore {
     match /businesses/{businessId} {
       allow get: if isMember(businessId);
 
+      match /notices/{noticeId} {
+        allow read: if isMember(businessId);
+      }
+
       match /faqs/{faqId} {
         allow read: if isMember(businessId);
       }

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountActions } from './account/actions';
 import type { OutputOf } from './actionContract';
 import { inboxActions } from './inbox/actions';
+import { noticeActions } from './notices/actions';
 import { shopActions } from './shop/actions';
 
 /** Every callable function, with the actions that it serves. Action names are globally unique. */
@@ -9,6 +10,7 @@ export const actionsByCallable = {
   handleAccountAction: accountActions,
   handleInboxAction: inboxActions,
   handleShopAction: shopActions,
+  handleNoticeAction: noticeActions,
 };
 
 export type CallableName = keyof typeof actionsByCallable;

@@ -1,5 +1,6 @@
 import type { AccountErrorDetails } from './account/errors';
 import type { InboxErrorDetails } from './inbox/errors';
+import type { NoticeErrorDetails } from './notices/errors';
 import type { ShopErrorDetails } from './shop/errors';
 
 export interface InputIssue {
@@ -21,7 +22,11 @@ export type CommonErrorDetails =
 
 /** An expected failure: a code and its data. The app turns it into the user's words. */
 export type ErrorDetails =
-  CommonErrorDetails | AccountErrorDetails | InboxErrorDetails | ShopErrorDetails;
+  | CommonErrorDetails
+  | AccountErrorDetails
+  | InboxErrorDetails
+  | ShopErrorDetails
+  | NoticeErrorDetails;
 
 export class AppError extends Error {
   constructor(readonly details: ErrorDetails) {

@@ -1,8 +1,9 @@
 import { provisionShop, seedAccount, type Shop, type ShopIdentity } from './account';
 import { seedInbox } from './inbox';
+import { seedNotices } from './notices';
 
 /** One function per feature. They run in this order. */
-const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [seedAccount, seedInbox];
+const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [seedAccount, seedInbox, seedNotices];
 
 /** Creates Harbour Lane Cafe on a working day, dated relative to now. */
 export async function seedCafe(identity: ShopIdentity): Promise<Shop> {

@@ -44,6 +44,7 @@ export function createFunctions(
     handleAccountAction: createCallable('handleAccountAction'),
     handleInboxAction: createCallable('handleInboxAction'),
     handleShopAction: createCallable('handleShopAction'),
+    handleNoticeAction: createCallable('handleNoticeAction'),
   } satisfies Record<CallableName, unknown>;
 
   return {

@@ -1,5 +1,6 @@
 import { renderAccountScreens } from '../view/screens/account/routes';
 import { renderInboxScreens } from '../view/screens/inbox/routes';
+import { renderNoticeScreens } from '../view/screens/notices/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
 import { useOpenPressedNotification } from './useOpenPressedNotification';
@@ -12,6 +13,7 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {renderAccountScreens()}
       {renderInboxScreens()}
+      {renderNoticeScreens()}
     </Stack.Navigator>
   );
 }

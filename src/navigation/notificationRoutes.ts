@@ -10,6 +10,7 @@ type Route = {
 /** The screen of each target type. `call` is absent: the call feature handles its own presses. */
 const notificationRoutes: Partial<Record<NotificationTarget['type'], (id: string) => Route>> = {
   conversation: id => ({ name: 'Conversation', params: { conversationId: id } }),
+  notice: id => ({ name: 'Notice', params: { noticeId: id } }),
 };
 
 export function getNotificationRoute({ type, id }: NotificationTarget): Route | undefined {

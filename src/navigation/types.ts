@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { AccountStackParams } from '../view/screens/account/routes';
 import type { InboxStackParams } from '../view/screens/inbox/routes';
+import type { NoticeStackParams } from '../view/screens/notices/routes';
 
 export type TabParams = {
   Inbox: undefined;
@@ -19,7 +20,8 @@ export type SignedOutStackParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountStackParams &
-  InboxStackParams;
+  InboxStackParams &
+  NoticeStackParams;
 
 export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
   RootStackParams,

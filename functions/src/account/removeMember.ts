@@ -3,6 +3,7 @@ import { idSchema } from '../../../contracts/ids';
 import type { BusinessContext } from '../dependencies';
 import { releaseConversationsJob } from '../inbox/releaseConversations';
 import { enqueueJob } from '../jobs/job';
+import { removeNoticeRecipientJob } from '../notices/removeNoticeRecipient';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getPushTokens, getUsers } from './collections';
 import { unregisterPushToken } from './syncPushToken';
@@ -20,6 +21,7 @@ export async function removeMember(context: BusinessContext, userId: string): Pr
     pushTokens.forEach(token => unregisterPushToken(context, transaction, token.id));
     transaction.delete(userRef);
     enqueueJob(context, transaction, releaseConversationsJob, { userId });
+    enqueueJob(context, transaction, removeNoticeRecipientJob, { userId });
   });
   await context.firestore.recursiveDelete(userRef);
 }

@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { displayNameSchema, emailSchema } from '../../../contracts/account/models';
 import { idSchema } from '../../../contracts/ids';
 import { ALL_ROLES } from '../../../contracts/roles';
+import { enqueueJob } from '../jobs/job';
+import { removeNoticeRecipientJob } from '../notices/removeNoticeRecipient';
 import { PlatformError } from '../platform/platformError';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getUsers, type StoredUser } from './collections';
@@ -78,6 +80,9 @@ export const upsertMemberRoute = definePlatformRoute({
         deletionRequestedAt: null,
       };
       transaction.set(userRef, { ...newUser, ...existing, role });
+      if (existing?.role === 'staff' && role !== 'staff') {
+        enqueueJob(context, transaction, removeNoticeRecipientJob, { userId: memberId });
+      }
     });
   },
 });

@@ -1,6 +1,7 @@
 import type { ActionName } from '../../../contracts/actions';
 import { accountHandlers } from '../account';
 import { inboxHandlers } from '../inbox';
+import { noticeHandlers } from '../notices';
 import { shopHandlers } from '../shop';
 import type { ActionHandler } from './actionHandler';
 
@@ -8,4 +9,5 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...accountHandlers,
   ...inboxHandlers,
   ...shopHandlers,
+  ...noticeHandlers,
 };

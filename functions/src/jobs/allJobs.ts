@@ -1,5 +1,6 @@
 import { accountJobs } from '../account';
 import { inboxJobs } from '../inbox';
+import { noticeJobs } from '../notices';
 import { notifyUsersJob } from '../notifications/notifyUsers';
 import { sendPlatformEventJob } from '../platform/sendPlatformEvent';
 import { shopJobs } from '../shop';
@@ -11,4 +12,5 @@ export const allJobs: Job<unknown>[] = [
   ...accountJobs,
   ...inboxJobs,
   ...shopJobs,
+  ...noticeJobs,
 ];

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../account';
 import { inboxRoutes } from '../inbox';
+import { noticeRoutes } from '../notices';
 import { shopRoutes } from '../shop';
 
 /** Every platform route, by the `type` field of the request body. */
@@ -7,4 +8,5 @@ export const platformRoutes = {
   ...accountRoutes,
   ...inboxRoutes,
   ...shopRoutes,
+  ...noticeRoutes,
 };

@@ -2,6 +2,7 @@ import type { ErrorDetails } from '../../../contracts/errors';
 import { accountErrorMessages } from './accountErrorMessages';
 import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
+import { noticeErrorMessages } from './noticeErrorMessages';
 import { shopErrorMessages } from './shopErrorMessages';
 
 const errorMessages: ErrorMessages<ErrorDetails> = {
@@ -18,6 +19,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   ...accountErrorMessages,
   ...inboxErrorMessages,
   ...shopErrorMessages,
+  ...noticeErrorMessages,
 };
 
 type UntypedMessage = string | ((details: ErrorDetails) => string) | undefined;

@@ -1,4 +1,5 @@
 import { customerChatPanel } from './inbox/CustomerChatPanel';
+import { tillNoticesPanel } from './notices/TillNoticesPanel';
 import type { Panel } from './panel';
 
-export const allPanels: [Panel, ...Panel[]] = [customerChatPanel];
+export const allPanels: [Panel, ...Panel[]] = [customerChatPanel, tillNoticesPanel];

@@ -11,6 +11,8 @@ import { TabScreen } from '../../elements/TabScreen';
 import { DeletionBanner } from '../account/DeletionBanner';
 import { ConversationRow } from './ConversationRow';
 import { CLOCK_INTERVAL_MS } from './labels';
+import { NotificationPrompt } from './NotificationPrompt';
+import { OnDutyToggle } from './OnDutyToggle';
 import { useConversations, type InboxFilter } from './useConversations';
 import { useWaitingCount } from './useWaitingCount';
 
@@ -47,9 +49,10 @@ export function InboxScreen() {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
 
   return (
-    <TabScreen title="Inbox">
+    <TabScreen title="Inbox" actions={<OnDutyToggle />}>
       <DeletionBanner />
       <OfflineBanner loadable={conversations} />
+      <NotificationPrompt />
       <View style={styles.controls}>
         <SearchField
           placeholder="Search customers"
