@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const typescriptEslint = require('typescript-eslint');
 
 const devImports = {
   group: ['**/dev/**', '**/test/**', '**/e2e/**'],
@@ -34,6 +35,7 @@ const hermesMessage = 'Hermes does not implement this API.';
 module.exports = [
   { ignores: ['build/', 'functions/dist/', 'android/', 'ios/'] },
   ...reactNativeConfig,
+  { files: ['**/*.mts'], languageOptions: { parser: typescriptEslint.parser } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {
