@@ -57,6 +57,10 @@ service cloud.firestore {
         allow read: if isMember(businessId);
       }
 
+      match /callSessions/{callId} {
+        allow read: if isMember(businessId) && request.auth.uid in resource.data.recipientIds;
+      }
+
       match /faqs/{faqId} {
         allow read: if isMember(businessId);
       }

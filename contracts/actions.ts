@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountActions } from './account/actions';
 import type { OutputOf } from './actionContract';
+import { callsActions } from './calls/actions';
 import { inboxActions } from './inbox/actions';
 import { noticeActions } from './notices/actions';
 import { shopActions } from './shop/actions';
@@ -8,6 +9,7 @@ import { shopActions } from './shop/actions';
 /** Every callable function, with the actions that it serves. Action names are globally unique. */
 export const actionsByCallable = {
   handleAccountAction: accountActions,
+  handleCallsAction: callsActions,
   handleInboxAction: inboxActions,
   handleShopAction: shopActions,
   handleNoticeAction: noticeActions,

@@ -1,4 +1,5 @@
 import type { AccountErrorDetails } from './account/errors';
+import type { CallsErrorDetails } from './calls/errors';
 import type { InboxErrorDetails } from './inbox/errors';
 import type { NoticeErrorDetails } from './notices/errors';
 import type { ShopErrorDetails } from './shop/errors';
@@ -24,6 +25,7 @@ export type CommonErrorDetails =
 export type ErrorDetails =
   | CommonErrorDetails
   | AccountErrorDetails
+  | CallsErrorDetails
   | InboxErrorDetails
   | ShopErrorDetails
   | NoticeErrorDetails;

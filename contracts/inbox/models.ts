@@ -28,7 +28,17 @@ export interface Conversation<Time = number> {
 }
 
 export type ConversationEvent =
-  'person_requested' | 'passed_to_team' | 'taken_over' | 'transferred' | 'handed_back' | 'closed';
+  | 'person_requested'
+  | 'passed_to_team'
+  | 'taken_over'
+  | 'transferred'
+  | 'handed_back'
+  | 'closed'
+  | 'call_escalated'
+  | 'call_answered'
+  | 'call_ended'
+  | 'call_missed'
+  | 'call_dropped';
 
 /** One entry of a thread. An entry whose `sender` is `system` has an `event` and is never delivered. */
 export interface Message<Time = number> {

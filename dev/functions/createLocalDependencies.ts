@@ -4,6 +4,7 @@ import { systemClock } from '../../functions/src/adapters/systemClock';
 import { createWebhookPlatformGateway } from '../../functions/src/adapters/webhookPlatformGateway';
 import { createWebhookPushGateway } from '../../functions/src/adapters/webhookPushGateway';
 import { createFaqMatcher } from '../../functions/src/ai/faq/createFaqMatcher';
+import { parseTurnSettings } from '../../functions/src/calls/turnSettings';
 import { createFirestore } from '../../functions/src/database/createFirestore';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { processJob } from '../../functions/src/jobs/processJob';
@@ -34,6 +35,7 @@ export function createLocalDependencies(): Dependencies {
     platformGateway: createWebhookPlatformGateway(webhookEndpoint),
     pushGateway: createWebhookPushGateway(webhookEndpoint),
     taskScheduler: createTimerTaskScheduler(jobId => processJob(dependencies, jobId)),
+    turn: parseTurnSettings(process.env),
   };
   return dependencies;
 }

@@ -42,6 +42,7 @@ export function createFunctions(
 
   const callables = {
     handleAccountAction: createCallable('handleAccountAction'),
+    handleCallsAction: createCallable('handleCallsAction', { minInstances }),
     handleInboxAction: createCallable('handleInboxAction'),
     handleShopAction: createCallable('handleShopAction'),
     handleNoticeAction: createCallable('handleNoticeAction'),

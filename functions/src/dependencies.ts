@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { TurnSettings } from './calls/iceServers';
 import type { Clock } from './ports/clock';
 import type { FaqMatcher } from './ports/faqMatcher';
 import type { MediaStore } from './ports/mediaStore';
@@ -19,6 +20,8 @@ export interface Dependencies {
   platformGateway: PlatformGateway;
   pushGateway: PushGateway;
   taskScheduler: TaskScheduler;
+  /** Without it, a call connects only if the phone can reach the platform's peer directly. */
+  turn?: TurnSettings;
 }
 
 /** The context of any work that is done for one business. */

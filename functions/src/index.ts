@@ -7,6 +7,7 @@ import { createTaskQueueScheduler } from './adapters/taskQueueScheduler';
 import { createWebhookPlatformGateway } from './adapters/webhookPlatformGateway';
 import { createWebhookPushGateway } from './adapters/webhookPushGateway';
 import { createFaqMatcher } from './ai/faq/createFaqMatcher';
+import { parseTurnSettings } from './calls/turnSettings';
 import { createFunctions } from './createFunctions';
 import { createFirestore } from './database/createFirestore';
 import type { Dependencies } from './dependencies';
@@ -37,11 +38,12 @@ function createDependencies(): Dependencies {
     platformGateway: createWebhookPlatformGateway({ url: settings.PLATFORM_WEBHOOK_URL, secret }),
     pushGateway: createWebhookPushGateway({ url: settings.PUSH_WEBHOOK_URL, secret }),
     taskScheduler: createTaskQueueScheduler(region.value()),
+    turn: parseTurnSettings(process.env),
   };
 }
 
 module.exports = createFunctions(createDependencies, {
   region,
   minInstances,
-  secrets: SECRET_NAMES,
+  secrets: [...SECRET_NAMES, 'TURN_SECRET'],
 });

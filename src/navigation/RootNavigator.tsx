@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { Screen, useTheme } from '../design-system';
 import { useAppSelector } from '../shared/redux/hooks';
+import { CallLayer } from '../view/screens/calls/CallLayer';
 import { navigationRef } from './navigationRef';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
@@ -25,7 +26,13 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {session ? <SignedInStack /> : <SignedOutStack />}
+      {session ? (
+        <CallLayer>
+          <SignedInStack />
+        </CallLayer>
+      ) : (
+        <SignedOutStack />
+      )}
     </NavigationContainer>
   );
 }

@@ -6,11 +6,13 @@ import { createBrowserAudioPlayer } from './audioPlayer';
 import { createBrowserAudioRecorder } from './audioRecorder';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserBiometrics } from './biometrics';
+import { createBrowserCallAudio } from './callAudio';
 import { createBrowserConnectivity } from './connectivity';
 import { browserFiles } from './files';
 import { createBrowserNotifier } from './notifier';
 import { browserPermissions } from './permissions';
 import { browserDocumentPicker, browserImagePicker } from './pickers';
+import { browserWebRtc } from './webRtc';
 
 /** Creates the preview's stand-ins for the phone. controls.ts lists what an e2e test can simulate. */
 export function createBrowserDevice(): DeviceServices {
@@ -21,6 +23,7 @@ export function createBrowserDevice(): DeviceServices {
     audioPlayer: createBrowserAudioPlayer(audioRecorder),
     audioRecorder,
     biometrics: browserBiometrics,
+    callAudio: createBrowserCallAudio(),
     connectivity: createBrowserConnectivity(),
     dateTimePicker: BrowserDateTimePicker,
     documentPicker: browserDocumentPicker,
@@ -30,5 +33,6 @@ export function createBrowserDevice(): DeviceServices {
     notifier: createBrowserNotifier(),
     permissions: browserPermissions,
     storage: createNativeStorage(),
+    webRtc: browserWebRtc,
   };
 }

@@ -1,4 +1,6 @@
 import type { ActionHandler } from '../actions/actionHandler';
+import { releaseCallsJob } from '../calls/releaseCalls';
+import { enqueueJob } from '../jobs/job';
 import { getPushTokens, getUsers } from './collections';
 import { unregisterPushToken } from './syncPushToken';
 
@@ -10,4 +12,5 @@ export const endSession: ActionHandler<'endSession'> = ({ pushToken }, context) 
       unregisterPushToken(context, transaction, pushToken);
     }
     transaction.update(getUsers(context).doc(context.user.id), { onDuty: false });
+    enqueueJob(context, transaction, releaseCallsJob, { userId: context.user.id });
   });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../../contracts/ids';
+import { releaseCallsJob } from '../calls/releaseCalls';
 import type { BusinessContext } from '../dependencies';
 import { releaseConversationsJob } from '../inbox/releaseConversations';
 import { enqueueJob } from '../jobs/job';
@@ -20,6 +21,7 @@ export async function removeMember(context: BusinessContext, userId: string): Pr
     const pushTokens = await transaction.get(getPushTokens(context).where('userId', '==', userId));
     pushTokens.forEach(token => unregisterPushToken(context, transaction, token.id));
     transaction.delete(userRef);
+    enqueueJob(context, transaction, releaseCallsJob, { userId });
     enqueueJob(context, transaction, releaseConversationsJob, { userId });
     enqueueJob(context, transaction, removeNoticeRecipientJob, { userId });
   });

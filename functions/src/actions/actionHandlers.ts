@@ -1,5 +1,6 @@
 import type { ActionName } from '../../../contracts/actions';
 import { accountHandlers } from '../account';
+import { callsHandlers } from '../calls';
 import { inboxHandlers } from '../inbox';
 import { noticeHandlers } from '../notices';
 import { shopHandlers } from '../shop';
@@ -7,6 +8,7 @@ import type { ActionHandler } from './actionHandler';
 
 export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...accountHandlers,
+  ...callsHandlers,
   ...inboxHandlers,
   ...shopHandlers,
   ...noticeHandlers,

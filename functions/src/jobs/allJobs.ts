@@ -1,4 +1,5 @@
 import { accountJobs } from '../account';
+import { callsJobs } from '../calls';
 import { inboxJobs } from '../inbox';
 import { noticeJobs } from '../notices';
 import { notifyUsersJob } from '../notifications/notifyUsers';
@@ -10,6 +11,7 @@ export const allJobs: Job<unknown>[] = [
   notifyUsersJob,
   sendPlatformEventJob,
   ...accountJobs,
+  ...callsJobs,
   ...inboxJobs,
   ...shopJobs,
   ...noticeJobs,

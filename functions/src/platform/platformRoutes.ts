@@ -1,4 +1,5 @@
 import { accountRoutes } from '../account';
+import { callsRoutes } from '../calls';
 import { inboxRoutes } from '../inbox';
 import { noticeRoutes } from '../notices';
 import { shopRoutes } from '../shop';
@@ -6,6 +7,7 @@ import { shopRoutes } from '../shop';
 /** Every platform route, by the `type` field of the request body. */
 export const platformRoutes = {
   ...accountRoutes,
+  ...callsRoutes,
   ...inboxRoutes,
   ...shopRoutes,
   ...noticeRoutes,

@@ -3,6 +3,7 @@ import type { AppState } from './appState';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioRecorder } from './audioRecorder';
 import type { Biometrics } from './biometrics';
+import type { CallAudio } from './callAudio';
 import type { Connectivity } from './connectivity';
 import type { DateTimePicker } from './dateTimePicker';
 import type { DocumentPicker } from './documentPicker';
@@ -12,6 +13,7 @@ import type { ImagePicker } from './imagePicker';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
 import type { KeyValueStorage } from './storage';
+import type { WebRtc } from './webRtc';
 
 /** Every capability of the phone that the app uses. An entry point supplies the implementation. */
 export interface DeviceServices {
@@ -20,6 +22,7 @@ export interface DeviceServices {
   audioPlayer: AudioPlayer;
   audioRecorder: AudioRecorder;
   biometrics: Biometrics;
+  callAudio: CallAudio;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;
   documentPicker: DocumentPicker;
@@ -29,4 +32,5 @@ export interface DeviceServices {
   notifier: Notifier;
   permissions: Permissions;
   storage: KeyValueStorage;
+  webRtc: WebRtc;
 }

@@ -1,5 +1,6 @@
 import type { ErrorDetails } from '../../../contracts/errors';
 import { accountErrorMessages } from './accountErrorMessages';
+import { callsErrorMessages } from './callsErrorMessages';
 import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
 import { noticeErrorMessages } from './noticeErrorMessages';
@@ -17,6 +18,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   upload_refused: 'The upload was refused. Try again, or choose another file.',
   upload_failed: "The upload didn't finish. Try again.",
   ...accountErrorMessages,
+  ...callsErrorMessages,
   ...inboxErrorMessages,
   ...shopErrorMessages,
   ...noticeErrorMessages,

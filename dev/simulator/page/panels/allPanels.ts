@@ -1,5 +1,10 @@
+import { customerCallPanel } from './calls/CustomerCallPanel';
 import { customerChatPanel } from './inbox/CustomerChatPanel';
 import { tillNoticesPanel } from './notices/TillNoticesPanel';
 import type { Panel } from './panel';
 
-export const allPanels: [Panel, ...Panel[]] = [customerChatPanel, tillNoticesPanel];
+export const allPanels: [Panel, ...Panel[]] = [
+  customerChatPanel,
+  customerCallPanel,
+  tillNoticesPanel,
+];

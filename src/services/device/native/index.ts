@@ -4,6 +4,7 @@ import { nativeAppState } from './appState';
 import { createNativeAudioPlayer } from './audioPlayer';
 import { createNativeAudioRecorder } from './audioRecorder';
 import { nativeBiometrics } from './biometrics';
+import { nativeCallAudio } from './callAudio';
 import { createNativeConnectivity } from './connectivity';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFiles } from './files';
@@ -13,6 +14,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNativeNotifier } from './notifier';
 import { createNativePermissions } from './permissions';
 import { createNativeStorage } from './storage';
+import { nativeWebRtc } from './webRtc';
 
 export interface NativeDeviceOptions {
   /** A URL of Tillside's backend that answers HEAD with status 204. */
@@ -28,6 +30,7 @@ export function createNativeDevice({ reachabilityUrl }: NativeDeviceOptions): De
     audioPlayer: createNativeAudioPlayer(audioRecorder),
     audioRecorder,
     biometrics: nativeBiometrics,
+    callAudio: nativeCallAudio,
     connectivity: createNativeConnectivity(reachabilityUrl),
     dateTimePicker: NativeDateTimePicker,
     documentPicker: nativeDocumentPicker,
@@ -37,5 +40,6 @@ export function createNativeDevice({ reachabilityUrl }: NativeDeviceOptions): De
     notifier: createNativeNotifier(),
     permissions: createNativePermissions(),
     storage: createNativeStorage(),
+    webRtc: nativeWebRtc,
   };
 }

@@ -1,3 +1,5 @@
+import { runCalls } from '../calls/runCalls';
+import { runDutyService } from '../calls/runDutyService';
 import { draftsRestored, type Drafts } from '../draftsSlice';
 import { watchNotifications } from '../notifications/watchNotifications';
 import { persistUserState } from './persistUserState';
@@ -9,5 +11,7 @@ export const sessionTasks: SessionTask[] = [
   watchMembership,
   registerPushToken,
   watchNotifications,
+  runCalls,
+  runDutyService,
   persistUserState<Drafts>('drafts', state => state.drafts, draftsRestored),
 ];

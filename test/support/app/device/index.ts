@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../../../src/services/device';
 import type { AppInfo } from '../../../../src/services/device/appInfo';
 import { createFakeAudioPlayer, createFakeAudioRecorder } from './audio';
 import { createFakeBiometrics } from './biometrics';
+import { createFakeCallAudio, createFakeWebRtc } from './calls';
 import { createFakeFiles } from './files';
 import { createFakeForegroundService, createFakeNotifier } from './notifications';
 import { createFakePermissions } from './permissions';
@@ -21,6 +22,7 @@ export function createFakeDevice() {
     audioPlayer: createFakeAudioPlayer(audioRecorder),
     audioRecorder,
     biometrics: createFakeBiometrics(),
+    callAudio: createFakeCallAudio(),
     connectivity: createFakeConnectivity(),
     dateTimePicker: FakeDateTimePicker,
     documentPicker: createFakeDocumentPicker(),
@@ -30,5 +32,6 @@ export function createFakeDevice() {
     notifier: createFakeNotifier(),
     permissions: createFakePermissions(),
     storage: createFakeStorage(),
+    webRtc: createFakeWebRtc(),
   } satisfies DeviceServices;
 }

@@ -1,0 +1,42 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconButton, spacing } from '../../../design-system';
+
+const BUTTON_SIZE = 76;
+
+interface CallControlProps {
+  label: string;
+  icon: LucideIcon;
+  variant?: 'danger' | 'success';
+  /** Makes the control a switch. */
+  isOn?: boolean;
+  onPress(): void;
+}
+
+export function CallControl({ label, icon, variant, isOn, onPress }: CallControlProps) {
+  return (
+    <View style={styles.control}>
+      <IconButton
+        {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
+        label={label}
+        icon={icon}
+        variant={variant ?? (isOn ? 'gold' : 'hero')}
+        size={BUTTON_SIZE}
+        onPress={onPress}
+      />
+      <AppText aria-hidden color="onHero" align="center">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function CallControls({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  control: { flex: 1, alignItems: 'center', gap: spacing.sm },
+});
