@@ -5,6 +5,9 @@ import type { EvalTask } from './evalTask';
 const TASK_LOADERS: Record<string, () => Promise<EvalTask>> = {
   questions: async () => (await import('./tasks/questions')).questionsTask,
   handoff: async () => (await import('./tasks/handoff')).handoffTask,
+  'delivery-notes': async () => (await import('./tasks/lineItems')).deliveryNotesTask,
+  receipts: async () => (await import('./tasks/lineItems')).receiptsTask,
+  handwriting: async () => (await import('./tasks/handwriting')).handwritingTask,
 };
 
 async function runEval(): Promise<void> {

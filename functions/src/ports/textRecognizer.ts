@@ -6,11 +6,18 @@ export interface Box {
   bottom: number;
 }
 
+export interface Reading {
+  text: string;
+  probability: number;
+}
+
 export interface RecognizedWord {
   text: string;
   box: Box;
   /** The probability of the least certain character, from 0 to 1. */
   confidence: number;
+  /** The texts that an ambiguous word could be, most probable first. */
+  readings?: Reading[];
 }
 
 export interface RecognizedPage {

@@ -1,0 +1,103 @@
+import type { LineItem } from '../lineItem';
+import { type DecimalMark, isNegative } from '../numbers';
+import { findConsistentValues, type LineFigures, reconcileFigures } from '../reconcile';
+import { getRowKind } from '../rowKind';
+import { isName, toLineItem } from '../toLineItem';
+import { getLineHeight, getRowY, joinText, type Words } from '../words';
+import { assignColumns, type ColumnIndexes, getCell, readFigures } from './assignColumns';
+import { attachWrappedRows, type TableRow } from './attachWrappedRows';
+import type { Header } from './findHeader';
+import { readQuantityCell } from './readCells';
+import { repairSkus } from './repairSkus';
+import { type Cells, splitColumns } from './splitColumns';
+
+interface BodyRow extends TableRow {
+  figures: LineFigures;
+  isCredit: boolean;
+}
+
+/** A greater distance between two rows, in line heights, ends the table. */
+const MAX_ROW_DISTANCE = 5;
+const FOOTER =
+  /^(received (by|in)|signed|signature|print name|checked by|driver|thank you|page \d|terms|payment|bank|please|registered)\b/i;
+
+/** Reads the rows below header. Returns no lines if no column holds names or none quantities. */
+export function parseTable(
+  pageRows: Words[],
+  header: Header,
+  decimalMark: DecimalMark,
+): LineItem[] {
+  const rows = pageRows.slice(header.bodyIndex);
+  const endIndex = findEndIndex(rows);
+  const isFigureRow = (row: Words, index: number) =>
+    index < endIndex &&
+    row.length > 1 &&
+    row.some(({ text }) => /^\W?[\d.,]+$/.test(text)) &&
+    getRowKind(joinText(row)) === 'item';
+  const cellRows = splitColumns(rows, header.headings, rows.filter(isFigureRow));
+  const figureCellRows = cellRows.filter(
+    (cells, index) =>
+      isFigureRow(cells.flat(), index) && cells.filter(cell => cell.length > 0).length > 1,
+  );
+  const columns = assignColumns(header.headings, figureCellRows, decimalMark);
+  if (columns.name === undefined || columns.quantity === undefined) {
+    return [];
+  }
+  const bodyRows = cellRows
+    .map(cells => toBodyRow(cells, columns, decimalMark))
+    .filter((row, index) => index < endIndex || isUnmistakableItem(row));
+  return repairSkus(attachWrappedRows(bodyRows).flatMap(toLineItems));
+}
+
+/** Returns the index of the first row that follows the items. */
+function findEndIndex(rows: Words[]): number {
+  const index = rows.findIndex((row, rowIndex) => {
+    const distance = getRowY(row) - getRowY(rows[rowIndex - 1] ?? row);
+    const isSum = ['subtotal', 'total'].includes(getRowKind(joinText(row)));
+    return (
+      (rowIndex > 0 && isSum) ||
+      FOOTER.test(joinText(row)) ||
+      distance > MAX_ROW_DISTANCE * getLineHeight(row)
+    );
+  });
+  return index < 0 ? rows.length : index;
+}
+
+function toBodyRow(cells: Cells, columns: ColumnIndexes, decimalMark: DecimalMark): BodyRow {
+  const figures = readFigures(cells, columns, decimalMark);
+  const ordered = readQuantityCell(getCell(cells, columns.ordered), decimalMark);
+  const quantity = figures.quantity ?? (ordered && { ...ordered, isCertain: false });
+  const [name, sku] = [getCell(cells, columns.name), getCell(cells, columns.sku)];
+  const isCoded = /\d/.test(joinText(sku)) && sku.length === 1 && isName(name);
+  return {
+    words: cells.flat(),
+    name,
+    sku,
+    figures: { ...figures, quantity },
+    hasFigures:
+      Boolean(quantity ?? figures.unitCost ?? figures.lineTotal) ||
+      (isCoded && !columns.unitCost && !columns.lineTotal),
+    isCredit: [columns.quantity, columns.lineTotal].some(index =>
+      isNegative(joinText(getCell(cells, index))),
+    ),
+  };
+}
+
+/** Items can resume after the subtotal of a section, but so can an address or a tax table. */
+function isUnmistakableItem({ name, sku, figures }: BodyRow): boolean {
+  const isCoded =
+    sku.length === 1 && /\d/.test(joinText(sku)) && figures.quantity?.isCertain === true;
+  return isName(name) && (isCoded || findConsistentValues(figures) !== undefined);
+}
+
+/** Returns the one line of an item's rows, or none if it is a charge, a credit or not delivered. */
+function toLineItems(rows: BodyRow[]): LineItem[] {
+  const figureRow = rows.find(row => row.hasFigures);
+  const name = rows.flatMap(row => row.name);
+  const sku = rows.flatMap(row => row.sku);
+  if (!figureRow || figureRow.isCredit || !isName(name) || getRowKind(joinText(name)) !== 'item') {
+    return [];
+  }
+  const values = reconcileFigures(figureRow.figures);
+  return values.quantity > 0 ? [toLineItem(name, sku, values)] : [];
+}

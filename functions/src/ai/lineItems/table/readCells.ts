@@ -1,0 +1,44 @@
+import { type DecimalMark, type Figure, isAmount, readNumericCell } from '../numbers';
+import { joinText, mergeWords, splitWords, type Words } from '../words';
+
+/** A dash or a word that a supplier prints in place of a zero quantity. */
+const NONE_DELIVERED = /^(-+|nil|none|n\/a|o\/s|oos|out of stock|to follow|b\/o)$/i;
+const ZERO: Figure = { values: [0], alternativeValues: [], isCertain: true };
+/** The number in "12", "x12", "12x", "2.5kg" or "3cs". */
+const COUNT = /^[xX]?(\d[\d.,]*)(?:[a-zA-Z]{1,7}\.?)?$/;
+/** A space groups thousands in "1 250,00". */
+const GROUPED_NUMBER = /^\D?\d{1,3} \d{3}(?:[.,]\d+)?$/;
+
+export function readQuantityCell(cell: Words, decimalMark: DecimalMark): Figure | undefined {
+  const words = joinThousands(cell);
+  if (NONE_DELIVERED.test(joinText(cell)) && words.every(({ confidence }) => confidence > 0.6)) {
+    return ZERO;
+  }
+  const word =
+    words.find(({ text }) => COUNT.test(text)) ??
+    words.find(({ text }) => text.length <= 2 || /\d/.test(text));
+  if (!word) {
+    return undefined;
+  }
+  const text = /^\d+[Oo]+$/.test(word.text) ? word.text : word.text.replace(COUNT, '$1');
+  return readNumericCell({ ...word, text }, decimalMark);
+}
+
+export function readAmountCell(cell: Words, decimalMark: DecimalMark): Figure | undefined {
+  const words = joinThousands(cell);
+  const word =
+    words.findLast(({ text }) => isAmount(text)) ?? words.find(({ text }) => /\d/.test(text));
+  return word && readNumericCell(word, decimalMark);
+}
+
+/** Returns the share from 0 to 1 that a cell such as "10%" or "12.5" stands for. */
+export function readPercentageCell(cell: Words): number | undefined {
+  const percentage = parseFloat(joinText(cell).replace(',', '.'));
+  return percentage > 0 && percentage < 100 ? percentage / 100 : undefined;
+}
+
+function joinThousands(cell: Words): Words {
+  return splitWords(cell, (word, next) => !GROUPED_NUMBER.test(joinText([word, next]))).map(
+    mergeWords,
+  );
+}
