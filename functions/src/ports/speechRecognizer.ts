@@ -12,7 +12,14 @@ export class UnreadableAudioError extends Error {
   }
 }
 
+export interface RecognitionOptions {
+  /** The position in the file at which to start. Word times are relative to it. */
+  offsetMs?: number;
+  /** Called after each minute of audio. */
+  onProgress?(recognizedMs: number): Promise<void>;
+}
+
 export interface SpeechRecognizer {
-  /** Resolves to the words of one audio file, in order. Rejects with UnreadableAudioError. */
-  recognizeSpeech(audio: Buffer): Promise<RecognizedWord[]>;
+  /** Resolves to the words in up to MAX_PART_DURATION_MS of `audio`. Rejects with UnreadableAudioError. */
+  recognizeSpeech(audio: Buffer, options?: RecognitionOptions): Promise<RecognizedWord[]>;
 }

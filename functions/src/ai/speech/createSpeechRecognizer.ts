@@ -6,11 +6,11 @@ import type { RecognizePcm } from './loadVoskEngine';
 export function createSpeechRecognizer(modelPath: string): SpeechRecognizer {
   let recognizePcm: RecognizePcm | undefined;
   return {
-    async recognizeSpeech(audio) {
-      const pcm = await decodeAudio(audio);
+    async recognizeSpeech(audio, { offsetMs = 0, onProgress } = {}) {
+      const pcm = await decodeAudio(audio, offsetMs);
       const { loadVoskEngine } = await import('./loadVoskEngine');
       recognizePcm ??= loadVoskEngine(modelPath);
-      return recognizePcm(pcm);
+      return recognizePcm(pcm, onProgress);
     },
   };
 }

@@ -4,13 +4,13 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { MINUTE_MS, SECOND_MS } from '../../../../contracts/durations';
-import { MAX_SEGMENT_DURATION_MS } from '../../../../contracts/pocket/minutes/limits';
+import { MAX_PART_DURATION_MS } from '../../../../contracts/pocket/minutes/limits';
 import { UnreadableAudioError } from '../../ports/speechRecognizer';
 
 export const SAMPLE_RATE_HZ = 16000;
 export const PCM_BYTES_PER_SEC = 2 * SAMPLE_RATE_HZ;
 
-const MAX_DURATION_SEC = MAX_SEGMENT_DURATION_MS / SECOND_MS;
+const MAX_DURATION_SEC = MAX_PART_DURATION_MS / SECOND_MS;
 
 /** The whitelists exclude playlists and concat scripts, which would open other files or URLs. */
 const INPUT_OPTIONS = [
@@ -27,16 +27,17 @@ const OUTPUT_OPTIONS = [
   ['-f', 's16le'],
 ].flat();
 
-/** Returns up to MAX_SEGMENT_DURATION_MS of `audio` as 16-bit mono PCM at SAMPLE_RATE_HZ. */
-export async function decodeAudio(audio: Buffer): Promise<Buffer> {
+/** Returns up to MAX_PART_DURATION_MS of `audio` from `offsetMs`, as 16-bit mono PCM at SAMPLE_RATE_HZ. */
+export async function decodeAudio(audio: Buffer, offsetMs: number): Promise<Buffer> {
   // A pipe does not work: MPEG-4 has its index at the end, so ffmpeg must seek.
   const directory = await mkdtemp(path.join(tmpdir(), 'speech-'));
   const inputPath = path.join(directory, 'input');
+  const input = [...INPUT_OPTIONS, '-ss', String(offsetMs / SECOND_MS), '-i', inputPath];
   try {
     await writeFile(inputPath, audio);
     const { stdout } = await promisify(execFile)(
       'ffmpeg',
-      ['-nostdin', '-v', 'error', ...INPUT_OPTIONS, '-i', inputPath, ...OUTPUT_OPTIONS, 'pipe:1'],
+      ['-nostdin', '-v', 'error', ...input, ...OUTPUT_OPTIONS, 'pipe:1'],
       {
         encoding: 'buffer',
         maxBuffer: (MAX_DURATION_SEC + 1) * PCM_BYTES_PER_SEC,

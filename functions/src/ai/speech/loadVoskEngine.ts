@@ -1,13 +1,14 @@
 import { SECOND_MS } from '../../../../contracts/durations';
-import type { RecognizedWord } from '../../ports/speechRecognizer';
+import type { RecognitionOptions, RecognizedWord } from '../../ports/speechRecognizer';
 import { PCM_BYTES_PER_SEC, SAMPLE_RATE_HZ } from './decodeAudio';
 import { loadVoskLibrary } from './voskLibrary';
 
 /** Vosk looks for the end of an utterance once per chunk. */
 const CHUNK_BYTE_COUNT = PCM_BYTES_PER_SEC / 5;
+const PROGRESS_BYTE_COUNT = 60 * PCM_BYTES_PER_SEC;
 const WARNING_LOG_LEVEL = -1;
 
-export type RecognizePcm = (pcm: Buffer) => Promise<RecognizedWord[]>;
+export type RecognizePcm = (pcm: Buffer, onProgress: RecognitionOptions['onProgress']) => Promise<RecognizedWord[]>;
 
 interface VoskResult {
   result?: { word: string; start: number; end: number }[];
@@ -31,12 +32,15 @@ export function loadVoskEngine(modelPath: string): RecognizePcm {
     throw new Error(`modelPath must be the directory of a Vosk model, received ${modelPath}`);
   }
 
-  return async pcm => {
+  return async (pcm, onProgress) => {
     const recognizer = vosk.createRecognizer(model, SAMPLE_RATE_HZ);
     try {
       vosk.setWordTimes(recognizer, 1);
       const words: RecognizedWord[] = [];
       for (let offset = 0; offset < pcm.length; offset += CHUNK_BYTE_COUNT) {
+        if (offset > 0 && offset % PROGRESS_BYTE_COUNT === 0) {
+          await onProgress?.((offset / PCM_BYTES_PER_SEC) * SECOND_MS);
+        }
         const chunk = pcm.subarray(offset, offset + CHUNK_BYTE_COUNT);
         const status = await vosk.acceptWaveform(recognizer, chunk, chunk.length);
         if (status < 0) {

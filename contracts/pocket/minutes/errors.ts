@@ -1,0 +1,1 @@
+export type MinutesErrorDetails = { code: 'minutes_processing' } | { code: 'recording_missing' };

@@ -1,0 +1,29 @@
+import type { RecognizedWord, SpeechRecognizer } from '../../functions/src/ports/speechRecognizer';
+
+const WORD_DURATION_MS = 300;
+const SENTENCE_PAUSE_MS = 800;
+
+const SAMPLE_SENTENCES = [
+  'this is a sample transcript because no speech model is installed',
+  'the spring menu starts in march and saturday mornings are short of staff',
+  'we agreed to double the milk order',
+  'ben can you call the dairy by wednesday',
+];
+
+/** Returns the words of `sentences` at an even pace, with a pause after each sentence. */
+export function createTimedWords(sentences: string[]): RecognizedWord[] {
+  let timeMs = 0;
+  return sentences.flatMap(sentence => {
+    const words = sentence.split(' ').map(text => {
+      timeMs += WORD_DURATION_MS;
+      return { text, startMs: timeMs - WORD_DURATION_MS, endMs: timeMs };
+    });
+    timeMs += SENTENCE_PAUSE_MS;
+    return words;
+  });
+}
+
+/** Stands in for the engine on a machine without the speech model. It ignores the audio. */
+export const sampleSpeechRecognizer: SpeechRecognizer = {
+  recognizeSpeech: async () => createTimedWords(SAMPLE_SENTENCES),
+};

@@ -1,0 +1,80 @@
+import {
+  MAX_ITEM_COUNT,
+  MAX_ITEM_LENGTH,
+  MAX_SUMMARY_LENGTH,
+} from '../../../../contracts/pocket/minutes/limits';
+import type {
+  Decision,
+  MinutesContent,
+  TranscriptLine,
+} from '../../../../contracts/pocket/minutes/models';
+import { truncateText } from '../../database/truncateText';
+import { draftActionPoints } from './draftActionPoints';
+import { findDecision } from './findDecision';
+import { formatSentence } from './formatSentence';
+import type { Member } from './matchName';
+import { selectSummaryLines } from './selectSummaryLines';
+import { removeOpeningWords, splitWords } from './vocabulary';
+
+export interface MeetingContext {
+  members: Member[];
+  bookmarksMs: number[];
+  startedAtMs: number;
+  timeZone: string;
+}
+
+function getLineWords(line: TranscriptLine): string[] {
+  return removeOpeningWords(splitWords(line.text));
+}
+
+/** Keeps the first of items with equal keys, applies the limits and sorts by position. */
+function normalizeItems<Item extends Decision>(items: Item[], getKey: (item: Item) => string) {
+  const keys = items.map(getKey);
+  return items
+    .filter((item, index) => keys.indexOf(getKey(item)) === index)
+    .slice(0, MAX_ITEM_COUNT)
+    .map(item => ({ ...item, text: truncateText(item.text, MAX_ITEM_LENGTH) }))
+    .sort((a, b) => (a.positionMs ?? 0) - (b.positionMs ?? 0));
+}
+
+function draftDecisions(lines: TranscriptLine[], members: Member[]): Decision[] {
+  return lines.flatMap(line => {
+    const words = findDecision(getLineWords(line));
+    const id = `decision-${line.startMs}`;
+    return words ? [{ id, text: formatSentence(words, members), positionMs: line.startMs }] : [];
+  });
+}
+
+/** Prefers lines that no item repeats. A very short meeting is summarized by its first line. */
+function draftSummary(lines: TranscriptLine[], items: Decision[], members: Member[]): string {
+  const itemPositions = new Set(items.map(item => item.positionMs));
+  const allWords = lines.map(getLineWords);
+  const otherWords = lines.filter(line => !itemPositions.has(line.startMs)).map(getLineWords);
+  const sentences = [
+    selectSummaryLines(otherWords, allWords),
+    selectSummaryLines(allWords, allWords),
+    lines.slice(0, 1).map(line => splitWords(line.text)),
+  ].find(selection => selection.length > 0);
+  const summary = (sentences ?? []).map(words => `${formatSentence(words, members)}.`).join(' ');
+  return truncateText(summary, MAX_SUMMARY_LENGTH);
+}
+
+/** Extracts minutes from a transcript. The text of every item is made of words that were said. */
+export function draftMinutes(
+  lines: TranscriptLine[],
+  { members, bookmarksMs, startedAtMs, timeZone }: MeetingContext,
+): Omit<MinutesContent, 'title'> {
+  // The en-CA locale formats a date as YYYY-MM-DD.
+  const meetingDate = new Date(startedAtMs).toLocaleDateString('en-CA', { timeZone });
+  const candidates = draftActionPoints(lines, { members, bookmarksMs, meetingDate });
+  const actions = normalizeItems(
+    // Bookmarked items come first, so that the count limit never drops one.
+    candidates
+      .toSorted((a, b) => Number(b.isBookmarked) - Number(a.isBookmarked))
+      .map(({ action }) => action),
+    ({ id, text, ownerId, dueDate }) =>
+      id.startsWith('bookmark') ? id : `${text}|${ownerId}|${dueDate}`,
+  );
+  const decisions = normalizeItems(draftDecisions(lines, members), decision => decision.text);
+  return { summary: draftSummary(lines, [...decisions, ...actions], members), decisions, actions };
+}

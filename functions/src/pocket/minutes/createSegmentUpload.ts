@@ -1,0 +1,15 @@
+import type { ActionHandler } from '../../actions/actionHandler';
+import { getSegmentKey, readOwnMinutes, requireSegment } from './collections';
+
+export const createSegmentUpload: ActionHandler<'createSegmentUpload'> = async (
+  { minutesId, segmentIndex },
+  context,
+) => {
+  const minutes = await readOwnMinutes(context, minutesId);
+  const { isUploaded, contentType, byteCount } = requireSegment(minutes, segmentIndex);
+  if (isUploaded) {
+    return { target: null };
+  }
+  const key = getSegmentKey(context, minutesId, segmentIndex);
+  return { target: await context.mediaStore.getUploadTarget(key, { contentType, byteCount }) };
+};
