@@ -81,6 +81,16 @@ service cloud.firestore {
         allow read: if isManager(businessId);
       }
 
+      match /minutes/{minutesId} {
+        // An absent document can be read, so that the phone can wait for it during an upload.
+        allow get: if isMember(businessId) && resource == null;
+        allow read: if isMember(businessId) && isUser(resource.data.ownerId);
+
+        match /transcripts/{partIndex} {
+          allow read: if isMember(businessId) && isUser(resource.data.ownerId);
+        }
+      }
+
       match /conversations/{conversationId} {
         allow read: if isMember(businessId);
 

@@ -4,6 +4,7 @@ import type { OutputOf } from './actionContract';
 import { callsActions } from './calls/actions';
 import { inboxActions } from './inbox/actions';
 import { noticeActions } from './notices/actions';
+import { minutesActions } from './pocket/minutes/actions';
 import { shopActions } from './shop/actions';
 
 /** Every callable function, with the actions that it serves. Action names are globally unique. */
@@ -11,6 +12,7 @@ export const actionsByCallable = {
   handleAccountAction: accountActions,
   handleCallsAction: callsActions,
   handleInboxAction: inboxActions,
+  handleMinutesAction: minutesActions,
   handleShopAction: shopActions,
   handleNoticeAction: noticeActions,
 };

@@ -2,6 +2,7 @@ import type { AccountErrorDetails } from './account/errors';
 import type { CallsErrorDetails } from './calls/errors';
 import type { InboxErrorDetails } from './inbox/errors';
 import type { NoticeErrorDetails } from './notices/errors';
+import type { MinutesErrorDetails } from './pocket/minutes/errors';
 import type { ShopErrorDetails } from './shop/errors';
 
 export interface InputIssue {
@@ -27,6 +28,7 @@ export type ErrorDetails =
   | AccountErrorDetails
   | CallsErrorDetails
   | InboxErrorDetails
+  | MinutesErrorDetails
   | ShopErrorDetails
   | NoticeErrorDetails;
 

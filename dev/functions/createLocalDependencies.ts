@@ -5,6 +5,7 @@ import { createWebhookPlatformGateway } from '../../functions/src/adapters/webho
 import { createWebhookPushGateway } from '../../functions/src/adapters/webhookPushGateway';
 import { createFaqMatcher } from '../../functions/src/ai/faq/createFaqMatcher';
 import { parseTurnSettings } from '../../functions/src/calls/turnSettings';
+import { createSpeechRecognizer } from '../../functions/src/ai/speech/createSpeechRecognizer';
 import { createFirestore } from '../../functions/src/database/createFirestore';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { processJob } from '../../functions/src/jobs/processJob';
@@ -15,6 +16,7 @@ import {
   SIMULATOR_URL,
 } from '../environment';
 import { createDiskMediaStore } from '../fakes/diskMediaStore';
+import { sampleSpeechRecognizer } from '../fakes/sampleSpeechRecognizer';
 import { createTimerTaskScheduler } from '../fakes/timerTaskScheduler';
 import { MEDIA_DIRECTORY } from './mediaDirectory';
 
@@ -22,6 +24,7 @@ import { MEDIA_DIRECTORY } from './mediaDirectory';
 export function createLocalDependencies(): Dependencies {
   const app = initializeApp({ projectId: PROJECT_ID });
   const webhookEndpoint = { url: `${SIMULATOR_URL}/webhooks`, secret: PLATFORM_WEBHOOK_SECRET };
+  const speechModelPath = process.env.SPEECH_MODEL_PATH;
   const dependencies: Dependencies = {
     auth: getAuth(app),
     clock: systemClock,
@@ -34,6 +37,9 @@ export function createLocalDependencies(): Dependencies {
     platformApiSecret: PLATFORM_API_SECRET,
     platformGateway: createWebhookPlatformGateway(webhookEndpoint),
     pushGateway: createWebhookPushGateway(webhookEndpoint),
+    speechRecognizer: speechModelPath
+      ? createSpeechRecognizer(speechModelPath)
+      : sampleSpeechRecognizer,
     taskScheduler: createTimerTaskScheduler(jobId => processJob(dependencies, jobId)),
     turn: parseTurnSettings(process.env),
   };

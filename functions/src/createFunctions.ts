@@ -11,11 +11,22 @@ import { toHttpsError } from './actions/toHttpsError';
 import type { Dependencies } from './dependencies';
 import { processJob } from './jobs/processJob';
 import { handlePlatformRequest } from './platform/handlePlatformRequest';
+import { runTranscription } from './pocket/minutes/runTranscription';
+import { TRANSCRIPTION_TIMEOUT_SEC } from './pocket/minutes/transcriptionTasks';
 
 type DeploymentOptions = Pick<GlobalOptions, 'region' | 'minInstances' | 'secrets'>;
 
 /** A job may load the sentence encoder, which needs more memory than an action. */
 const JOB_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 } as const;
+
+/** One file per instance. maxInstances lets the 12 files of a 2-hour meeting run at once. */
+const TRANSCRIPTION_OPTIONS = {
+  concurrency: 1,
+  cpu: 2,
+  memory: '2GiB',
+  maxInstances: 12,
+  timeoutSeconds: TRANSCRIPTION_TIMEOUT_SEC,
+} as const;
 
 /**
  * Builds every Cloud Function. `createDependencies` runs once when an instance starts, and not
@@ -44,6 +55,7 @@ export function createFunctions(
     handleAccountAction: createCallable('handleAccountAction'),
     handleCallsAction: createCallable('handleCallsAction', { minInstances }),
     handleInboxAction: createCallable('handleInboxAction'),
+    handleMinutesAction: createCallable('handleMinutesAction'),
     handleShopAction: createCallable('handleShopAction'),
     handleNoticeAction: createCallable('handleNoticeAction'),
   } satisfies Record<CallableName, unknown>;
@@ -57,6 +69,10 @@ export function createFunctions(
     eraseDueData: onSchedule(
       { schedule: 'every 60 minutes', timeoutSeconds: 1800, maxInstances: 1 },
       () => eraseDueData(dependencies),
+    ),
+    transcribeMeetingAudio: onDocumentCreated(
+      { ...TRANSCRIPTION_OPTIONS, document: 'transcriptionTasks/{taskId}', retry: true },
+      event => runTranscription(dependencies, event.params.taskId),
     ),
     runNewJob: onDocumentCreated({ ...JOB_OPTIONS, document: 'jobs/{jobId}', retry: true }, event =>
       processJob(dependencies, event.params.jobId),

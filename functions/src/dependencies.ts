@@ -6,6 +6,7 @@ import type { FaqMatcher } from './ports/faqMatcher';
 import type { MediaStore } from './ports/mediaStore';
 import type { PlatformGateway } from './ports/platformGateway';
 import type { PushGateway } from './ports/pushGateway';
+import type { SpeechRecognizer } from './ports/speechRecognizer';
 import type { TaskScheduler } from './ports/taskScheduler';
 
 /** Everything outside the functions' own code. An entry point or a test supplies it. */
@@ -19,6 +20,8 @@ export interface Dependencies {
   platformApiSecret: string;
   platformGateway: PlatformGateway;
   pushGateway: PushGateway;
+  /** Null if the deployment has no speech model. */
+  speechRecognizer: SpeechRecognizer | null;
   taskScheduler: TaskScheduler;
   /** Without it, a call connects only if the phone can reach the platform's peer directly. */
   turn?: TurnSettings;

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { defineInt, defineString } from 'firebase-functions/params';
@@ -8,6 +10,8 @@ import { createWebhookPlatformGateway } from './adapters/webhookPlatformGateway'
 import { createWebhookPushGateway } from './adapters/webhookPushGateway';
 import { createFaqMatcher } from './ai/faq/createFaqMatcher';
 import { parseTurnSettings } from './calls/turnSettings';
+import { createSpeechRecognizer } from './ai/speech/createSpeechRecognizer';
+import { MODEL_DIRECTORY_NAME } from './ai/speech/modelDirectory';
 import { createFunctions } from './createFunctions';
 import { createFirestore } from './database/createFirestore';
 import type { Dependencies } from './dependencies';
@@ -23,6 +27,7 @@ function createDependencies(): Dependencies {
   const settings = parseSettings(process.env);
   const app = initializeApp();
   const secret = settings.PLATFORM_WEBHOOK_SECRET;
+  const speechModelPath = path.join(__dirname, MODEL_DIRECTORY_NAME);
   return {
     auth: getAuth(app),
     clock: systemClock,
@@ -37,6 +42,7 @@ function createDependencies(): Dependencies {
     platformApiSecret: settings.PLATFORM_API_SECRET,
     platformGateway: createWebhookPlatformGateway({ url: settings.PLATFORM_WEBHOOK_URL, secret }),
     pushGateway: createWebhookPushGateway({ url: settings.PUSH_WEBHOOK_URL, secret }),
+    speechRecognizer: existsSync(speechModelPath) ? createSpeechRecognizer(speechModelPath) : null,
     taskScheduler: createTaskQueueScheduler(region.value()),
     turn: parseTurnSettings(process.env),
   };

@@ -4,6 +4,7 @@ import { inboxJobs } from '../inbox';
 import { noticeJobs } from '../notices';
 import { notifyUsersJob } from '../notifications/notifyUsers';
 import { sendPlatformEventJob } from '../platform/sendPlatformEvent';
+import { minutesJobs } from '../pocket/minutes';
 import { shopJobs } from '../shop';
 import type { Job } from './job';
 
@@ -13,6 +14,7 @@ export const allJobs: Job<unknown>[] = [
   ...accountJobs,
   ...callsJobs,
   ...inboxJobs,
+  ...minutesJobs,
   ...shopJobs,
   ...noticeJobs,
 ];

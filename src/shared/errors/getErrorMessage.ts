@@ -3,6 +3,7 @@ import { accountErrorMessages } from './accountErrorMessages';
 import { callsErrorMessages } from './callsErrorMessages';
 import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
+import { minutesErrorMessages } from './minutesErrorMessages';
 import { noticeErrorMessages } from './noticeErrorMessages';
 import { shopErrorMessages } from './shopErrorMessages';
 
@@ -20,6 +21,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   ...accountErrorMessages,
   ...callsErrorMessages,
   ...inboxErrorMessages,
+  ...minutesErrorMessages,
   ...shopErrorMessages,
   ...noticeErrorMessages,
 };

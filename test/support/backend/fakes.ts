@@ -1,6 +1,7 @@
 import { createDiskMediaStore } from '../../../dev/fakes/diskMediaStore';
 import { createMemoryPlatformGateway } from '../../../dev/fakes/memoryPlatformGateway';
 import { createMemoryPushGateway } from '../../../dev/fakes/memoryPushGateway';
+import { sampleSpeechRecognizer } from '../../../dev/fakes/sampleSpeechRecognizer';
 import { createSettableClock } from '../../../dev/fakes/settableClock';
 import type { FaqMatcher } from '../../../functions/src/ports/faqMatcher';
 import type { TaskScheduler } from '../../../functions/src/ports/taskScheduler';
@@ -23,6 +24,7 @@ export function createFakes() {
     mediaStore: createDiskMediaStore(getMediaOptions()),
     platformGateway: createMemoryPlatformGateway(),
     pushGateway: createMemoryPushGateway(),
+    speechRecognizer: { recognizeSpeech: jest.fn(sampleSpeechRecognizer.recognizeSpeech) },
     // Only records its calls: a job runs when the test calls runDueJobs.
     taskScheduler: { scheduleJob: jest.fn(async () => {}) } satisfies TaskScheduler,
   };

@@ -9,7 +9,8 @@ const DECISION_PATTERNS = [
   /^(?:let's|we'll|we will|we(?:'re| are) (?:going to|gonna)) ((?:go with|go for|stick|keep|stop|switch|change|drop|raise|lower|increase|reduce|cut|double|open|close|launch|offer|charge|use|move (?!on\b))\b.+)/,
 ];
 
-const UNDECIDED_PATTERN = /\b(?:if|whether|unless|once|until|have|has|haven't|not|never|do|did|can|should|shall)\s*$/;
+const UNDECIDED_PATTERN =
+  /\b(?:if|whether|unless|once|until|have|has|haven't|not|never|do|did|can|should|shall)\s*$/;
 
 /** Returns the words of a decision that the lowercase words of one line announce. */
 export function findDecision(words: string[]): string[] | undefined {
@@ -17,7 +18,10 @@ export function findDecision(words: string[]): string[] | undefined {
   for (const pattern of DECISION_PATTERNS) {
     const match = pattern.exec(text);
     const decisionWords = match?.[1]?.split(' ');
-    if (decisionWords?.some(isContentWord) && !UNDECIDED_PATTERN.test(text.slice(0, match?.index))) {
+    if (
+      decisionWords?.some(isContentWord) &&
+      !UNDECIDED_PATTERN.test(text.slice(0, match?.index))
+    ) {
       return decisionWords;
     }
   }

@@ -33,7 +33,9 @@ function parseDates(text: string, today: Dayjs): ParsedResult[] {
 }
 
 function toDate({ start }: ParsedResult): Dayjs {
-  return dayjs.utc(Date.UTC(start.get('year') ?? 0, (start.get('month') ?? 1) - 1, start.get('day') ?? 1));
+  return dayjs.utc(
+    Date.UTC(start.get('year') ?? 0, (start.get('month') ?? 1) - 1, start.get('day') ?? 1),
+  );
 }
 
 function findCalendarMentions(text: string, today: Dayjs): DateMention[] {

@@ -15,10 +15,24 @@ export interface Task {
  * `object`: a name follows it, then "to". `none`: the engine cannot tell who is speaking.
  */
 const CUE_PATTERNS = [
-  { owner: 'addressed', pattern: /\b(?:(?:can|could|would|will) you|you(?:'ll| will| need to| should)|please)$/ },
-  { owner: 'object', pattern: /\b(?:ask|asked|get|need|want|like|tell|remind|for) \S+(?: \S+)? to$/ },
-  { owner: 'subject', pattern: /\b(?:will|can|should|must|(?:(?:is )?going|needs|has|is|agreed|offered) to|is gonna)$/ },
-  { owner: 'none', pattern: /\b(?:i'll|i will|i(?:'m| am) (?:going to|gonna)|i can|let me|(?:i|we)(?: still| also| really)? (?:(?:need|have) to|must)|(?:someone|somebody) (?:needs to|has to|should)|can (?:someone|somebody)|(?:don't forget|remember|make sure) to|action (?:point|item)(?: is)?(?: to)?)$/ },
+  {
+    owner: 'addressed',
+    pattern: /\b(?:(?:can|could|would|will) you|you(?:'ll| will| need to| should)|please)$/,
+  },
+  {
+    owner: 'object',
+    pattern: /\b(?:ask|asked|get|need|want|like|tell|remind|for) \S+(?: \S+)? to$/,
+  },
+  {
+    owner: 'subject',
+    pattern:
+      /\b(?:will|can|should|must|(?:(?:is )?going|needs|has|is|agreed|offered) to|is gonna)$/,
+  },
+  {
+    owner: 'none',
+    pattern:
+      /\b(?:i'll|i will|i(?:'m| am) (?:going to|gonna)|i can|let me|(?:i|we)(?: still| also| really)? (?:(?:need|have) to|must)|(?:someone|somebody) (?:needs to|has to|should)|can (?:someone|somebody)|(?:don't forget|remember|make sure) to|action (?:point|item)(?: is)?(?: to)?)$/,
+  },
 ] as const;
 
 const MODIFIER_PATTERN = /^(?:please|also|just|then|quickly|definitely|maybe)$/;
@@ -54,7 +68,9 @@ function matchCue(prefixWords: string[], members: Member[]): Omit<Task, 'words'>
 }
 
 function hasSubstance(taskWords: string[]): boolean {
-  return taskWords.slice(1).some(isContentWord) && !CONVERSATIONAL_PATTERN.test(taskWords.join(' '));
+  return (
+    taskWords.slice(1).some(isContentWord) && !CONVERSATIONAL_PATTERN.test(taskWords.join(' '))
+  );
 }
 
 /** Finds a request, an assignment or a commitment in the lowercase words of one line. */

@@ -22,8 +22,7 @@ function splitAtLongestPauses(words: RecognizedWord[]): RecognizedWord[][] {
   if (words.length <= MAX_LINE_WORD_COUNT) {
     return [words];
   }
-  const getScore = (index: number) =>
-    getPauseMs(words, index) - Math.abs(index - words.length / 2);
+  const getScore = (index: number) => getPauseMs(words, index) - Math.abs(index - words.length / 2);
   const splitIndex = words
     .map((_, index) => index)
     .slice(MIN_LINE_WORD_COUNT, -MIN_LINE_WORD_COUNT)

@@ -53,7 +53,8 @@ export function splitWords(text: string): string[] {
 export function removeOpeningWords(words: string[]): string[] {
   const index = words.findIndex(
     (word, wordIndex) =>
-      !OPENING_WORDS.has(word) || (word === 'next' && /day$|^week|^month/.test(words[wordIndex + 1] ?? '')),
+      !OPENING_WORDS.has(word) ||
+      (word === 'next' && /day$|^week|^month/.test(words[wordIndex + 1] ?? '')),
   );
   return index < 0 ? [] : words.slice(index);
 }

@@ -8,7 +8,10 @@ const CHUNK_BYTE_COUNT = PCM_BYTES_PER_SEC / 5;
 const PROGRESS_BYTE_COUNT = 60 * PCM_BYTES_PER_SEC;
 const WARNING_LOG_LEVEL = -1;
 
-export type RecognizePcm = (pcm: Buffer, onProgress: RecognitionOptions['onProgress']) => Promise<RecognizedWord[]>;
+export type RecognizePcm = (
+  pcm: Buffer,
+  onProgress: RecognitionOptions['onProgress'],
+) => Promise<RecognizedWord[]>;
 
 interface VoskResult {
   result?: { word: string; start: number; end: number }[];

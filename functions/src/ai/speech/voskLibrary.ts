@@ -38,7 +38,7 @@ export function loadVoskLibrary(): VoskLibrary {
     createModel: library.func('void *vosk_model_new(const char *)'),
     createRecognizer: library.func('void *vosk_recognizer_new(void *, float)'),
     setWordTimes: library.func('void vosk_recognizer_set_words(void *, int)'),
-    acceptWaveform: promisify(acceptWaveform.async),
+    acceptWaveform: promisify<Pointer, Buffer, number, number>(acceptWaveform.async),
     getResult: library.func('const char *vosk_recognizer_result(void *)'),
     getFinalResult: library.func('const char *vosk_recognizer_final_result(void *)'),
     freeRecognizer: library.func('void vosk_recognizer_free(void *)'),

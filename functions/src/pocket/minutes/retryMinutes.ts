@@ -11,11 +11,10 @@ export const retryMinutes: ActionHandler<'retryMinutes'> = ({ minutesId }, conte
     if (minutes.state !== 'failed') {
       return;
     }
-    const parts = minutes.parts.map(
-      (part): TranscriptionPart =>
-        part.state === 'failed' || minutes.failure === 'no_speech'
-          ? { ...part, state: 'pending', failure: null, transcribedMs: 0 }
-          : part,
+    const parts = minutes.parts.map((part): TranscriptionPart =>
+      part.state === 'failed' || minutes.failure === 'no_speech'
+        ? { ...part, state: 'pending', failure: null, transcribedMs: 0 }
+        : part,
     );
     transaction.update(minutesRef, { state: 'processing', failure: null, parts });
     parts.forEach((part, partIndex) => {

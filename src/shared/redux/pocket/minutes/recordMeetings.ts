@@ -1,0 +1,103 @@
+import { MAX_SEGMENT_COUNT } from '../../../../../contracts/pocket/minutes/limits';
+import { selectIsInCall } from '../../calls/callSlice';
+import { selectIsForeground } from '../../connectionSlice';
+import { createNotificationData } from '../../notifications/notificationData';
+import type { SessionTask } from '../../session/sessionTask';
+import { watchState } from '../../watchState';
+import { createSegmentRecorder } from './createSegmentRecorder';
+import {
+  meetingPaused,
+  meetingRemoved,
+  meetingStopped,
+  selectActiveMeeting,
+  stopRequested,
+  type LocalMeeting,
+} from './meetingsSlice';
+import { PAUSE_MESSAGES } from './pauseMessages';
+
+const PAUSE_NOTIFICATION_ID = 'meeting-paused';
+
+/** Keeps the recorder, the foreground service and the pause notification in step with the active meeting. */
+export const recordMeetings: SessionTask = context => {
+  const { device, store, userId } = context;
+  const recorder = createSegmentRecorder(context, scheduleSync);
+  let isSessionOver = false;
+  let lastSync = Promise.resolve();
+
+  const getMeeting = () => (isSessionOver ? undefined : selectActiveMeeting(store.getState()));
+
+  async function openFile(meeting: LocalMeeting): Promise<void> {
+    if (meeting.segments.length >= MAX_SEGMENT_COUNT) {
+      store.dispatch(stopRequested());
+    } else if (selectIsInCall(store.getState())) {
+      store.dispatch(meetingPaused('call'));
+    } else {
+      await device.foregroundService.setReason('recording', true);
+      await recorder.openFile(meeting);
+    }
+  }
+
+  /** Takes one step toward the meeting's status. Each change of the meeting schedules another. */
+  async function syncRecorder(): Promise<void> {
+    const meeting = getMeeting();
+    const isRecording = meeting?.status === 'recording';
+    const openMeetingId = recorder.getOpenMeetingId();
+
+    if (openMeetingId && openMeetingId !== meeting?.id) {
+      await recorder.cancelFile();
+      scheduleSync();
+    } else if (openMeetingId) {
+      if (!isRecording || recorder.isRotationDue()) {
+        await recorder.closeFile(isRecording);
+        scheduleSync();
+      }
+    } else if (isRecording) {
+      await openFile(meeting);
+    } else {
+      if (meeting?.status === 'stopping') {
+        store.dispatch(meeting.segments.length > 0 ? meetingStopped() : meetingRemoved(meeting.id));
+      }
+      await device.foregroundService.setReason('recording', false);
+    }
+  }
+
+  function scheduleSync(): void {
+    lastSync = lastSync.then(syncRecorder).catch(error => {
+      console.warn('The meeting recorder failed', error);
+      store.dispatch(meetingPaused('start_failed'));
+    });
+  }
+
+  /** A phone that lies locked on the table must not stop recording unnoticed. */
+  async function syncNotification(): Promise<void> {
+    const meeting = getMeeting();
+    const message = meeting?.pauseReason && PAUSE_MESSAGES[meeting.pauseReason];
+    const isUnnoticed = !selectIsForeground(store.getState()) || meeting?.pauseReason === 'call';
+    if (!message) {
+      await device.notifier.cancel(PAUSE_NOTIFICATION_ID);
+    } else if (isUnnoticed) {
+      await device.notifier.display({
+        id: PAUSE_NOTIFICATION_ID,
+        title: message.title,
+        body: message.text,
+        data: createNotificationData(userId, { type: 'minutes', id: meeting.id }),
+        isSilent: meeting.pauseReason === 'call',
+      });
+    }
+  }
+
+  const unsubscribers = [
+    watchState(store, selectActiveMeeting, scheduleSync),
+    watchState(store, selectIsInCall, isInCall => isInCall && store.dispatch(meetingPaused('call'))),
+    watchState(
+      store,
+      state => selectActiveMeeting(state)?.pauseReason,
+      () => syncNotification().catch(error => console.warn('The pause was not notified', error)),
+    ),
+  ];
+  return () => {
+    isSessionOver = true;
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    scheduleSync();
+  };
+};

@@ -1,0 +1,119 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Mic from 'lucide-react-native/icons/mic';
+import Pause from 'lucide-react-native/icons/pause';
+import Square from 'lucide-react-native/icons/square';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { MAX_BOOKMARK_COUNT } from '../../../../../contracts/pocket/minutes/limits';
+import {
+  AppText,
+  Badge,
+  Banner,
+  BottomBar,
+  Button,
+  Card,
+  spacing,
+} from '../../../../design-system';
+import { useEnsurePermission } from '../../../../hooks/useEnsurePermission';
+import { selectIsInCall } from '../../../../shared/redux/calls/callSlice';
+import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
+import {
+  actionMarked,
+  meetingPaused,
+  meetingResumed,
+  stopRequested,
+  type LocalMeeting,
+} from '../../../../shared/redux/pocket/minutes/meetingsSlice';
+import { PAUSE_MESSAGES } from '../../../../shared/redux/pocket/minutes/pauseMessages';
+import { formatCount, formatTimer } from '../../../../shared/utils/formatText';
+import { RecorderDisplay } from './RecorderDisplay';
+
+const VISIBLE_BOOKMARK_COUNT = 8;
+
+function BookmarksCard({ bookmarksMs }: { bookmarksMs: number[] }) {
+  return (
+    <Card style={styles.card}>
+      <AppText variant="rowTitle" aria-live="polite">
+        {bookmarksMs.length === 0
+          ? 'No actions marked yet'
+          : `${formatCount(bookmarksMs.length, 'action')} marked`}
+      </AppText>
+      {bookmarksMs.length === 0 ? (
+        <AppText variant="subtitle" color="secondary">
+          Tap Mark action when someone takes on a job.
+        </AppText>
+      ) : (
+        <View style={styles.bookmarks}>
+          {bookmarksMs.slice(-VISIBLE_BOOKMARK_COUNT).map((bookmarkMs, index) => (
+            <Badge key={index} tone="warning" icon={Bookmark} label={formatTimer(bookmarkMs)} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export function RecorderPanel({ meeting }: { meeting: LocalMeeting }) {
+  const { status, pauseReason, bookmarksMs } = meeting;
+  const dispatch = useAppDispatch();
+  const ensurePermission = useEnsurePermission();
+  const isInCall = useAppSelector(selectIsInCall);
+  const pauseMessage = pauseReason && PAUSE_MESSAGES[pauseReason];
+  const isRecording = status === 'recording';
+  const isStopping = status === 'stopping' || status === 'stopped';
+
+  async function resumeMeeting() {
+    if (await ensurePermission('microphone')) {
+      dispatch(meetingResumed());
+    }
+  }
+
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {pauseMessage && <Banner tone="warning" icon={CircleAlert} {...pauseMessage} />}
+        <RecorderDisplay status={status} />
+        <BookmarksCard bookmarksMs={bookmarksMs} />
+      </ScrollView>
+      <BottomBar>
+        <Button
+          variant="gold"
+          icon={Bookmark}
+          label="Mark action"
+          isDisabled={!isRecording || bookmarksMs.length >= MAX_BOOKMARK_COUNT}
+          onPress={() => dispatch(actionMarked())}
+        />
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            icon={status === 'paused' ? Mic : Pause}
+            label={status === 'paused' ? 'Resume' : 'Pause'}
+            isDisabled={isInCall || isStopping}
+            onPress={isRecording ? () => dispatch(meetingPaused('user')) : resumeMeeting}
+            style={styles.button}
+          />
+          <Button
+            icon={Square}
+            label="Stop"
+            isLoading={isStopping}
+            onPress={() => dispatch(stopRequested())}
+            style={styles.button}
+          />
+        </View>
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingBottom: spacing.lg,
+  },
+  card: { gap: spacing.xs },
+  bookmarks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1 },
+});
