@@ -4,7 +4,7 @@ import { useLiveDocument } from '../../../../hooks/data/useLiveQuery';
 import { useConfirmLeave } from '../../../../hooks/useConfirmLeave';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../../navigation/types';
-import { getMinutesSource } from '../../../../services/backend/pocket/minutes';
+import { getMinutesSource } from '../../../../services/backend/minutes';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { useAppSelector } from '../../../../shared/redux/hooks';
 import { selectLocalMeeting } from '../../../../shared/redux/pocket/minutes/meetingsSlice';

@@ -24,7 +24,7 @@ import {
 } from '../../../../design-system';
 import { useLiveDocument, useLiveQuery } from '../../../../hooks/data/useLiveQuery';
 import type { ScreenProps } from '../../../../navigation/types';
-import { getMinutesSource, getTranscriptsSource } from '../../../../services/backend/pocket/minutes';
+import { getMinutesSource, getTranscriptsSource } from '../../../../services/backend/minutes';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { formatTimer } from '../../../../shared/utils/formatText';
 import { GroupedList } from '../../../elements/GroupedList';

@@ -1,7 +1,7 @@
 import { sumDurationsMs, type Minutes } from '../../../../../contracts/pocket/minutes/models';
 import type { BadgeProps } from '../../../../design-system';
 import { usePagedQuery, type PagedLoadable } from '../../../../hooks/data/useLiveQuery';
-import { getMinutesListSource } from '../../../../services/backend/pocket/minutes';
+import { getMinutesListSource } from '../../../../services/backend/minutes';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { useAppSelector } from '../../../../shared/redux/hooks';
 import {

@@ -3,8 +3,8 @@ import {
   getTranscriptsPath,
   type Minutes,
   type Transcript,
-} from '../../../../contracts/pocket/minutes/models';
-import type { DocumentSource, QuerySource } from '../backend';
+} from '../../../contracts/pocket/minutes/models';
+import type { DocumentSource, QuerySource } from './backend';
 
 export function getMinutesListSource(businessId: string, userId: string): QuerySource<Minutes> {
   return {
