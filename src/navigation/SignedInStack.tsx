@@ -1,6 +1,7 @@
 import { renderAccountScreens } from '../view/screens/account/routes';
 import { renderInboxScreens } from '../view/screens/inbox/routes';
 import { renderNoticeScreens } from '../view/screens/notices/routes';
+import { renderMinutesScreens } from '../view/screens/pocket/minutes/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
 import { useOpenPressedNotification } from './useOpenPressedNotification';
@@ -13,6 +14,7 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {renderAccountScreens()}
       {renderInboxScreens()}
+      {renderMinutesScreens()}
       {renderNoticeScreens()}
     </Stack.Navigator>
   );

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { AccountStackParams } from '../view/screens/account/routes';
 import type { InboxStackParams } from '../view/screens/inbox/routes';
 import type { NoticeStackParams } from '../view/screens/notices/routes';
+import type { MinutesStackParams } from '../view/screens/pocket/minutes/routes';
 
 export type TabParams = {
   Inbox: undefined;
@@ -21,6 +22,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountStackParams &
   InboxStackParams &
+  MinutesStackParams &
   NoticeStackParams;
 
 export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<

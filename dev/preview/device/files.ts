@@ -59,6 +59,11 @@ async function saveToDownloads({ uri, name }: FileReference): Promise<void> {
 
 export const browserFiles: Files = {
   keepFile: async (uri, relativePath) => storeBlob(await readBlob(uri), relativePath),
+  async moveFile(uri, relativePath) {
+    const storedUri = await storeBlob(await readBlob(uri), relativePath);
+    URL.revokeObjectURL(uri);
+    return storedUri;
+  },
   async getUri(relativePath) {
     const blob = await queryBlobStore<Blob | undefined>(store => store.get(relativePath));
     return blob && URL.createObjectURL(blob);

@@ -43,6 +43,8 @@ export function assertTransferSucceeded(httpStatus: number): void {
 export interface Files {
   /** Copies the file at uri to durable storage, replacing relativePath. Returns the new URI. */
   keepFile(uri: string, relativePath: string): Promise<string>;
+  /** As keepFile, but leaves nothing at uri, which must be in the app's own cache. */
+  moveFile(uri: string, relativePath: string): Promise<string>;
   /** Resolves to undefined if no file exists at relativePath. */
   getUri(relativePath: string): Promise<string | undefined>;
   /** Succeeds if the file does not exist. */

@@ -4,6 +4,7 @@ import { callSlice } from './calls/callSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
+import { meetingsSlice } from './pocket/minutes/meetingsSlice';
 import { serverApi } from './serverApi';
 import { sessionSlice, signedOut } from './session/sessionSlice';
 
@@ -12,6 +13,7 @@ const combinedReducer = combineSlices(
   callSlice,
   connectionSlice,
   draftsSlice,
+  meetingsSlice,
   notificationsSlice,
   serverApi,
   sessionSlice,

@@ -30,6 +30,11 @@ describe('durable storage', () => {
     expect(disk.get('/documents/outbox/1')).toBe('prices');
   });
 
+  it('leaves nothing in the cache after moveFile', async () => {
+    await files.moveFile(uri, 'meetings/1');
+    expect([...disk.keys()]).toEqual(['/documents/meetings/1']);
+  });
+
   it('replaces an existing file', async () => {
     await files.keepFile(uri, 'outbox/1');
     disk.set('/cache/price list', 'new prices');

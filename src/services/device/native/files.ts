@@ -59,6 +59,13 @@ export const nativeFiles: Files = {
     return convertPathToUri(path);
   },
 
+  async moveFile(uri, relativePath) {
+    const path = resolvePath(relativePath);
+    await prepareDestination(path);
+    await BlobUtil.fs.mv(convertUriToPath(uri), path);
+    return convertPathToUri(path);
+  },
+
   async getUri(relativePath) {
     const path = resolvePath(relativePath);
     return (await BlobUtil.fs.exists(path)) ? convertPathToUri(path) : undefined;

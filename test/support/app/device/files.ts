@@ -20,6 +20,7 @@ export function createFakeFiles() {
   return {
     sourcesByPath,
     keepFile: createMock<'keepFile'>(storeFile),
+    moveFile: createMock<'moveFile'>(storeFile),
     getUri: async (relativePath: string) =>
       sourcesByPath.has(relativePath) ? toUri(relativePath) : undefined,
     removeFile: async (relativePath: string) => {

@@ -4,12 +4,7 @@ import { MAX_BOOKMARK_COUNT } from '../../../../../contracts/pocket/minutes/limi
 import { sumDurationsMs } from '../../../../../contracts/pocket/minutes/models';
 
 export type PauseReason =
-  | 'user'
-  | 'call'
-  | 'interrupted'
-  | 'start_failed'
-  | 'save_failed'
-  | 'restart';
+  'user' | 'call' | 'interrupted' | 'start_failed' | 'save_failed' | 'restart';
 
 /** A closed audio file. */
 export interface LocalSegment {

@@ -88,7 +88,11 @@ export const recordMeetings: SessionTask = context => {
 
   const unsubscribers = [
     watchState(store, selectActiveMeeting, scheduleSync),
-    watchState(store, selectIsInCall, isInCall => isInCall && store.dispatch(meetingPaused('call'))),
+    watchState(
+      store,
+      selectIsInCall,
+      isInCall => isInCall && store.dispatch(meetingPaused('call')),
+    ),
     watchState(
       store,
       state => selectActiveMeeting(state)?.pauseReason,

@@ -38,7 +38,15 @@ function useEditForm<Values extends FieldValues>(
   return { control, submit: handleSubmit(result => (isDirty ? onChange(result) : onUnchanged())) };
 }
 
-function ItemButtons({ isNew, onRemove, onDone }: { isNew: boolean; onRemove(): void; onDone(): void }) {
+function ItemButtons({
+  isNew,
+  onRemove,
+  onDone,
+}: {
+  isNew: boolean;
+  onRemove(): void;
+  onDone(): void;
+}) {
   return (
     <View style={styles.buttons}>
       {!isNew && <Button variant="dangerOutline" label="Remove" onPress={onRemove} />}
@@ -52,7 +60,13 @@ export function SummaryForm(props: EditFormProps<z.output<typeof summarySchema>>
   return (
     <>
       <FormField control={control} name="title" label="Title" />
-      <FormField control={control} name="summary" label="Summary" multiline style={styles.summary} />
+      <FormField
+        control={control}
+        name="summary"
+        label="Summary"
+        multiline
+        style={styles.summary}
+      />
       <Button label="Done" onPress={submit} />
     </>
   );
@@ -63,7 +77,11 @@ export function DecisionForm(props: EditFormProps<Decision, Decision | null>) {
   return (
     <>
       <FormField control={control} name="text" label="What was decided" multiline />
-      <ItemButtons isNew={!props.values.text} onRemove={() => props.onChange(null)} onDone={submit} />
+      <ItemButtons
+        isNew={!props.values.text}
+        onRemove={() => props.onChange(null)}
+        onDone={submit}
+      />
     </>
   );
 }
@@ -72,7 +90,13 @@ export function ActionPointForm(props: EditFormProps<ActionPoint, ActionPoint | 
   const { control, submit } = useEditForm<ActionPoint>(actionPointSchema, props);
   return (
     <>
-      <FormField control={control} name="text" label="What needs doing" multiline style={styles.task} />
+      <FormField
+        control={control}
+        name="text"
+        label="What needs doing"
+        multiline
+        style={styles.task}
+      />
       <OwnerField control={control} />
       <Controller
         control={control}
@@ -87,7 +111,11 @@ export function ActionPointForm(props: EditFormProps<ActionPoint, ActionPoint | 
           />
         )}
       />
-      <ItemButtons isNew={!props.values.text} onRemove={() => props.onChange(null)} onDone={submit} />
+      <ItemButtons
+        isNew={!props.values.text}
+        onRemove={() => props.onChange(null)}
+        onDone={submit}
+      />
     </>
   );
 }

@@ -59,7 +59,9 @@ export function EditSheet({ target, onEditsChange, onClose }: EditSheetProps) {
           {...formProps}
           values={target.values}
           onChange={decision =>
-            finishEdit(edits => ({ decisions: { ...edits.decisions, [target.values.id]: decision } }))
+            finishEdit(edits => ({
+              decisions: { ...edits.decisions, [target.values.id]: decision },
+            }))
           }
         />
       )}

@@ -49,10 +49,19 @@ interface ItemRowProps<Item> {
   onPress(): void;
 }
 
-function ItemRow({ item, player, onPress, children }: ItemRowProps<Decision> & { children: ReactNode }) {
+function ItemRow({
+  item,
+  player,
+  onPress,
+  children,
+}: ItemRowProps<Decision> & { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      <PressableScale accessibilityHint="Edits this line" onPress={() => onPress()} style={styles.main}>
+      <PressableScale
+        accessibilityHint="Edits this line"
+        onPress={() => onPress()}
+        style={styles.main}
+      >
         {children}
       </PressableScale>
       {item.positionMs !== null && <PlayButton player={player} positionMs={item.positionMs} />}
@@ -80,7 +89,11 @@ export function ActionPointRow(props: ItemRowProps<ActionPoint>) {
     <ItemRow {...props}>
       <AppText>{text}</AppText>
       <View style={styles.badges}>
-        <Badge icon={User} tone={ownerLabel ? 'info' : 'neutral'} label={ownerLabel || 'Add a name'} />
+        <Badge
+          icon={User}
+          tone={ownerLabel ? 'info' : 'neutral'}
+          label={ownerLabel || 'Add a name'}
+        />
         <Badge
           icon={Calendar}
           label={dueDate ? formatCalendarDate(dueDate, DUE_DATE_OPTIONS) : 'Add a date'}

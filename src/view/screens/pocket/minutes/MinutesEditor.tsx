@@ -44,7 +44,9 @@ export function MinutesEditor({ minutes, edits, onEditsChange, deletion }: Minut
   const [target, setTarget] = useState<EditTarget>();
   const save = useAction('saveMinutes');
   const retry = useAction('retryMinutes');
-  const share = useExportDocx('shareSheet', () => backend.callAction('exportMinutes', { minutesId }));
+  const share = useExportDocx('shareSheet', () =>
+    backend.callAction('exportMinutes', { minutesId }),
+  );
   const content = applyEdits(minutes, edits);
   const editSummary = () => setTarget({ kind: 'summary', values: content });
 
@@ -130,7 +132,11 @@ export function MinutesEditor({ minutes, edits, onEditsChange, deletion }: Minut
         )}
       </MinutesBar>
       {target && (
-        <EditSheet target={target} onEditsChange={onEditsChange} onClose={() => setTarget(undefined)} />
+        <EditSheet
+          target={target}
+          onEditsChange={onEditsChange}
+          onClose={() => setTarget(undefined)}
+        />
       )}
     </>
   );

@@ -6,7 +6,13 @@ import { formatTimer } from '../../../../shared/utils/formatText';
 import type { MeetingPlayback } from './useMeetingPlayback';
 
 /** Plays the recording from `positionMs`, and shows the running time while it plays. */
-export function PlayButton({ player, positionMs }: { player: MeetingPlayback; positionMs: number }) {
+export function PlayButton({
+  player,
+  positionMs,
+}: {
+  player: MeetingPlayback;
+  positionMs: number;
+}) {
   const playback = player.playback?.originMs === positionMs ? player.playback : undefined;
   return (
     <PressableScale

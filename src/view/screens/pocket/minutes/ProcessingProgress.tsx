@@ -71,12 +71,18 @@ export function UploadProgress({
         stepIndex={0}
         fraction={uploadError ? null : fraction}
         banner={
-          uploadError && <Banner tone="error" icon={CircleAlert} text={getErrorMessage(uploadError)} />
+          uploadError && (
+            <Banner tone="error" icon={CircleAlert} text={getErrorMessage(uploadError)} />
+          )
         }
       />
       <MinutesBar deletion={deletion}>
         {uploadError ? (
-          <Button icon={RotateCw} label="Retry" onPress={() => dispatch(uploadErrorChanged({ id }))} />
+          <Button
+            icon={RotateCw}
+            label="Retry"
+            onPress={() => dispatch(uploadErrorChanged({ id }))}
+          />
         ) : (
           <LeaveButton />
         )}

@@ -14,7 +14,9 @@ export function ProcessingStep({ title, isDone, fraction }: ProcessingStepProps)
   if (fraction === null) {
     return (
       <ListRow
-        leading={<Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'tertiary'} />}
+        leading={
+          <Icon icon={isDone ? CircleCheck : Circle} color={isDone ? 'success' : 'tertiary'} />
+        }
         title={title}
         trailing={isDone ? 'Done' : undefined}
       />

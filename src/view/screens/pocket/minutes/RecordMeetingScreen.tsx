@@ -56,7 +56,9 @@ export function RecordMeetingScreen({ navigation }: ScreenProps<'RecordMeeting'>
     <StackScreen
       title={meeting.title}
       subtitle={`Started at ${formatTime(meeting.startedAtMs)}`}
-      actions={<IconButton icon={Trash} label="Discard recording" onPress={() => discard(meeting)} />}
+      actions={
+        <IconButton icon={Trash} label="Discard recording" onPress={() => discard(meeting)} />
+      }
     >
       <RecorderPanel meeting={meeting} />
     </StackScreen>

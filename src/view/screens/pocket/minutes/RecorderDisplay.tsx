@@ -58,7 +58,13 @@ export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) 
           {STATUS_LABELS[status]}
         </AppText>
       </View>
-      <AppText role="timer" variant="display" color="onHero" maxFontSizeMultiplier={1.2} style={styles.timer}>
+      <AppText
+        role="timer"
+        variant="display"
+        color="onHero"
+        maxFontSizeMultiplier={1.2}
+        style={styles.timer}
+      >
         {formatTimer(elapsedMs)}
       </AppText>
       <LevelMeter isRecording={isRecording} />

@@ -107,7 +107,11 @@ function TranscriptView({ minutes, transcripts }: { minutes: Minutes; transcript
     <>
       {lines.length > 0 && (
         <View style={styles.search}>
-          <SearchField placeholder="Search the transcript" value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            placeholder="Search the transcript"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
       )}
       <GroupedList
@@ -115,9 +119,17 @@ function TranscriptView({ minutes, transcripts }: { minutes: Minutes; transcript
         renderRow={line => <TranscriptRow line={line} player={player} />}
         ListEmptyComponent={
           lines.length > 0 ? (
-            <EmptyState illustration="search" title="No line has those words" text="They may have been misheard." />
+            <EmptyState
+              illustration="search"
+              title="No line has those words"
+              text="They may have been misheard."
+            />
           ) : (
-            <EmptyState illustration="minutes" title="No transcript" text="You can still listen to the recording." />
+            <EmptyState
+              illustration="minutes"
+              title="No transcript"
+              text="You can still listen to the recording."
+            />
           )
         }
       />
