@@ -1,0 +1,101 @@
+import { AppError } from '../../../../contracts/errors';
+import type { PostedLine } from '../../../../contracts/pocket/models';
+import { fromQuantityMilli } from '../../../../contracts/quantity';
+import { getNameKey } from '../../../../contracts/shop/stock';
+import { getBusinesses } from '../../account/collections';
+import type { ActionHandler } from '../../actions/actionHandler';
+import { getTimestamp, requireData } from '../../database/documents';
+import type { BusinessContext } from '../../dependencies';
+import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
+import { getIntakePhotoKey, getStockIntakes, type StoredIntake } from '../collections';
+import { assertNotDuplicate, createFingerprint } from './duplicateIntakes';
+import { applyAdditions, readAdditions, type AppliedAddition } from './stockAdditions';
+
+async function assertUploaded({ mediaStore }: BusinessContext, keys: string[]): Promise<void> {
+  const metadata = await Promise.all(keys.map(key => mediaStore.getMetadata(key)));
+  if (metadata.includes(undefined)) {
+    throw new AppError({ code: 'upload_failed' });
+  }
+}
+
+function listPostedLines({ item, storedItem, lines }: AppliedAddition): PostedLine[] {
+  return lines.map(({ quantityMilli, unitCostMinor }, index) => ({
+    stockItemId: item.id,
+    name: item.name,
+    sku: item.sku,
+    quantityMilli,
+    unitCostMinor,
+    isNewItem: !storedItem && index === 0,
+  }));
+}
+
+function mapNameKeysToItemIds(additions: AppliedAddition[]): Record<string, string> {
+  const entries = additions.flatMap(({ item, lines }) =>
+    lines.map(line => [getNameKey(line.name), item.id]),
+  );
+  return Object.fromEntries(entries.filter(([nameKey]) => nameKey !== ''));
+}
+
+function createPostedEvent({ id, supplierName, currency, postedBy, postedAt, lines }: StoredIntake) {
+  return {
+    id: `stock_intake.${id}`,
+    type: 'stock_intake.posted',
+    data: {
+      intakeId: id,
+      supplierName,
+      currency,
+      postedBy,
+      postedAt: postedAt.toDate().toISOString(),
+      lines: lines.map(({ stockItemId, quantityMilli, ...fields }) => ({
+        itemId: stockItemId,
+        quantity: fromQuantityMilli(quantityMilli),
+        ...fields,
+      })),
+    },
+  };
+}
+
+/** Changes the stock, stores the intake and enqueues its event in one transaction, once per intakeId. */
+export const postIntake: ActionHandler<'postIntake'> = async (
+  { intakeId, supplierName, pageIds, lines, isDuplicateConfirmed },
+  context,
+) => {
+  const intakeRef = getStockIntakes(context).doc(intakeId);
+  if ((await intakeRef.get()).exists) {
+    return { wasAlreadyPosted: true };
+  }
+  const sourceImageKeys = pageIds.map(pageId => getIntakePhotoKey(context, intakeId, pageId));
+  const [{ currency }] = await Promise.all([
+    getBusinesses(context).doc(context.businessId).get().then(requireData),
+    assertUploaded(context, sourceImageKeys),
+  ]);
+
+  return context.firestore.runTransaction(async transaction => {
+    if ((await transaction.get(intakeRef)).exists) {
+      return { wasAlreadyPosted: true };
+    }
+    const additions = await readAdditions(context, transaction, lines);
+    const fingerprint = createFingerprint(additions);
+    if (!isDuplicateConfirmed) {
+      await assertNotDuplicate(context, transaction, fingerprint);
+    }
+    const appliedAdditions = await applyAdditions(context, transaction, additions);
+    const itemIdsByNameKey = mapNameKeysToItemIds(appliedAdditions);
+    const intake: StoredIntake = {
+      id: intakeId,
+      state: 'posted',
+      supplierName: supplierName || undefined,
+      sourceImageKeys,
+      lines: appliedAdditions.flatMap(listPostedLines),
+      currency,
+      postedBy: context.user.id,
+      postedAt: getTimestamp(context.clock),
+      fingerprint,
+      itemIdsByNameKey,
+      nameKeys: Object.keys(itemIdsByNameKey),
+    };
+    transaction.create(intakeRef, intake);
+    sendPlatformEvent(context, transaction, createPostedEvent(intake));
+    return { wasAlreadyPosted: false };
+  });
+};
