@@ -7,12 +7,11 @@ import {
 } from '../../../../contracts/pocket/models';
 import { toQuantityMilli } from '../../../../contracts/quantity';
 import { MAX_ITEM_NAME_LENGTH, MAX_SKU_LENGTH } from '../../../../contracts/shop/stock';
-import { getBusinesses } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
 import type { LineItem } from '../../ai/lineItems/lineItem';
 import { parseLineItems } from '../../ai/lineItems/parseLineItems';
-import { requireData } from '../../database/documents';
 import { truncateText } from '../../database/truncateText';
+import { readBusiness } from '../../shop/readBusiness';
 import { recognizePage } from '../recognizePage';
 import { matchLine } from './findStockMatch';
 
@@ -40,7 +39,7 @@ export const extractLineItems: ActionHandler<'extractLineItems'> = async (
 ) => {
   const [page, business] = await Promise.all([
     recognizePage(context, imageBase64),
-    getBusinesses(context).doc(context.businessId).get().then(requireData),
+    readBusiness(context),
   ]);
   const { lines: items, supplierName, total } = parseLineItems(page);
   if (items.length === 0) {

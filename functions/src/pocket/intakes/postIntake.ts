@@ -2,11 +2,11 @@ import { AppError } from '../../../../contracts/errors';
 import type { PostedLine } from '../../../../contracts/pocket/models';
 import { fromQuantityMilli } from '../../../../contracts/quantity';
 import { getNameKey } from '../../../../contracts/shop/stock';
-import { getBusinesses } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getTimestamp, requireData } from '../../database/documents';
+import { getTimestamp } from '../../database/documents';
 import type { BusinessContext } from '../../dependencies';
 import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
+import { readBusiness } from '../../shop/readBusiness';
 import { getIntakePhotoKey, getStockIntakes, type StoredIntake } from '../collections';
 import { assertNotDuplicate, createFingerprint } from './duplicateIntakes';
 import { applyAdditions, readAdditions, type AppliedAddition } from './stockAdditions';
@@ -66,7 +66,7 @@ export const postIntake: ActionHandler<'postIntake'> = async (
   }
   const sourceImageKeys = pageIds.map(pageId => getIntakePhotoKey(context, intakeId, pageId));
   const [{ currency }] = await Promise.all([
-    getBusinesses(context).doc(context.businessId).get().then(requireData),
+    readBusiness(context),
     assertUploaded(context, sourceImageKeys),
   ]);
 

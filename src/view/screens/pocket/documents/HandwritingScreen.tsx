@@ -41,7 +41,7 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
 
   const saveDocument = handleSubmit(async content => {
     if (await save.submit({ documentId, ...content })) {
-      showToast('Document saved');
+      showToast('Document saved', 'success');
       leave();
     }
   });
