@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+import { renderDocument, type SampleDocument } from '../../dev/samples/renderDocument';
+import { listData } from '../../functions/src/database/documents';
+import { getStockItems } from '../../functions/src/shop/stock/stockItems';
+import { getButton } from './controls';
+import type { TestShop } from './testShop';
+
+/** Taps the button that opens the picker, and picks the JPEG `buffer`. */
+export async function pickPhoto(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await getButton(page, buttonName).click();
+  await (await chooser).setFiles({ name: 'page.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export async function scanDocument(page: Page, sample: SampleDocument): Promise<void> {
+  await pickPhoto(page, 'Scan a saved photo', await renderDocument(sample));
+}
+
+export async function captureHandwriting(page: Page, buffer: Buffer): Promise<void> {
+  await getButton(page, /^Handwriting/).click();
+  await pickPhoto(page, 'Choose a photo', buffer);
+}
+
+/** Returns the thousandths on hand, by item name. */
+export async function readQuantities({ context }: TestShop): Promise<Record<string, number>> {
+  const items = listData(await getStockItems(context).get());
+  return Object.fromEntries(items.map(item => [item.name, item.quantityMilli]));
+}
