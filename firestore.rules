@@ -65,6 +65,16 @@ service cloud.firestore {
         allow read: if isMember(businessId);
       }
 
+      match /stockIntakes/{intakeId} {
+        allow read: if isMember(businessId);
+      }
+
+      match /documents/{documentId} {
+        // A listener on a document that was just deleted sees that it is gone, and not a refusal.
+        allow get: if isMember(businessId) && resource == null;
+        allow read: if isMember(businessId) && isUser(resource.data.ownerId);
+      }
+
       match /receipts/{receiptId} {
         allow read: if isManager(businessId);
       }

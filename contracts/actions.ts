@@ -4,6 +4,7 @@ import type { OutputOf } from './actionContract';
 import { callsActions } from './calls/actions';
 import { inboxActions } from './inbox/actions';
 import { noticeActions } from './notices/actions';
+import { ocrActions, pocketActions } from './pocket/actions';
 import { minutesActions } from './pocket/minutes/actions';
 import { shopActions } from './shop/actions';
 
@@ -12,6 +13,8 @@ export const actionsByCallable = {
   handleAccountAction: accountActions,
   handleCallsAction: callsActions,
   handleInboxAction: inboxActions,
+  handlePocketAction: pocketActions,
+  handleOcrAction: ocrActions,
   handleMinutesAction: minutesActions,
   handleShopAction: shopActions,
   handleNoticeAction: noticeActions,

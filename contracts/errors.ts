@@ -2,6 +2,7 @@ import type { AccountErrorDetails } from './account/errors';
 import type { CallsErrorDetails } from './calls/errors';
 import type { InboxErrorDetails } from './inbox/errors';
 import type { NoticeErrorDetails } from './notices/errors';
+import type { PocketErrorDetails } from './pocket/errors';
 import type { MinutesErrorDetails } from './pocket/minutes/errors';
 import type { ShopErrorDetails } from './shop/errors';
 
@@ -28,6 +29,7 @@ export type ErrorDetails =
   | AccountErrorDetails
   | CallsErrorDetails
   | InboxErrorDetails
+  | PocketErrorDetails
   | MinutesErrorDetails
   | ShopErrorDetails
   | NoticeErrorDetails;

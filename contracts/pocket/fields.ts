@@ -17,7 +17,10 @@ const BASE64_GROUP = { byteCount: 3, length: 4 };
 const photoTooLargeMessage = `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`;
 
 export const pagePhotoSchema = z.object({
-  contentType: z.enum(['image/jpeg', 'image/png', 'image/webp'], 'Choose a JPEG, PNG or WebP photo.'),
+  contentType: z.enum(
+    ['image/jpeg', 'image/png', 'image/webp'],
+    'Choose a JPEG, PNG or WebP photo.',
+  ),
   byteCount: z.int().positive('That photo is empty.').max(MAX_PHOTO_BYTES, photoTooLargeMessage),
 });
 

@@ -4,6 +4,7 @@ import { systemClock } from '../../functions/src/adapters/systemClock';
 import { createWebhookPlatformGateway } from '../../functions/src/adapters/webhookPlatformGateway';
 import { createWebhookPushGateway } from '../../functions/src/adapters/webhookPushGateway';
 import { createFaqMatcher } from '../../functions/src/ai/faq/createFaqMatcher';
+import { createTextRecognizer } from '../../functions/src/ai/ocr/createTextRecognizer';
 import { parseTurnSettings } from '../../functions/src/calls/turnSettings';
 import { createSpeechRecognizer } from '../../functions/src/ai/speech/createSpeechRecognizer';
 import { createFirestore } from '../../functions/src/database/createFirestore';
@@ -41,6 +42,7 @@ export function createLocalDependencies(): Dependencies {
       ? createSpeechRecognizer(speechModelPath)
       : sampleSpeechRecognizer,
     taskScheduler: createTimerTaskScheduler(jobId => processJob(dependencies, jobId)),
+    textRecognizer: createTextRecognizer(),
     turn: parseTurnSettings(process.env),
   };
   return dependencies;

@@ -47,7 +47,13 @@ async function seedIntake(context: ActionContext): Promise<void> {
     unitCostMinor: Math.round(Number(unitCost) * 100),
   }));
   await postIntake(
-    { intakeId, supplierName: SUPPLIER_NAME, pageIds: [pageId], lines, isDuplicateConfirmed: false },
+    {
+      intakeId,
+      supplierName: SUPPLIER_NAME,
+      pageIds: [pageId],
+      lines,
+      isDuplicateConfirmed: false,
+    },
     context,
   );
 }

@@ -1,9 +1,15 @@
 import { provisionShop, seedAccount, type Shop, type ShopIdentity } from './account';
 import { seedInbox } from './inbox';
 import { seedNotices } from './notices';
+import { seedPocket } from './pocket';
 
 /** One function per feature. They run in this order. */
-const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [seedAccount, seedInbox, seedNotices];
+const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [
+  seedAccount,
+  seedInbox,
+  seedPocket,
+  seedNotices,
+];
 
 /** Creates Harbour Lane Cafe on a working day, dated relative to now. */
 export async function seedCafe(identity: ShopIdentity): Promise<Shop> {

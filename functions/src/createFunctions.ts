@@ -19,6 +19,9 @@ type DeploymentOptions = Pick<GlobalOptions, 'region' | 'minInstances' | 'secret
 /** A job may load the sentence encoder, which needs more memory than an action. */
 const JOB_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 } as const;
 
+/** One page occupies both CPUs. maxInstances bounds the cost. */
+const OCR_OPTIONS = { concurrency: 1, cpu: 2, memory: '2GiB', maxInstances: 10 } as const;
+
 /** One file per instance. maxInstances lets the 12 files of a 2-hour meeting run at once. */
 const TRANSCRIPTION_OPTIONS = {
   concurrency: 1,
@@ -43,11 +46,13 @@ export function createFunctions(
   setGlobalOptions({ region, secrets, memory: '512MiB', timeoutSeconds: 60, maxInstances: 20 });
 
   function createCallable(callableName: CallableName, options: CallableOptions = {}) {
-    return onCall(options, ({ auth, data }) => {
+    return onCall(options, async ({ auth, data }) => {
       const caller = auth && { userId: auth.uid, signedInAtMs: auth.token.auth_time * 1000 };
-      return runAction(dependencies, callableName, caller, data).catch(error => {
+      const response = await runAction(dependencies, callableName, caller, data).catch(error => {
         throw toHttpsError(error);
       });
+      // The SDK encodes undefined as null, which contradicts an optional field's type. JSON omits it.
+      return JSON.parse(JSON.stringify(response));
     });
   }
 
@@ -55,6 +60,8 @@ export function createFunctions(
     handleAccountAction: createCallable('handleAccountAction'),
     handleCallsAction: createCallable('handleCallsAction', { minInstances }),
     handleInboxAction: createCallable('handleInboxAction'),
+    handlePocketAction: createCallable('handlePocketAction'),
+    handleOcrAction: createCallable('handleOcrAction', OCR_OPTIONS),
     handleMinutesAction: createCallable('handleMinutesAction'),
     handleShopAction: createCallable('handleShopAction'),
     handleNoticeAction: createCallable('handleNoticeAction'),

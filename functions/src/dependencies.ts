@@ -8,6 +8,7 @@ import type { PlatformGateway } from './ports/platformGateway';
 import type { PushGateway } from './ports/pushGateway';
 import type { SpeechRecognizer } from './ports/speechRecognizer';
 import type { TaskScheduler } from './ports/taskScheduler';
+import type { TextRecognizer } from './ports/textRecognizer';
 
 /** Everything outside the functions' own code. An entry point or a test supplies it. */
 export interface Dependencies {
@@ -23,6 +24,7 @@ export interface Dependencies {
   /** Null if the deployment has no speech model. */
   speechRecognizer: SpeechRecognizer | null;
   taskScheduler: TaskScheduler;
+  textRecognizer: TextRecognizer;
   /** Without it, a call connects only if the phone can reach the platform's peer directly. */
   turn?: TurnSettings;
 }

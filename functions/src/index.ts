@@ -9,6 +9,7 @@ import { createTaskQueueScheduler } from './adapters/taskQueueScheduler';
 import { createWebhookPlatformGateway } from './adapters/webhookPlatformGateway';
 import { createWebhookPushGateway } from './adapters/webhookPushGateway';
 import { createFaqMatcher } from './ai/faq/createFaqMatcher';
+import { createTextRecognizer } from './ai/ocr/createTextRecognizer';
 import { parseTurnSettings } from './calls/turnSettings';
 import { createSpeechRecognizer } from './ai/speech/createSpeechRecognizer';
 import { MODEL_DIRECTORY_NAME } from './ai/speech/modelDirectory';
@@ -44,6 +45,7 @@ function createDependencies(): Dependencies {
     pushGateway: createWebhookPushGateway({ url: settings.PUSH_WEBHOOK_URL, secret }),
     speechRecognizer: existsSync(speechModelPath) ? createSpeechRecognizer(speechModelPath) : null,
     taskScheduler: createTaskQueueScheduler(region.value()),
+    textRecognizer: createTextRecognizer(),
     turn: parseTurnSettings(process.env),
   };
 }

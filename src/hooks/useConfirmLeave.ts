@@ -1,6 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../design-system';
+import { useConfirm, type ConfirmOptions } from '../design-system';
+
+export const DISCARD_CHANGES_PROMPT: ConfirmOptions = {
+  title: 'Discard your changes?',
+  text: "They haven't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before the user leaves a screen that has unsaved changes.
@@ -12,15 +20,7 @@ export function useConfirmLeave(hasChanges: boolean): () => void {
   const isSavedRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isSavedRef.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        text: "They haven't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canLeave = isSavedRef.current || (await confirm(DISCARD_CHANGES_PROMPT));
     if (canLeave) {
       navigation.dispatch(data.action);
     }

@@ -5,8 +5,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import { InboxScreen } from '../view/screens/inbox/InboxScreen';
 import { useWaitingCount } from '../view/screens/inbox/useWaitingCount';
+import { PocketScreen } from '../view/screens/pocket/PocketScreen';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 
@@ -32,6 +34,7 @@ export function MainTabs() {
         component={InboxScreen}
         options={createTabOptions(Inbox, waitingCount)}
       />
+      <Tabs.Screen name="Pocket" component={PocketScreen} options={createTabOptions(ScanLine)} />
     </Tabs.Navigator>
   );
 }

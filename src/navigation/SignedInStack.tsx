@@ -1,6 +1,7 @@
 import { renderAccountScreens } from '../view/screens/account/routes';
 import { renderInboxScreens } from '../view/screens/inbox/routes';
 import { renderNoticeScreens } from '../view/screens/notices/routes';
+import { renderPocketScreens } from '../view/screens/pocket/routes';
 import { renderMinutesScreens } from '../view/screens/pocket/minutes/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
@@ -14,6 +15,7 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {renderAccountScreens()}
       {renderInboxScreens()}
+      {renderPocketScreens()}
       {renderMinutesScreens()}
       {renderNoticeScreens()}
     </Stack.Navigator>

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { AccountStackParams } from '../view/screens/account/routes';
 import type { InboxStackParams } from '../view/screens/inbox/routes';
 import type { NoticeStackParams } from '../view/screens/notices/routes';
+import type { PocketStackParams } from '../view/screens/pocket/routes';
 import type { MinutesStackParams } from '../view/screens/pocket/minutes/routes';
 
 export type TabParams = {
@@ -22,6 +23,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountStackParams &
   InboxStackParams &
+  PocketStackParams &
   MinutesStackParams &
   NoticeStackParams;
 

@@ -3,6 +3,7 @@ import { accountHandlers } from '../account';
 import { callsHandlers } from '../calls';
 import { inboxHandlers } from '../inbox';
 import { noticeHandlers } from '../notices';
+import { pocketHandlers } from '../pocket';
 import { minutesHandlers } from '../pocket/minutes';
 import { shopHandlers } from '../shop';
 import type { ActionHandler } from './actionHandler';
@@ -11,6 +12,7 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...accountHandlers,
   ...callsHandlers,
   ...inboxHandlers,
+  ...pocketHandlers,
   ...minutesHandlers,
   ...shopHandlers,
   ...noticeHandlers,

@@ -4,6 +4,7 @@ import { inboxJobs } from '../inbox';
 import { noticeJobs } from '../notices';
 import { notifyUsersJob } from '../notifications/notifyUsers';
 import { sendPlatformEventJob } from '../platform/sendPlatformEvent';
+import { pocketJobs } from '../pocket';
 import { minutesJobs } from '../pocket/minutes';
 import { shopJobs } from '../shop';
 import type { Job } from './job';
@@ -14,6 +15,7 @@ export const allJobs: Job<unknown>[] = [
   ...accountJobs,
   ...callsJobs,
   ...inboxJobs,
+  ...pocketJobs,
   ...minutesJobs,
   ...shopJobs,
   ...noticeJobs,

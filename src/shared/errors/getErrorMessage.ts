@@ -5,6 +5,7 @@ import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
 import { minutesErrorMessages } from './minutesErrorMessages';
 import { noticeErrorMessages } from './noticeErrorMessages';
+import { pocketErrorMessages } from './pocketErrorMessages';
 import { shopErrorMessages } from './shopErrorMessages';
 
 const errorMessages: ErrorMessages<ErrorDetails> = {
@@ -21,6 +22,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   ...accountErrorMessages,
   ...callsErrorMessages,
   ...inboxErrorMessages,
+  ...pocketErrorMessages,
   ...minutesErrorMessages,
   ...shopErrorMessages,
   ...noticeErrorMessages,

@@ -5,6 +5,7 @@ import { sampleSpeechRecognizer } from '../../../dev/fakes/sampleSpeechRecognize
 import { createSettableClock } from '../../../dev/fakes/settableClock';
 import type { FaqMatcher } from '../../../functions/src/ports/faqMatcher';
 import type { TaskScheduler } from '../../../functions/src/ports/taskScheduler';
+import type { RecognizedPage } from '../../../functions/src/ports/textRecognizer';
 import { setUpMediaServer } from './media';
 
 /** A Tuesday. The time in the test shop's zone, Europe/London, is also 12:00. */
@@ -27,5 +28,6 @@ export function createFakes() {
     speechRecognizer: { recognizeSpeech: jest.fn(sampleSpeechRecognizer.recognizeSpeech) },
     // Only records its calls: a job runs when the test calls runDueJobs.
     taskScheduler: { scheduleJob: jest.fn(async () => {}) } satisfies TaskScheduler,
+    textRecognizer: { recognizeText: jest.fn(async (): Promise<RecognizedPage> => ({ rows: [] })) },
   };
 }

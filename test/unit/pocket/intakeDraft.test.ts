@@ -24,7 +24,10 @@ const listNames = ({ lines }: IntakeDraft) => lines.map(({ name }) => name);
 describe('applyPageResult', () => {
   it('adds the lines of a page once if its result arrives twice', () => {
     const once = applyPageResult(draft, 'page-1', { lines: [line] });
-    expect(listNames(applyPageResult(once, 'page-1', { lines: [line] }))).toEqual(['Eggs', 'Butter']);
+    expect(listNames(applyPageResult(once, 'page-1', { lines: [line] }))).toEqual([
+      'Eggs',
+      'Butter',
+    ]);
   });
 
   it('keeps a supplier name that the user typed', () => {

@@ -24,7 +24,10 @@ it.each([
   [{ quantity: '0' }, 'The quantity must be more than 0.'],
   [{ quantity: '-2' }, "This can't be negative."],
   [{ quantity: '1000001' }, 'The quantity can be up to 1 million.'],
-  [{ quantity: '1,500' }, 'Is 1,500 thousands or a decimal? Type 1500, or use a point for a decimal.'],
+  [
+    { quantity: '1,500' },
+    'Is 1,500 thousands or a decimal? Type 1500, or use a point for a decimal.',
+  ],
   [{ unitCost: '0.125' }, 'Use up to 2 decimals.'],
   [{ unitCost: 'free' }, 'Enter a number, using digits only.'],
 ])('names the cause of refusing %j', (fields, expectedMessage) => {

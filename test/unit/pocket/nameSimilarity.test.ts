@@ -1,8 +1,10 @@
 import { findSimilarItem, isSameName } from '../../../functions/src/pocket/intakes/nameSimilarity';
 
-const items = ['Oat milk 1 L', 'Oat milk 2 L', 'Soy milk 1 L', 'Vanilla syrup 750 ml'].map(name => ({
-  name,
-}));
+const items = ['Oat milk 1 L', 'Oat milk 2 L', 'Soy milk 1 L', 'Vanilla syrup 750 ml'].map(
+  name => ({
+    name,
+  }),
+);
 
 it('finds the item of a name with a misread letter', () => {
   expect(findSimilarItem('Vanila syrup 750ml', items)?.name).toBe('Vanilla syrup 750 ml');

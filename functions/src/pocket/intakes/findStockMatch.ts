@@ -63,7 +63,9 @@ async function findItemByName(context: BusinessContext, name: string) {
 
 async function findItemBySku(context: BusinessContext, sku: string, name: string) {
   const [item] = (await findItemsBySku(context, [sku])).values();
-  return item && { item, isUncertain: getNameSimilarity(name, item.name) < MIN_SKU_NAME_SIMILARITY };
+  return (
+    item && { item, isUncertain: getNameSimilarity(name, item.name) < MIN_SKU_NAME_SIMILARITY }
+  );
 }
 
 /** Matches by SKU, then by name, then by an earlier intake's wording, then by a similar name. */

@@ -8,7 +8,9 @@ export function getCompactName(name: string): string {
 }
 
 function listBigrams(text: string): Set<string> {
-  return new Set(Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2)));
+  return new Set(
+    Array.from({ length: text.length - 1 }, (_, index) => text.slice(index, index + 2)),
+  );
 }
 
 /** Returns the Dice coefficient of the names' character bigrams, from 0 to 1. */

@@ -36,7 +36,14 @@ function mapNameKeysToItemIds(additions: AppliedAddition[]): Record<string, stri
   return Object.fromEntries(entries.filter(([nameKey]) => nameKey !== ''));
 }
 
-function createPostedEvent({ id, supplierName, currency, postedBy, postedAt, lines }: StoredIntake) {
+function createPostedEvent({
+  id,
+  supplierName,
+  currency,
+  postedBy,
+  postedAt,
+  lines,
+}: StoredIntake) {
   return {
     id: `stock_intake.${id}`,
     type: 'stock_intake.posted',

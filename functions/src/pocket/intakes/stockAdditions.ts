@@ -48,7 +48,13 @@ export async function readAdditions(
     }
     const { name, sku } = storedItem ?? line;
     const key = getItemKey(line);
-    const addition = additionsByKey.get(key) ?? { storedItem, name, sku, quantityMilli: 0, lines: [] };
+    const addition = additionsByKey.get(key) ?? {
+      storedItem,
+      name,
+      sku,
+      quantityMilli: 0,
+      lines: [],
+    };
     addition.quantityMilli += line.quantityMilli;
     addition.lines.push(line);
     additionsByKey.set(key, addition);

@@ -73,9 +73,7 @@ function ScanStockCard() {
 export function PocketTools() {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const pickHandwriting = usePickPage(photo =>
-    navigation.navigate('Handwriting', { photo }),
-  );
+  const pickHandwriting = usePickPage(photo => navigation.navigate('Handwriting', { photo }));
   return (
     <View style={styles.tools}>
       <ScanStockCard />

@@ -19,7 +19,7 @@ export function usePickPage(
       const image = await pickImage(source);
       if (image) {
         const { uri, width, height } = image;
- await onPick({ ...parseInput(pagePhotoSchema, image), uri, aspectRatio: width / height });
+        await onPick({ ...parseInput(pagePhotoSchema, image), uri, aspectRatio: width / height });
       }
     },
     { isLocal: true },

@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
-import { documentContentSchema, type DocumentContent } from '../../../../../contracts/pocket/fields';
+import {
+  documentContentSchema,
+  type DocumentContent,
+} from '../../../../../contracts/pocket/fields';
 import {
   BottomBar,
   Button,
@@ -72,14 +75,14 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
         )}
         <DocumentEditor control={control} uncertainWords={pages.uncertainWords} />
       </FormScrollView>
-        <BottomBar>
-          <Button
-            label="Save as document"
-            isDisabled={pages.isReading}
-            isLoading={save.isSubmitting}
-            onPress={saveDocument}
-          />
-        </BottomBar>
+      <BottomBar>
+        <Button
+          label="Save as document"
+          isDisabled={pages.isReading}
+          isLoading={save.isSubmitting}
+          onPress={saveDocument}
+        />
+      </BottomBar>
       <PhotoSourceSheet
         title="Add a page"
         isVisible={isSheetVisible}

@@ -6,12 +6,17 @@ const MAX_HEADING_LENGTH = 40;
 /** A heading is short, is no list item, and does not run on into the next line. */
 function isHeading(line: string, nextLine: string): boolean {
   return (
-    line.length <= MAX_HEADING_LENGTH && !/^([-*•]|\d+[.)])\s|,$/.test(line) && !/^\p{Ll}/u.test(nextLine)
+    line.length <= MAX_HEADING_LENGTH &&
+    !/^([-*•]|\d+[.)])\s|,$/.test(line) &&
+    !/^\p{Ll}/u.test(nextLine)
   );
 }
 
 /** Appends a page. The heading of the first page becomes the title, unless the user has typed one. */
-export function appendPageText({ title, text }: DocumentContent, pageText: string): DocumentContent {
+export function appendPageText(
+  { title, text }: DocumentContent,
+  pageText: string,
+): DocumentContent {
   if (title.trim() !== '' || text.trim() !== '') {
     const parts = [text.trimEnd(), pageText].filter(part => part !== '');
     return { title: title || DEFAULT_TITLE, text: parts.join('\n\n') };

@@ -113,7 +113,14 @@ function LineForm({
         </ListGroup>
       )}
       <View style={styles.row}>
-        {line && <Button label="Delete" aria-label="Delete line" variant="dangerOutline" onPress={() => deleteLine(line)} />}
+        {line && (
+          <Button
+            label="Delete"
+            aria-label="Delete line"
+            variant="dangerOutline"
+            onPress={() => deleteLine(line)}
+          />
+        )}
         <Button
           label={line ? 'Save line' : 'Add line'}
           onPress={createSubmitHandler(values =>

@@ -2,7 +2,14 @@ import { useState } from 'react';
 import type { StockMatch } from '../../../../../contracts/pocket/models';
 import { getLongestWord } from '../../../../../contracts/search';
 import { MAX_ITEM_NAME_LENGTH } from '../../../../../contracts/shop/stock';
-import { AppText, ListGroup, ListRow, ListSkeleton, SearchField, Sheet } from '../../../../design-system';
+import {
+  AppText,
+  ListGroup,
+  ListRow,
+  ListSkeleton,
+  SearchField,
+  Sheet,
+} from '../../../../design-system';
 import { useActionQuery } from '../../../../hooks/data/useActionQuery';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
 import { useFormatter } from '../../../../hooks/useFormatter';

@@ -102,7 +102,11 @@ export function applyPageResult(
   if (draft.lines.length + result.lines.length > MAX_INTAKE_LINE_COUNT) {
     return updatePage(draft, pageId, { status: 'failed', error: { code: 'too_many_lines' } });
   }
-  const newLines = result.lines.map((line, index) => ({ ...line, id: `${pageId}.${index}`, pageId }));
+  const newLines = result.lines.map((line, index) => ({
+    ...line,
+    id: `${pageId}.${index}`,
+    pageId,
+  }));
   return {
     ...updatePage(draft, pageId, { status: 'done', totalMinor: result.totalMinor }),
     supplierName: draft.supplierName || (result.supplierName ?? ''),

@@ -81,7 +81,7 @@ export function usePostIntake(draft: IntakeDraft, onPosted: () => void) {
         result.wasAlreadyPosted
           ? 'This scan was already in stock. Nothing new was added.'
           : `${formatCount(input.lines.length, 'line')} added to stock`,
- result.wasAlreadyPosted ? 'info' : 'success',
+        result.wasAlreadyPosted ? 'info' : 'success',
       );
       onPosted();
     }
