@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
+import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
@@ -77,6 +78,13 @@ export function PocketTools() {
   return (
     <View style={styles.tools}>
       <ScanStockCard />
+      <ToolCard
+        title="Meeting minutes"
+        subtitle="Record, then get the action points"
+        icon={Mic}
+        tone="ai"
+        onPress={() => navigation.navigate('RecordMeeting')}
+      />
       <ToolCard
         title="Handwriting"
         subtitle="Turn a page into a document"

@@ -4,12 +4,17 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { usePagedQuery, type PagedLoadable } from '../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getIntakesSource, getOwnDocumentsSource } from '../../../services/backend/pocket';
+import {
+  getIntakesSource,
+  getOwnDocumentsSource,
+} from '../../../services/backend/pocket/savedItems';
 import { useSession } from '../../../shared/context/SessionContext';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { formatCount } from '../../../shared/utils/formatText';
 import { getIntakeTitle, listIntakeDrafts } from './intakes/intakeDraft';
 import { mergePagedLists } from './mergePagedLists';
+import { MinutesRow } from './minutes/MinutesRow';
+import { useMinutesListItems } from './minutes/useMinutesListItems';
 import { SavedRow } from './SavedRow';
 
 export interface SavedItem {
@@ -32,6 +37,7 @@ export function useSavedItems(): PagedLoadable<SavedItem> {
   const { formatRecentTime } = useFormatter();
   const drafts = listIntakeDrafts(useAppSelector(state => state.drafts));
   const intakes = usePagedQuery(getIntakesSource(business.id));
+  const minutes = useMinutesListItems();
   const documents = usePagedQuery(getOwnDocumentsSource(business.id, user.id));
 
   const draftItems = drafts.map(({ id, supplierName, lines, createdAtMs }) => ({
@@ -61,6 +67,11 @@ export function useSavedItems(): PagedLoadable<SavedItem> {
           onPress={() => navigation.navigate('Intake', { intakeId: id })}
         />
       ),
+    })),
+    mapList(minutes, item => ({
+      id: `minutes/${item.id}`,
+      timeMs: item.timeMs,
+      row: <MinutesRow item={item} />,
     })),
     mapList(documents, ({ id, title, savedAt }) => ({
       id: `document/${id}`,

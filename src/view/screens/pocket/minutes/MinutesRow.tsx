@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import Mic from 'lucide-react-native/icons/mic';
-import { Badge, Icon, ListRow } from '../../../../design-system';
+import { SavedRow } from '../SavedRow';
 import type { MinutesListItem } from './useMinutesListItems';
 
 export function MinutesRow({ item }: { item: MinutesListItem }) {
   const navigation = useNavigation();
   return (
-    <ListRow
-      leading={<Icon icon={Mic} color="tertiary" />}
+    <SavedRow
+      icon={Mic}
       title={item.title}
       subtitle={item.subtitle}
-      trailing={<Badge {...item.badge} />}
+      badge={item.badge}
       onPress={() =>
         item.isActive
           ? navigation.navigate('RecordMeeting')
