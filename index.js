@@ -5,8 +5,11 @@ import { createFirebaseBackend, createFirebaseClients } from './src/services/bac
 import { createPhoneSettings } from './src/services/backend/firebase/phoneSettings';
 import { createNativeDevice } from './src/services/device/native';
 
-const { options, region, reachabilityUrl } = getReleaseConfig();
+const { reachabilityUrl, ...firebaseConfig } = getReleaseConfig();
 const device = createNativeDevice({ reachabilityUrl });
-const clients = createFirebaseClients({ options, region, ...createPhoneSettings(device.storage) });
+const clients = createFirebaseClients({
+  ...firebaseConfig,
+  ...createPhoneSettings(device.storage),
+});
 
 registerApp({ backend: createFirebaseBackend(clients), device });

@@ -13,7 +13,8 @@ export const PORTS = {
 } as const;
 
 export const LOOPBACK_HOST = '127.0.0.1';
-export const PLATFORM_API_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${REGION}/platformApi`;
+export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${REGION}`;
+export const PLATFORM_API_URL = `${FUNCTIONS_URL}/platformApi`;
 export const SIMULATOR_URL = `http://${LOOPBACK_HOST}:${PORTS.simulator}`;
 export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.preview}`;
 

@@ -15,14 +15,18 @@ export interface FirebaseClients {
 
 export interface FirebaseSettings {
   options: FirebaseOptions;
-  region: string;
+  /**
+   * The URL to which a function's name is appended. A bare region cannot replace it: the SDK
+   * detects a region by `new URL` throwing, and React Native's URL accepts any string.
+   */
+  functionsUrl: string;
   authPersistence: Persistence;
   firestoreSettings: FirestoreSettings;
 }
 
 export function createFirebaseClients({
   options,
-  region,
+  functionsUrl,
   authPersistence,
   firestoreSettings,
 }: FirebaseSettings): FirebaseClients {
@@ -30,7 +34,7 @@ export function createFirebaseClients({
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
     firestore: initializeFirestore(app, firestoreSettings),
-    functions: getFunctions(app, region),
+    functions: getFunctions(app, functionsUrl),
   };
 }
 
