@@ -24,6 +24,7 @@ export const browserPermissions: Permissions = {
     }
     return getStatus(permission);
   },
+  requestHeadsetAccess: async () => {},
   /** Simulates a user who grants each blocked permission in system settings and returns. */
   async openSettings() {
     PERMISSIONS.map(getPermissionStatusKey)

@@ -7,5 +7,7 @@ export interface Permissions {
   getStatus(permission: Permission): Promise<PermissionStatus>;
   /** Shows the system prompt. Android stays `undetermined` after a first refusal. */
   request(permission: Permission): Promise<PermissionStatus>;
+  /** Asks to route calls to Bluetooth headsets, where the system requires that. Calls work without it. */
+  requestHeadsetAccess(): Promise<void>;
   openSettings(): Promise<void>;
 }

@@ -41,3 +41,15 @@ it.each([
     expect(await permissions.getStatus('camera')).toBe(expectedStatus);
   },
 );
+
+it.each([
+  ['android', 31, [['android.permission.BLUETOOTH_CONNECT']]],
+  ['android', 30, []],
+  ['ios', 31, []],
+] as const)('requests headset access on %s %d as %j', async (platform, version, expectedCalls) => {
+  Platform.OS = platform;
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  jest.mocked(request).mockClear();
+  await createNativePermissions().requestHeadsetAccess();
+  expect(jest.mocked(request).mock.calls).toEqual(expectedCalls);
+});

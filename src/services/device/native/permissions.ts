@@ -10,6 +10,8 @@ import {
 } from 'react-native-permissions';
 import type { Permission, Permissions, PermissionStatus } from '../permissions';
 
+const ANDROID_12_API_LEVEL = 31;
+
 const STATUS_BY_NATIVE_STATUS: Record<NativeStatus, PermissionStatus> = {
   granted: 'granted',
   limited: 'granted',
@@ -52,6 +54,11 @@ export function createNativePermissions(): Permissions {
       const status = STATUS_BY_NATIVE_STATUS[await requestNativeStatus(permission)];
       lastResponses.set(permission, status);
       return status;
+    },
+    async requestHeadsetAccess() {
+      if (Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL) {
+        await request(PERMISSIONS.ANDROID.BLUETOOTH_CONNECT);
+      }
     },
     openSettings: () => openSettings('application'),
   };

@@ -11,7 +11,7 @@ const REFUSAL_MESSAGES = {
 
 /** Returns a function that resolves to whether this phone can ring and its user has agreed. */
 function usePrepareForDuty(): () => Promise<boolean> {
-  const { appInfo } = useServices().device;
+  const { appInfo, permissions } = useServices().device;
   const ensurePermission = useEnsurePermission();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -23,6 +23,7 @@ function usePrepareForDuty(): () => Promise<boolean> {
         return false;
       }
     }
+    await permissions.requestHeadsetAccess();
     return (
       appInfo.platform !== 'ios' ||
       confirm({

@@ -14,6 +14,7 @@ export function createFakePermissions() {
       }
       return getStatus(permission);
     }),
+    requestHeadsetAccess: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     setStatus: (permission: Permission, status: PermissionStatus) => {
       statuses.set(permission, status);
