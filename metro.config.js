@@ -9,6 +9,7 @@ const ignoredDirectories = [
   'e2e',
   'functions',
   'ios',
+  'scripts',
   'test',
   'vendor',
 ];

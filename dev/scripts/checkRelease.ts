@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { runScript } from '../../scripts/runScript';
 import {
   LOOPBACK_HOST,
   PLATFORM_API_SECRET,
@@ -7,7 +8,6 @@ import {
   PROJECT_ID,
 } from '../environment';
 import { CAFE, getMemberEmail, TEST_PASSWORD } from '../seed/data/shops';
-import { runScript } from './runScript';
 
 const RELEASE_FILES = [
   'build/index.android.bundle',

@@ -1,9 +1,10 @@
 import { rm } from 'node:fs/promises';
+import { buildFunctions } from '../../scripts/functionsBundle';
+import { runScript } from '../../scripts/runScript';
 import { LOOPBACK_HOST, PORTS, PREVIEW_URL } from '../environment';
 import { MEDIA_DIRECTORY } from '../functions/mediaDirectory';
-import { buildFunctions, DEV_FUNCTIONS, watchFunctions } from './functionsBundle';
+import { DEV_FUNCTIONS, watchDevFunctions } from './devFunctions';
 import { checkPrerequisites } from './prerequisites';
-import { runScript } from './runScript';
 import {
   BACKEND_PORT_NAMES,
   BACKEND_SERVICES,
@@ -19,7 +20,7 @@ runScript(async () => {
   await checkPrerequisites([...BACKEND_PORT_NAMES, 'metro', 'preview']);
   await rm(MEDIA_DIRECTORY, { recursive: true, force: true });
   await buildFunctions(DEV_FUNCTIONS);
-  await watchFunctions(DEV_FUNCTIONS);
+  await watchDevFunctions();
   await runServices(
     [
       ...BACKEND_SERVICES,

@@ -1,7 +1,8 @@
+import { buildFunctions } from '../../scripts/functionsBundle';
+import { runScript } from '../../scripts/runScript';
 import { PREVIEW_URL } from '../environment';
-import { buildFunctions, DEV_FUNCTIONS } from './functionsBundle';
+import { DEV_FUNCTIONS } from './devFunctions';
 import { checkPrerequisites, getChromiumPath } from './prerequisites';
-import { runScript } from './runScript';
 import {
   BACKEND_PORT_NAMES,
   BACKEND_SERVICES,

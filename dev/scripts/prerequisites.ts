@@ -4,6 +4,7 @@ import path from 'node:path';
 import { LOOPBACK_HOST, PORTS } from '../environment';
 
 const INSTALLATION_HINTS = {
+  adb: 'Add the platform-tools directory of the Android SDK to PATH.',
   firebase: 'Install the Firebase CLI: npm install --global firebase-tools',
   java: 'Install a JDK: the Firestore emulator runs on it.',
   chromium: 'Install Chromium, or set CHROMIUM_PATH to its executable.',

@@ -1,6 +1,6 @@
 import { concurrently } from 'concurrently';
 import { PLATFORM_API_URL, PROJECT_ID, SIMULATOR_URL } from '../environment';
-import { DEV_FUNCTIONS } from './functionsBundle';
+import { DEV_FUNCTIONS } from './devFunctions';
 
 const START_TIMEOUT_MS = 180_000;
 

@@ -1,5 +1,5 @@
 import { LOOPBACK_HOST, PORTS, PREVIEW_URL, SIMULATOR_URL } from '../environment';
-import { runScript } from '../scripts/runScript';
+import { runScript } from '../../scripts/runScript';
 import { createNonMember } from './account';
 import { seedBikeShop } from './bikeShop';
 import { BIKE_SHOP, CAFE, CAFE_ID, TEST_PASSWORD } from './data/shops';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const httpsUrlSchema = z.url({ protocol: /^https$/ });
-const webhookSecretSchema = z
+export const webhookSecretSchema = z
   .string()
   .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'Expected "whsec_" and at least 24 bytes in base64');
 
@@ -25,11 +25,20 @@ export const SECRET_NAMES: (keyof Settings)[] = [
   'S3_SECRET_ACCESS_KEY',
 ];
 
-/** Returns the production settings, or throws an error that names each missing or invalid one. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settingsSchema.safeParse(environment);
+/** Returns the parsed settings, or throws an error that names each missing or invalid one. */
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Record<string, string | undefined>,
+): z.output<Schema> {
+  const result = schema.safeParse(environment, {
+    error: issue => (issue.input === undefined ? 'Not set' : undefined),
+  });
   if (!result.success) {
     throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  return parseEnvironment(settingsSchema, environment);
 }

@@ -1,9 +1,9 @@
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { build, context, type BuildOptions } from 'esbuild';
-import { dependencies, name, version } from '../../functions/package.json';
+import { build, type BuildOptions } from 'esbuild';
+import { dependencies, name, version } from '../functions/package.json';
 
-interface FunctionsBundle {
+export interface FunctionsBundle {
   entryPoint: string;
   outputDirectory: string;
 }
@@ -13,12 +13,7 @@ export const RELEASE_FUNCTIONS: FunctionsBundle = {
   outputDirectory: 'functions/dist',
 };
 
-export const DEV_FUNCTIONS: FunctionsBundle = {
-  entryPoint: 'dev/functions/index.ts',
-  outputDirectory: 'build/dev-functions',
-};
-
-function getBuildOptions({ entryPoint, outputDirectory }: FunctionsBundle): BuildOptions {
+export function getBuildOptions({ entryPoint, outputDirectory }: FunctionsBundle): BuildOptions {
   return {
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, 'index.js'),
@@ -39,10 +34,4 @@ export async function buildFunctions(bundle: FunctionsBundle): Promise<void> {
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
   await copyFile('.npmrc', path.join(outputDirectory, '.npmrc'));
   await build(getBuildOptions(bundle));
-}
-
-/** Rebuilds index.js whenever a source file changes. The emulator reloads it. */
-export async function watchFunctions(bundle: FunctionsBundle): Promise<void> {
-  const buildContext = await context(getBuildOptions(bundle));
-  await buildContext.watch();
 }
