@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { MODEL_DIRECTORY_NAME } from '../../functions/src/ai/speech/modelDirectory';
+import { MODEL_DIRECTORY_NAME } from '../functions/src/ai/speech/modelDirectory';
 import { buildFunctions, RELEASE_FUNCTIONS } from './functionsBundle';
 import { runScript } from './runScript';
 
