@@ -45,6 +45,14 @@ service cloud.firestore {
         && isText(request.resource.data.displayName, 1, 80)
         && isValidPreferences(request.resource.data.notificationPreferences);
 
+      match /assistantMessages/{messageId} {
+        allow read: if isMemberWithId(userId);
+      }
+
+      match /assistantTasks/{taskId} {
+        allow read: if isMemberWithId(userId);
+      }
+
       match /notifications/{notificationId} {
         allow read: if isMemberWithId(userId);
       }

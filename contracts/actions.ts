@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountActions } from './account/actions';
 import type { OutputOf } from './actionContract';
+import { assistantActions } from './assistant/actions';
 import { callsActions } from './calls/actions';
 import { inboxActions } from './inbox/actions';
 import { noticeActions } from './notices/actions';
@@ -18,6 +19,7 @@ export const actionsByCallable = {
   handleMinutesAction: minutesActions,
   handleShopAction: shopActions,
   handleNoticeAction: noticeActions,
+  handleAssistantAction: assistantActions,
 };
 
 export type CallableName = keyof typeof actionsByCallable;

@@ -1,4 +1,5 @@
 import type { AccountErrorDetails } from './account/errors';
+import type { AssistantErrorDetails } from './assistant/errors';
 import type { CallsErrorDetails } from './calls/errors';
 import type { InboxErrorDetails } from './inbox/errors';
 import type { NoticeErrorDetails } from './notices/errors';
@@ -32,7 +33,8 @@ export type ErrorDetails =
   | PocketErrorDetails
   | MinutesErrorDetails
   | ShopErrorDetails
-  | NoticeErrorDetails;
+  | NoticeErrorDetails
+  | AssistantErrorDetails;
 
 export class AppError extends Error {
   constructor(readonly details: ErrorDetails) {

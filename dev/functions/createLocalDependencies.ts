@@ -17,6 +17,7 @@ import {
   SIMULATOR_URL,
 } from '../environment';
 import { createDiskMediaStore } from '../fakes/diskMediaStore';
+import { fixedFlightSource } from '../fakes/fixedFlightSource';
 import { sampleSpeechRecognizer } from '../fakes/sampleSpeechRecognizer';
 import { createTimerTaskScheduler } from '../fakes/timerTaskScheduler';
 import { MEDIA_DIRECTORY } from './mediaDirectory';
@@ -31,6 +32,7 @@ export function createLocalDependencies(): Dependencies {
     clock: systemClock,
     faqMatcher: createFaqMatcher(),
     firestore: createFirestore(app),
+    flightSource: fixedFlightSource,
     mediaStore: createDiskMediaStore({
       directory: MEDIA_DIRECTORY,
       baseUrl: `${SIMULATOR_URL}/media`,

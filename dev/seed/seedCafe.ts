@@ -1,4 +1,5 @@
 import { provisionShop, seedAccount, type Shop, type ShopIdentity } from './account';
+import { seedAssistant } from './assistant';
 import { seedInbox } from './inbox';
 import { seedNotices } from './notices';
 import { seedPocket } from './pocket';
@@ -9,6 +10,7 @@ const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [
   seedInbox,
   seedPocket,
   seedNotices,
+  seedAssistant,
 ];
 
 /** Creates Harbour Lane Cafe on a working day, dated relative to now. */

@@ -65,6 +65,7 @@ export function createFunctions(
     handleMinutesAction: createCallable('handleMinutesAction'),
     handleShopAction: createCallable('handleShopAction'),
     handleNoticeAction: createCallable('handleNoticeAction'),
+    handleAssistantAction: createCallable('handleAssistantAction'),
   } satisfies Record<CallableName, unknown>;
 
   return {

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { TurnSettings } from './calls/iceServers';
 import type { Clock } from './ports/clock';
 import type { FaqMatcher } from './ports/faqMatcher';
+import type { FlightSource } from './ports/flightSource';
 import type { MediaStore } from './ports/mediaStore';
 import type { PlatformGateway } from './ports/platformGateway';
 import type { PushGateway } from './ports/pushGateway';
@@ -16,6 +17,8 @@ export interface Dependencies {
   clock: Clock;
   faqMatcher: FaqMatcher;
   firestore: Firestore;
+  /** Null where flight search is not set up. */
+  flightSource: FlightSource | null;
   mediaStore: MediaStore;
   /** The secret with which the platform signs its requests. */
   platformApiSecret: string;

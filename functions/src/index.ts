@@ -34,6 +34,7 @@ function createDependencies(): Dependencies {
     clock: systemClock,
     faqMatcher: createFaqMatcher(),
     firestore: createFirestore(app),
+    flightSource: null,
     mediaStore: createS3MediaStore({
       bucketUrl: settings.S3_BUCKET_URL,
       region: settings.S3_REGION,

@@ -6,6 +6,9 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { AssistantScreen } from '../view/screens/assistant/AssistantScreen';
+import { usePendingTasks } from '../view/screens/assistant/usePendingTasks';
 import { InboxScreen } from '../view/screens/inbox/InboxScreen';
 import { useWaitingCount } from '../view/screens/inbox/useWaitingCount';
 import { PocketScreen } from '../view/screens/pocket/PocketScreen';
@@ -27,6 +30,7 @@ function createTabOptions(Glyph: LucideIcon, badgeCount = 0): BottomTabNavigatio
 
 export function MainTabs() {
   const waitingCount = useWaitingCount();
+  const pendingTaskCount = usePendingTasks().data?.length;
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
@@ -35,6 +39,11 @@ export function MainTabs() {
         options={createTabOptions(Inbox, waitingCount)}
       />
       <Tabs.Screen name="Pocket" component={PocketScreen} options={createTabOptions(ScanLine)} />
+      <Tabs.Screen
+        name="Assistant"
+        component={AssistantScreen}
+        options={createTabOptions(Sparkles, pendingTaskCount)}
+      />
     </Tabs.Navigator>
   );
 }

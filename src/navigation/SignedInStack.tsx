@@ -1,4 +1,5 @@
 import { renderAccountScreens } from '../view/screens/account/routes';
+import { renderAssistantScreens } from '../view/screens/assistant/routes';
 import { renderInboxScreens } from '../view/screens/inbox/routes';
 import { renderNoticeScreens } from '../view/screens/notices/routes';
 import { renderPocketScreens } from '../view/screens/pocket/routes';
@@ -15,6 +16,7 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {renderAccountScreens()}
       {renderInboxScreens()}
+      {renderAssistantScreens()}
       {renderPocketScreens()}
       {renderMinutesScreens()}
       {renderNoticeScreens()}

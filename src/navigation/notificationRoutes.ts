@@ -12,6 +12,7 @@ const notificationRoutes: Partial<Record<NotificationTarget['type'], (id: string
   conversation: id => ({ name: 'Conversation', params: { conversationId: id } }),
   minutes: id => ({ name: 'Minutes', params: { minutesId: id } }),
   notice: id => ({ name: 'Notice', params: { noticeId: id } }),
+  assistantTask: () => ({ name: 'AssistantTasks', params: undefined }),
 };
 
 export function getNotificationRoute({ type, id }: NotificationTarget): Route | undefined {

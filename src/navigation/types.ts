@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { AccountStackParams } from '../view/screens/account/routes';
+import type { AssistantStackParams } from '../view/screens/assistant/routes';
 import type { InboxStackParams } from '../view/screens/inbox/routes';
 import type { NoticeStackParams } from '../view/screens/notices/routes';
 import type { PocketStackParams } from '../view/screens/pocket/routes';
@@ -25,7 +26,8 @@ export type RootStackParams = {
   InboxStackParams &
   PocketStackParams &
   MinutesStackParams &
-  NoticeStackParams;
+  NoticeStackParams &
+  AssistantStackParams;
 
 export type ScreenProps<Name extends keyof RootStackParams> = StackScreenProps<
   RootStackParams,

@@ -1,5 +1,6 @@
 import type { ActionName } from '../../../contracts/actions';
 import { accountHandlers } from '../account';
+import { assistantHandlers } from '../assistant';
 import { callsHandlers } from '../calls';
 import { inboxHandlers } from '../inbox';
 import { noticeHandlers } from '../notices';
@@ -16,4 +17,5 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...minutesHandlers,
   ...shopHandlers,
   ...noticeHandlers,
+  ...assistantHandlers,
 };

@@ -1,4 +1,5 @@
 import { accountRoutes } from '../account';
+import { assistantRoutes } from '../assistant';
 import { callsRoutes } from '../calls';
 import { inboxRoutes } from '../inbox';
 import { noticeRoutes } from '../notices';
@@ -11,4 +12,5 @@ export const platformRoutes = {
   ...inboxRoutes,
   ...shopRoutes,
   ...noticeRoutes,
+  ...assistantRoutes,
 };

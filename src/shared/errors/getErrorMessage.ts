@@ -1,5 +1,6 @@
 import type { ErrorDetails } from '../../../contracts/errors';
 import { accountErrorMessages } from './accountErrorMessages';
+import { assistantErrorMessages } from './assistantErrorMessages';
 import { callsErrorMessages } from './callsErrorMessages';
 import type { ErrorMessages } from './errorMessages';
 import { inboxErrorMessages } from './inboxErrorMessages';
@@ -26,6 +27,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   ...minutesErrorMessages,
   ...shopErrorMessages,
   ...noticeErrorMessages,
+  ...assistantErrorMessages,
 };
 
 type UntypedMessage = string | ((details: ErrorDetails) => string) | undefined;

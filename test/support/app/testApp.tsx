@@ -45,6 +45,7 @@ export function createTestApp() {
     backend,
     device,
     launch,
+    quit,
     /** Starts the app with a stored session of `user` and waits for the Inbox. */
     async launchAs(user: User) {
       backend.putDocuments('users', user);

@@ -1,4 +1,5 @@
 import { createDiskMediaStore } from '../../../dev/fakes/diskMediaStore';
+import { fixedFlightSource } from '../../../dev/fakes/fixedFlightSource';
 import { createMemoryPlatformGateway } from '../../../dev/fakes/memoryPlatformGateway';
 import { createMemoryPushGateway } from '../../../dev/fakes/memoryPushGateway';
 import { sampleSpeechRecognizer } from '../../../dev/fakes/sampleSpeechRecognizer';
@@ -22,6 +23,7 @@ export function createFakes() {
   return {
     clock: createSettableClock(START_TIME_MS),
     faqMatcher: exactFaqMatcher,
+    flightSource: fixedFlightSource,
     mediaStore: createDiskMediaStore(getMediaOptions()),
     platformGateway: createMemoryPlatformGateway(),
     pushGateway: createMemoryPushGateway(),

@@ -1,3 +1,4 @@
+import { computerPanel } from './assistant/ComputerPanel';
 import { customerCallPanel } from './calls/CustomerCallPanel';
 import { customerChatPanel } from './inbox/CustomerChatPanel';
 import { tillNoticesPanel } from './notices/TillNoticesPanel';
@@ -7,4 +8,5 @@ export const allPanels: [Panel, ...Panel[]] = [
   customerChatPanel,
   customerCallPanel,
   tillNoticesPanel,
+  computerPanel,
 ];

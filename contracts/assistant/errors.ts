@@ -1,0 +1,1 @@
+export type AssistantErrorDetails = { code: 'task_already_decided' };

@@ -1,0 +1,53 @@
+import { SUGGESTED_PROMPTS, type AssistantTaskState } from '../../contracts/assistant/models';
+import { DAY_MS, MINUTE_MS } from '../../contracts/durations';
+import { getUsers } from '../../functions/src/account/collections';
+import { askAssistant } from '../../functions/src/assistant/askAssistant';
+import { getAssistantTasks } from '../../functions/src/assistant/collections';
+import { getTimestamp, requireData } from '../../functions/src/database/documents';
+import { callPlatform } from '../simulator/client';
+import type { Shop } from './account';
+import { createAdminContext } from './admin';
+import { COMPUTER_NAME, SAMPLE_TASKS } from './data/assistantTasks';
+
+const TASK_HISTORY: { state: AssistantTaskState; ageMs: number }[] = [
+  { state: 'pending', ageMs: 25 * MINUTE_MS },
+  { state: 'pending', ageMs: 8 * MINUTE_MS },
+  { state: 'done', ageMs: DAY_MS },
+];
+
+/** Gives the owner one flight search, two pending tasks and one that is done. */
+export async function seedAssistant({ businessId, owner }: Shop): Promise<void> {
+  const context = createAdminContext(businessId);
+  const user = requireData(await getUsers(context).doc(owner.id).get());
+  await askAssistant(
+    { messageId: 'lisbon', text: SUGGESTED_PROMPTS[0] },
+    { ...context, user, signedInAtMs: context.clock.getTimeMs() },
+  );
+
+  for (const [index, { state, ageMs }] of TASK_HISTORY.entries()) {
+    const taskId = `sample-task-${index + 1}`;
+    const content = { computerName: COMPUTER_NAME, ...(SAMPLE_TASKS[index] ?? SAMPLE_TASKS[0]) };
+    const createdAt = getTimestamp(context.clock, -ageMs);
+    const finishedAt = state === 'done' ? createdAt : null;
+    await getAssistantTasks(context, owner.id)
+      .doc(taskId)
+      .set({
+        ...content,
+        id: taskId,
+        userId: owner.id,
+        state,
+        result: state === 'done' ? 'Printed 2 pages.' : null,
+        createdAt,
+        decidedAt: finishedAt,
+        completedAt: finishedAt,
+      });
+    // Repeating the proposal notifies nobody and lists the task on the simulator's computer.
+    if (state === 'pending') {
+      await callPlatform('assistant_task.propose', businessId, {
+        memberId: owner.id,
+        taskId,
+        ...content,
+      });
+    }
+  }
+}

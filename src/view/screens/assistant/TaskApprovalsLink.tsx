@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import Laptop from 'lucide-react-native/icons/laptop';
+import { StyleSheet } from 'react-native';
+import { IconTile, ListGroup, ListRow, spacing } from '../../../design-system';
+import { usePendingTasks } from './usePendingTasks';
+
+function describePendingCount(pendingCount: number | undefined): string {
+  if (pendingCount === undefined) {
+    return 'Requests from your computer';
+  }
+  return pendingCount === 0 ? 'Nothing waiting' : `${pendingCount} waiting from your computer`;
+}
+
+export function TaskApprovalsLink() {
+  const navigation = useNavigation();
+  const pendingCount = usePendingTasks().data?.length;
+  return (
+    <ListGroup style={styles.link}>
+      <ListRow
+        leading={<IconTile icon={Laptop} tone={pendingCount ? 'warning' : 'neutral'} />}
+        title="Task approvals"
+        subtitle={describePendingCount(pendingCount)}
+        hasChevron
+        onPress={() => navigation.navigate('AssistantTasks')}
+      />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+});

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import {
+  getAssistantMessagesPath,
+  getAssistantTasksPath,
+  type AssistantMessage,
+  type AssistantReply,
+  type AssistantTask,
+} from '../../../contracts/assistant/models';
+import { staff } from '../../support/app/members';
+import {
+  applyChange,
+  createTestApp,
+  enterText,
+  press,
+  type TestApp,
+} from '../../support/app/testApp';
+
+const COMPOSER_LABEL = 'Ask about flights';
+const TASK: AssistantTask = {
+  id: 'task-1',
+  userId: staff.id,
+  computerName: 'Back office laptop',
+  description: 'Print the rota',
+  action: 'Print 2 copies of rota.pdf',
+  state: 'pending',
+  result: null,
+  createdAt: Date.now(),
+  decidedAt: null,
+  completedAt: null,
+};
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = createTestApp();
+  await app.launchAs(staff);
+  await press(/^Assistant/, 'tab');
+});
+
+function putMessage(reply: Omit<AssistantReply, 'request'>, id = 'message-1', text = 'Hello') {
+  const message: AssistantMessage = {
+    id,
+    text,
+    reply: { ...reply, request: {} },
+    sentAt: Date.now(),
+  };
+  app.backend.putDocuments(getAssistantMessagesPath(staff.id), message);
+}
+
+function putTask(fields: Partial<AssistantTask> = {}) {
+  return applyChange(() =>
+    app.backend.putDocuments(getAssistantTasksPath(staff.id), { ...TASK, ...fields }),
+  );
+}
+
+async function sendText(text: string) {
+  await enterText(COMPOSER_LABEL, text);
+  await press('Send');
+}
+
+describe('the chat', () => {
+  it('sends a suggested prompt with one tap', async () => {
+    await press('Fly to Rome tomorrow');
+    expect(app.backend.getActionInputs('askAssistant')).toMatchObject([
+      { text: 'Fly to Rome tomorrow' },
+    ]);
+  });
+
+  it('shows my message before the server answers', async () => {
+    app.backend.handleAction('askAssistant', () => new Promise(() => {}));
+    await sendText('to Lisbon');
+    expect(await screen.findByText('to Lisbon')).toBeOnTheScreen();
+  });
+
+  it('shows my message once after the server has stored it', async () => {
+    app.backend.handleAction('askAssistant', ({ messageId, text }) =>
+      putMessage({ text: 'Where from?' }, messageId, text),
+    );
+    await sendText('to Lisbon');
+    await screen.findByText('Where from?');
+    expect(screen.getAllByText('to Lisbon')).toHaveLength(1);
+  });
+
+  it('keeps the typed text after a failure', async () => {
+    app.backend.rejectAction('askAssistant', { code: 'unavailable' });
+    await sendText('to Lisbon');
+    expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('to Lisbon');
+  });
+
+  it('sends nothing while offline', async () => {
+    await app.setOnline(false);
+    await sendText('to Lisbon');
+    expect(app.backend.getActionInputs('askAssistant')).toEqual([]);
+  });
+
+  it('shows times that are local to each airport', async () => {
+    const flight = {
+      origin: 'JFK',
+      destination: 'LHR',
+      departAtMs: Date.parse('2027-03-03T23:30:00Z'),
+      arriveAtMs: Date.parse('2027-03-04T06:30:00Z'),
+      originTimeZone: 'America/New_York',
+      destinationTimeZone: 'Europe/London',
+      arrivalDayOffset: 1,
+      stopCount: 0,
+      priceMinor: 45500,
+      currency: 'GBP',
+    };
+    await applyChange(() => putMessage({ text: '1 option.', flights: [flight] }));
+    expect(
+      await screen.findByLabelText('JFK 18:30 to LHR 06:30, +1 day, 7 h 00, Direct, £455.00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is cleared after a confirmation', async () => {
+    await applyChange(() => putMessage({ text: 'Where from?' }));
+    await press('Clear chat');
+    await press('Yes, clear it');
+    expect(app.backend.getActionInputs('clearAssistantChat')).toEqual([{}]);
+  });
+});
+
+describe('task approvals', () => {
+  it('counts a pending task on the tab', async () => {
+    await putTask();
+    expect(await screen.findByRole('tab', { name: /^Assistant.*1/ })).toBeOnTheScreen();
+  });
+
+  it("shows the computer's name and the exact action", async () => {
+    await putTask();
+    await press(/Task approvals/);
+    expect(await screen.findByText(TASK.action)).toBeOnTheScreen();
+    expect(screen.getByText(/^Back office laptop/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Approve', 'approved'],
+    ['Reject', 'rejected'],
+  ])('sends the decision of %s', async (label, decision) => {
+    await putTask();
+    await press(/Task approvals/);
+    await press(label);
+    expect(app.backend.getActionInputs('decideAssistantTask')).toEqual([
+      { taskId: TASK.id, decision },
+    ]);
+  });
+
+  it("shows the computer's report in the history", async () => {
+    await putTask({ state: 'done', decidedAt: Date.now(), result: 'Printed 2 pages.' });
+    await press(/Task approvals/);
+    await press('History', 'radio');
+    expect(await screen.findByText('Printed 2 pages.')).toBeOnTheScreen();
+  });
+});
