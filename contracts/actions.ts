@@ -8,12 +8,14 @@ import { noticeActions } from './notices/actions';
 import { ocrActions, pocketActions } from './pocket/actions';
 import { minutesActions } from './pocket/minutes/actions';
 import { shopActions } from './shop/actions';
+import { teamActions } from './team/actions';
 
 /** Every callable function, with the actions that it serves. Action names are globally unique. */
 export const actionsByCallable = {
   handleAccountAction: accountActions,
   handleCallsAction: callsActions,
   handleInboxAction: inboxActions,
+  handleTeamAction: teamActions,
   handlePocketAction: pocketActions,
   handleOcrAction: ocrActions,
   handleMinutesAction: minutesActions,

@@ -6,6 +6,7 @@ import type { NoticeErrorDetails } from './notices/errors';
 import type { PocketErrorDetails } from './pocket/errors';
 import type { MinutesErrorDetails } from './pocket/minutes/errors';
 import type { ShopErrorDetails } from './shop/errors';
+import type { TeamErrorDetails } from './team/errors';
 
 export interface InputIssue {
   path: string;
@@ -30,6 +31,7 @@ export type ErrorDetails =
   | AccountErrorDetails
   | CallsErrorDetails
   | InboxErrorDetails
+  | TeamErrorDetails
   | PocketErrorDetails
   | MinutesErrorDetails
   | ShopErrorDetails

@@ -3,11 +3,13 @@ import { seedAssistant } from './assistant';
 import { seedInbox } from './inbox';
 import { seedNotices } from './notices';
 import { seedPocket } from './pocket';
+import { seedTeam } from './team';
 
 /** One function per feature. They run in this order. */
 const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [
   seedAccount,
   seedInbox,
+  seedTeam,
   seedPocket,
   seedNotices,
   seedAssistant,

@@ -13,6 +13,7 @@ import { processJob } from './jobs/processJob';
 import { handlePlatformRequest } from './platform/handlePlatformRequest';
 import { runTranscription } from './pocket/minutes/runTranscription';
 import { TRANSCRIPTION_TIMEOUT_SEC } from './pocket/minutes/transcriptionTasks';
+import { recordTeamMessage } from './team/recordTeamMessage';
 
 type DeploymentOptions = Pick<GlobalOptions, 'region' | 'minInstances' | 'secrets'>;
 
@@ -60,6 +61,7 @@ export function createFunctions(
     handleAccountAction: createCallable('handleAccountAction'),
     handleCallsAction: createCallable('handleCallsAction', { minInstances }),
     handleInboxAction: createCallable('handleInboxAction'),
+    handleTeamAction: createCallable('handleTeamAction'),
     handlePocketAction: createCallable('handlePocketAction'),
     handleOcrAction: createCallable('handleOcrAction', OCR_OPTIONS),
     handleMinutesAction: createCallable('handleMinutesAction'),
@@ -81,6 +83,14 @@ export function createFunctions(
     transcribeMeetingAudio: onDocumentCreated(
       { ...TRANSCRIPTION_OPTIONS, document: 'transcriptionTasks/{taskId}', retry: true },
       event => runTranscription(dependencies, event.params.taskId),
+    ),
+    recordTeamMessage: onDocumentCreated(
+      {
+        document: 'businesses/{businessId}/teamChannels/{channelId}/messages/{messageId}',
+        retry: true,
+      },
+      ({ params: { businessId, channelId, messageId } }) =>
+        recordTeamMessage({ ...dependencies, businessId }, channelId, messageId),
     ),
     runNewJob: onDocumentCreated({ ...JOB_OPTIONS, document: 'jobs/{jobId}', retry: true }, event =>
       processJob(dependencies, event.params.jobId),

@@ -7,11 +7,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
 import { AssistantScreen } from '../view/screens/assistant/AssistantScreen';
 import { usePendingTasks } from '../view/screens/assistant/usePendingTasks';
 import { InboxScreen } from '../view/screens/inbox/InboxScreen';
 import { useWaitingCount } from '../view/screens/inbox/useWaitingCount';
+import { useUnacknowledgedNoticeCount } from '../view/screens/notices/useUnacknowledgedNoticeCount';
 import { PocketScreen } from '../view/screens/pocket/PocketScreen';
+import { TeamScreen } from '../view/screens/team/TeamScreen';
+import { useUnreadMessageCount } from '../view/screens/team/useTeamChannels';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 
@@ -30,6 +34,7 @@ function createTabOptions(Glyph: LucideIcon, badgeCount = 0): BottomTabNavigatio
 
 export function MainTabs() {
   const waitingCount = useWaitingCount();
+  const teamCount = useUnreadMessageCount() + useUnacknowledgedNoticeCount();
   const pendingTaskCount = usePendingTasks().data?.length;
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
@@ -37,6 +42,11 @@ export function MainTabs() {
         name="Inbox"
         component={InboxScreen}
         options={createTabOptions(Inbox, waitingCount)}
+      />
+      <Tabs.Screen
+        name="Team"
+        component={TeamScreen}
+        options={createTabOptions(Users, teamCount)}
       />
       <Tabs.Screen name="Pocket" component={PocketScreen} options={createTabOptions(ScanLine)} />
       <Tabs.Screen

@@ -4,6 +4,7 @@ import { renderInboxScreens } from '../view/screens/inbox/routes';
 import { renderNoticeScreens } from '../view/screens/notices/routes';
 import { renderPocketScreens } from '../view/screens/pocket/routes';
 import { renderMinutesScreens } from '../view/screens/pocket/minutes/routes';
+import { renderTeamScreens } from '../view/screens/team/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
 import { useOpenPressedNotification } from './useOpenPressedNotification';
@@ -16,6 +17,7 @@ export function SignedInStack() {
       <Stack.Screen name="Tabs" component={MainTabs} />
       {renderAccountScreens()}
       {renderInboxScreens()}
+      {renderTeamScreens()}
       {renderAssistantScreens()}
       {renderPocketScreens()}
       {renderMinutesScreens()}

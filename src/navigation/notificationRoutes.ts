@@ -10,6 +10,7 @@ type Route = {
 /** The screen of each target type. `call` is absent: the call feature handles its own presses. */
 const notificationRoutes: Partial<Record<NotificationTarget['type'], (id: string) => Route>> = {
   conversation: id => ({ name: 'Conversation', params: { conversationId: id } }),
+  teamChannel: id => ({ name: 'TeamThread', params: { channelId: id } }),
   minutes: id => ({ name: 'Minutes', params: { minutesId: id } }),
   notice: id => ({ name: 'Notice', params: { noticeId: id } }),
   assistantTask: () => ({ name: 'AssistantTasks', params: undefined }),

@@ -7,12 +7,14 @@ import { noticeHandlers } from '../notices';
 import { pocketHandlers } from '../pocket';
 import { minutesHandlers } from '../pocket/minutes';
 import { shopHandlers } from '../shop';
+import { teamHandlers } from '../team';
 import type { ActionHandler } from './actionHandler';
 
 export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...accountHandlers,
   ...callsHandlers,
   ...inboxHandlers,
+  ...teamHandlers,
   ...pocketHandlers,
   ...minutesHandlers,
   ...shopHandlers,

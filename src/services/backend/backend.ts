@@ -53,6 +53,13 @@ export interface Database {
   getDocument<Model>(source: DocumentSource<Model>): Promise<Model | null>;
   /** Sets fields by dotted path. It fails when the server is unreachable and is never sent later. */
   updateDocument(path: string, fields: Record<string, string | boolean>): Promise<void>;
+  /**
+   * Writes a new document and sets `timeField` to the server's time. It fails when the server is
+   * unreachable and is never sent later. No listener reports it before the server has stored it.
+   */
+  createDocument(path: string, fields: object, timeField: string): Promise<void>;
+  /** Creates or replaces a document. Listeners report it at once, and it settles when the server answers. */
+  setDocument(path: string, fields: object): Promise<void>;
   /** Reopens the connection without its backoff delay and restarts each failed listener. */
   reconnect(): Promise<void>;
 }

@@ -8,6 +8,7 @@ import { minutesErrorMessages } from './minutesErrorMessages';
 import { noticeErrorMessages } from './noticeErrorMessages';
 import { pocketErrorMessages } from './pocketErrorMessages';
 import { shopErrorMessages } from './shopErrorMessages';
+import { teamErrorMessages } from './teamErrorMessages';
 
 const errorMessages: ErrorMessages<ErrorDetails> = {
   offline: "You're offline",
@@ -23,6 +24,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   ...accountErrorMessages,
   ...callsErrorMessages,
   ...inboxErrorMessages,
+  ...teamErrorMessages,
   ...pocketErrorMessages,
   ...minutesErrorMessages,
   ...shopErrorMessages,

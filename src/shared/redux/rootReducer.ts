@@ -3,10 +3,13 @@ import { appearanceSlice } from './appearanceSlice';
 import { callSlice } from './calls/callSlice';
 import { connectionSlice } from './connectionSlice';
 import { draftsSlice } from './draftsSlice';
+import { mediaCacheSlice } from './media/mediaCacheSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { meetingsSlice } from './pocket/minutes/meetingsSlice';
 import { serverApi } from './serverApi';
 import { sessionSlice, signedOut } from './session/sessionSlice';
+import { outboxSlice } from './team/outboxSlice';
+import { unsyncedReadMarkersSlice } from './team/readMarkersSlice';
 
 const combinedReducer = combineSlices(
   appearanceSlice,
@@ -14,9 +17,12 @@ const combinedReducer = combineSlices(
   connectionSlice,
   draftsSlice,
   meetingsSlice,
+  mediaCacheSlice,
   notificationsSlice,
+  outboxSlice,
   serverApi,
   sessionSlice,
+  unsyncedReadMarkersSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

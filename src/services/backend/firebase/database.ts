@@ -5,6 +5,8 @@ import {
   getDocFromServer,
   onSnapshot,
   runTransaction,
+  serverTimestamp,
+  setDoc,
   type Firestore,
 } from 'firebase/firestore';
 import type { Database, DocumentSource, Observer, QuerySource } from '../backend';
@@ -61,6 +63,18 @@ export function createDatabase(firestore: Firestore): Database {
         },
         { maxAttempts: 1 },
       ).catch(rethrowAsAppError),
+
+    // setDoc would keep its own queue beside the outbox, and show the write before it is stored.
+    createDocument: (path, fields, timeField) =>
+      runTransaction(
+        firestore,
+        async transaction => {
+          transaction.set(doc(firestore, path), { ...fields, [timeField]: serverTimestamp() });
+        },
+        { maxAttempts: 1 },
+      ).catch(rethrowAsAppError),
+
+    setDocument: (path, fields) => setDoc(doc(firestore, path), fields).catch(rethrowAsAppError),
 
     async reconnect() {
       await disableNetwork(firestore);

@@ -1,8 +1,10 @@
 import { runCalls } from '../calls/runCalls';
 import { runDutyService } from '../calls/runDutyService';
 import { draftsRestored, type Drafts } from '../draftsSlice';
+import { mediaCacheRestored } from '../media/mediaCacheSlice';
 import { watchNotifications } from '../notifications/watchNotifications';
 import { meetingTasks } from '../pocket/minutes/meetingTasks';
+import { teamSessionTasks } from '../team/teamSessionTasks';
 import { persistUserState } from './persistUserState';
 import { registerPushToken } from './registerPushToken';
 import type { SessionTask } from './sessionTask';
@@ -16,4 +18,6 @@ export const sessionTasks: SessionTask[] = [
   runDutyService,
   ...meetingTasks,
   persistUserState<Drafts>('drafts', state => state.drafts, draftsRestored),
+  persistUserState('mediaCache', state => state.mediaCache, mediaCacheRestored),
+  ...teamSessionTasks,
 ];

@@ -36,6 +36,8 @@ export interface ComposerProps {
   header?: ReactNode;
   /** Replaces Send while there is nothing to send. */
   idleAction?: ReactNode;
+  /** Replaces Attach and the input, as during a recording. */
+  inputReplacement?: ReactNode;
   /** Set it in a tab screen to clear the floating tab bar. */
   isAboveTabBar?: boolean;
 }
@@ -52,6 +54,7 @@ export function Composer({
   onAttach,
   header,
   idleAction,
+  inputReplacement,
   isAboveTabBar = false,
 }: ComposerProps) {
   const styles = useStyles();
@@ -73,18 +76,22 @@ export function Composer({
         </AppText>
       )}
       <View style={styles.row}>
-        {onAttach && <IconButton icon={Plus} label="Attach" onPress={() => onAttach()} />}
-        <TextInput
-          multiline
-          aria-label={placeholder}
-          value={text}
-          onChangeText={onChangeText}
-          placeholder={placeholder}
-          placeholderTextColor={colors.text.tertiary}
-          cursorColor={colors.action}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          style={[styles.input, text === '' && { height: emptyHeight }]}
-        />
+        {inputReplacement ?? (
+          <>
+            {onAttach && <IconButton icon={Plus} label="Attach" onPress={() => onAttach()} />}
+            <TextInput
+              multiline
+              aria-label={placeholder}
+              value={text}
+              onChangeText={onChangeText}
+              placeholder={placeholder}
+              placeholderTextColor={colors.text.tertiary}
+              cursorColor={colors.action}
+              keyboardAppearance={isDark ? 'dark' : 'light'}
+              style={[styles.input, text === '' && { height: emptyHeight }]}
+            />
+          </>
+        )}
         {idleAction && !hasContent && !isSending ? (
           idleAction
         ) : (

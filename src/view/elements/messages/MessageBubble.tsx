@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -10,6 +11,7 @@ import {
   createThemedStyles,
   getNameTone,
   Icon,
+  IconButton,
   radius,
   spacing,
   type TextColor,
@@ -25,6 +27,8 @@ export interface MessageBubbleProps {
   deliveryState?: DeliveryState;
   failureText?: string;
   onRetry?: () => void;
+  /** Offers to delete a failed message. */
+  onDelete?: () => void;
   text?: string;
   /** An attachment above text. In an 'own' bubble its text colour is 'onHero'. */
   children?: ReactNode;
@@ -37,6 +41,7 @@ export function MessageBubble({
   deliveryState,
   failureText = 'Not sent',
   onRetry,
+  onDelete,
   text,
   children,
 }: MessageBubbleProps) {
@@ -67,6 +72,9 @@ export function MessageBubble({
             {failureText}
           </AppText>
           {onRetry && <Button variant="text" size="small" label="Retry" onPress={onRetry} />}
+          {onDelete && (
+            <IconButton variant="plain" icon={Trash} label="Delete" onPress={onDelete} />
+          )}
         </View>
       )}
     </View>

@@ -1,17 +1,19 @@
 import type { Message } from '../../../../contracts/inbox/models';
-import { useActionQuery } from '../../../hooks/data/useActionQuery';
+import { MEGABYTE } from '../../../../contracts/media';
 import { useAction } from '../../../hooks/useAction';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSession } from '../../../shared/context/SessionContext';
-import { MessageBubble, PhotoThumbnail, type MessageBubbleProps } from '../../elements/messages';
+import type { StoredMedia } from '../../../shared/redux/media/mediaCache';
+import { MessageBubble, StoredPhoto, type MessageBubbleProps } from '../../elements/messages';
 
-function AttachedPhoto({ message: { conversationId, id: messageId } }: { message: Message }) {
-  const { data, error, retry } = useActionQuery(
-    'getAttachmentUrl',
-    { conversationId, messageId },
-    { isMirrored: false },
-  );
-  return <PhotoThumbnail uri={data?.url} hasError={!data && error !== undefined} onRetry={retry} />;
+/** A message does not record the size or the type of its photo. Decoders detect the type. */
+function getPhotoMedia({ conversationId, id: messageId }: Message, key: string): StoredMedia {
+  return {
+    key,
+    extension: 'jpeg',
+    byteCount: MEGABYTE,
+    getUrl: backend => backend.callAction('getAttachmentUrl', { conversationId, messageId }),
+  };
 }
 
 function getVariant({ sender, staffId }: Message, userId: string): MessageBubbleProps['variant'] {
@@ -47,7 +49,9 @@ export function ConversationMessage({
         retry.submit({ conversationId: message.conversationId, messageId: message.id })
       }
     >
-      {message.attachmentKey ? <AttachedPhoto message={message} /> : null}
+      {message.attachmentKey ? (
+        <StoredPhoto media={getPhotoMedia(message, message.attachmentKey)} />
+      ) : null}
     </MessageBubble>
   );
 }

@@ -8,8 +8,7 @@ import { getReplyWindowRemainingMs } from '../../../../contracts/inbox/replyWind
 import { ActionSheet, Banner, IconButton } from '../../../design-system';
 import { selectIsOnline } from '../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { Composer } from '../../elements/messages';
-import { DraftPhotoPreview } from './DraftPhotoPreview';
+import { Composer, DraftPhotoPreview } from '../../elements/messages';
 import { joinDraftText } from './replyDraft';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 import type { Reply } from './useReply';

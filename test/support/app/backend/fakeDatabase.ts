@@ -1,4 +1,4 @@
-import type { ErrorDetails } from '../../../../contracts/errors';
+import { AppError, type ErrorDetails } from '../../../../contracts/errors';
 import type {
   Database,
   DocumentSource,
@@ -21,6 +21,7 @@ export function createFakeDatabase() {
   const activeListeners = new Set<ActiveListener>();
   const restartableListeners = createRestartableListeners();
   let isReachable = true;
+  let lastWriteTimeMs = 0;
 
   function notifyListeners() {
     for (const listener of [...activeListeners]) {
@@ -54,6 +55,11 @@ export function createFakeDatabase() {
   const readDocument = <Model>({ path }: DocumentSource<Model>) =>
     (documentsByPath.get(path) ?? null) as Model | null;
 
+  function writeDocument(path: string, fields: object) {
+    documentsByPath.set(path, { ...fields, id: path.slice(path.lastIndexOf('/') + 1) });
+    notifyListeners();
+  }
+
   const database: Database = {
     watchQuery: <Model>(source: QuerySource<Model>, observer: Observer<Model[]>) =>
       watch(source.path, () => evaluateQuery(documentsByPath, source) as Model[], observer),
@@ -70,6 +76,18 @@ export function createFakeDatabase() {
       documentsByPath.set(path, document);
       notifyListeners();
     },
+    async createDocument(path, fields, timeField) {
+      if (!isReachable) {
+        throw new AppError({ code: 'unavailable' });
+      }
+      // The rules allow no client to replace a document that it has created.
+      if (documentsByPath.has(path)) {
+        throw new AppError({ code: 'forbidden' });
+      }
+      lastWriteTimeMs = Math.max(Date.now(), lastWriteTimeMs + 1);
+      writeDocument(path, { ...fields, [timeField]: lastWriteTimeMs });
+    },
+    setDocument: async (path, fields) => writeDocument(path, fields),
     reconnect: async () => restartableListeners.restartFailed(),
   };
 
@@ -82,6 +100,8 @@ export function createFakeDatabase() {
       );
       notifyListeners();
     },
+    listDocuments: <Model>(source: QuerySource<Model>) =>
+      evaluateQuery(documentsByPath, source) as Model[],
     removeDocument(path: string) {
       documentsByPath.delete(path);
       notifyListeners();

@@ -2,9 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import { Image, View } from 'react-native';
 import { AppText, createThemedStyles, IconButton, radius, spacing } from '../../../design-system';
 import { useLocalFileUri } from '../../../hooks/useLocalFileUri';
-import type { DraftPhoto } from './replyDraft';
 
-export function DraftPhotoPreview({ photo, onRemove }: { photo: DraftPhoto; onRemove(): void }) {
+interface DraftPhotoPreviewProps {
+  photo: { relativePath: string };
+  onRemove(): void;
+}
+
+export function DraftPhotoPreview({ photo, onRemove }: DraftPhotoPreviewProps) {
   const styles = useStyles();
   const uri = useLocalFileUri(photo.relativePath);
   return (
