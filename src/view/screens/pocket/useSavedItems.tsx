@@ -4,10 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import type { ReactNode } from 'react';
 import { usePagedQuery, type PagedLoadable } from '../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
-import {
-  getIntakesSource,
-  getOwnDocumentsSource,
-} from '../../../services/backend/pocket/savedItems';
+import { getIntakesSource, getOwnDocumentsSource } from '../../../services/backend/pocket';
 import { useSession } from '../../../shared/context/SessionContext';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { formatCount } from '../../../shared/utils/formatText';

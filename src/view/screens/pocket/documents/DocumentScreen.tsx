@@ -21,7 +21,7 @@ import { useAction } from '../../../../hooks/useAction';
 import { useExportDocx } from '../../../../hooks/useExportDocx';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../../navigation/types';
-import { getHandwrittenDocumentSource } from '../../../../services/backend/pocket/savedItems';
+import { getHandwrittenDocumentSource } from '../../../../services/backend/pocket';
 import { useServices } from '../../../../shared/context/ServicesContext';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';

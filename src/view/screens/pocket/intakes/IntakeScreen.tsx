@@ -15,7 +15,7 @@ import { useLiveDocument } from '../../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMembers } from '../../../../hooks/useMembers';
 import type { ScreenProps } from '../../../../navigation/types';
-import { getIntakeSource } from '../../../../services/backend/pocket/savedItems';
+import { getIntakeSource } from '../../../../services/backend/pocket';
 import { useServices } from '../../../../shared/context/ServicesContext';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { formatCount } from '../../../../shared/utils/formatText';
