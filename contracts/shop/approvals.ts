@@ -24,8 +24,6 @@ export interface TillApproval<Time = number> {
   decidedAt: Time | null;
 }
 
-export const APPROVAL_TYPE_LABELS = { refund: 'Refund', drawer_open: 'Open drawer' };
-
 /** Returns the state at `nowMs`. The stored state stays `pending` until the expiry job has run. */
 export function getApprovalState(
   { state, expiresAt }: Pick<TillApproval, 'state' | 'expiresAt'>,

@@ -3,6 +3,7 @@ import { seedAssistant } from './assistant';
 import { seedInbox } from './inbox';
 import { seedNotices } from './notices';
 import { seedPocket } from './pocket';
+import { seedShop } from './shop';
 import { seedTeam } from './team';
 
 /** One function per feature. They run in this order. */
@@ -13,6 +14,7 @@ const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [
   seedPocket,
   seedNotices,
   seedAssistant,
+  seedShop,
 ];
 
 /** Creates Harbour Lane Cafe on a working day, dated relative to now. */

@@ -14,6 +14,7 @@ const notificationRoutes: Partial<Record<NotificationTarget['type'], (id: string
   minutes: id => ({ name: 'Minutes', params: { minutesId: id } }),
   notice: id => ({ name: 'Notice', params: { noticeId: id } }),
   assistantTask: () => ({ name: 'AssistantTasks', params: undefined }),
+  tillApproval: id => ({ name: 'TillApproval', params: { approvalId: id } }),
 };
 
 export function getNotificationRoute({ type, id }: NotificationTarget): Route | undefined {

@@ -6,6 +6,7 @@ import type { InboxStackParams } from '../view/screens/inbox/routes';
 import type { NoticeStackParams } from '../view/screens/notices/routes';
 import type { PocketStackParams } from '../view/screens/pocket/routes';
 import type { MinutesStackParams } from '../view/screens/pocket/minutes/routes';
+import type { ShopStackParams } from '../view/screens/shop/routes';
 import type { TeamStackParams } from '../view/screens/team/routes';
 
 export type TabParams = {
@@ -25,6 +26,7 @@ export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 } & AccountStackParams &
   InboxStackParams &
+  ShopStackParams &
   TeamStackParams &
   PocketStackParams &
   MinutesStackParams &

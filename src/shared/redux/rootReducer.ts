@@ -8,6 +8,7 @@ import { notificationsSlice } from './notifications/notificationsSlice';
 import { meetingsSlice } from './pocket/minutes/meetingsSlice';
 import { serverApi } from './serverApi';
 import { sessionSlice, signedOut } from './session/sessionSlice';
+import { shopSlice } from './shopSlice';
 import { outboxSlice } from './team/outboxSlice';
 import { unsyncedReadMarkersSlice } from './team/readMarkersSlice';
 
@@ -23,6 +24,7 @@ const combinedReducer = combineSlices(
   serverApi,
   sessionSlice,
   unsyncedReadMarkersSlice,
+  shopSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

@@ -2,6 +2,7 @@ import type { Business } from '../../../contracts/account/models';
 import { DAY_MS } from '../../../contracts/durations';
 import { getCurrencyDecimals } from '../../../contracts/money';
 import { fromQuantityMilli } from '../../../contracts/quantity';
+import type { WallClock } from '../../../contracts/wallClock';
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
@@ -46,6 +47,11 @@ export function createFormatter(
     const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
     const [month, day, year] = formatWithIntl(timeMs, 'en-US', options).split('/');
     return `${year}-${month}-${day}`;
+  }
+
+  function getWallClock(timeMs: number): WallClock {
+    const time = formatWithIntl(timeMs, 'en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+    return { date: getDate(timeMs), time };
   }
 
   function getAgeInDays(timeMs: number): number {
@@ -138,5 +144,6 @@ export function createFormatter(
     formatRecentTime,
     formatTime,
     getDate,
+    getWallClock,
   };
 }

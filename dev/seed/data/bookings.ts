@@ -1,0 +1,48 @@
+/** `dayOffset` counts from today. `time` is on the cafe's clock. */
+export const CAFE_BOOKINGS = [
+  { dayOffset: 0, time: '10:30', customerName: 'Grace Miller', durationMin: 45, partySize: 2 },
+  {
+    dayOffset: 0,
+    time: '12:00',
+    customerName: 'Sam Patel',
+    durationMin: 60,
+    partySize: 4,
+    notes: 'High chair',
+  },
+  {
+    dayOffset: 0,
+    time: '12:30',
+    customerName: 'Nina Rossi',
+    durationMin: 60,
+    partySize: 2,
+    state: 'cancelled' as const,
+  },
+  {
+    dayOffset: 0,
+    time: '13:00',
+    customerName: 'Lucy Chen',
+    durationMin: 90,
+    partySize: 6,
+    notes: 'Birthday, nut allergy',
+  },
+  { dayOffset: 0, time: '15:15', customerName: 'Dan Hughes', durationMin: 60, partySize: 4 },
+  {
+    dayOffset: 1,
+    time: '09:30',
+    customerName: 'Harbour Book Club',
+    durationMin: 120,
+    partySize: 8,
+    notes: 'Window table',
+  },
+  { dayOffset: 1, time: '12:00', customerName: 'Omar Diallo', durationMin: 60, partySize: 3 },
+  { dayOffset: 1, time: '12:00', customerName: 'Aisha Noor', durationMin: 90, partySize: 2 },
+  { dayOffset: 1, time: '12:15', customerName: 'Tom Reilly', durationMin: 60, partySize: 5 },
+  {
+    dayOffset: 3,
+    time: '14:00',
+    customerName: 'Hannah Webb',
+    durationMin: 90,
+    partySize: 10,
+    notes: 'Bringing a cake',
+  },
+];

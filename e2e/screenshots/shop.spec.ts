@@ -1,0 +1,165 @@
+import type { Page } from '@playwright/test';
+import { captureScreen } from '../support/captureScreen';
+import { getButton, getTextbox, getVisibleText, openTab } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import {
+  answerBiometricPrompt,
+  createBooking,
+  getCafeDate,
+  openShopSection,
+  pickValue,
+  requestRefund,
+} from '../support/shopTab';
+import {
+  expireListeners,
+  failActions,
+  NARROW_VIEWPORT,
+  setOffline,
+  stallBackend,
+} from '../support/states';
+
+const LONG_NAME = 'Alexandra Featherstonehaugh-Montgomery';
+
+async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, screen, state);
+}
+
+async function captureOffline(page: Page, screen: string) {
+  await setOffline(page);
+  await captureWithText(page, /Last updated/, screen, 'offline');
+  await setOffline(page, false);
+}
+
+test('takings and stock', async ({ cafe, openApp }) => {
+  const page = await openApp(cafe.owner);
+  await openTab(page, 'Shop');
+  await captureWithText(page, '#10486', 'shop-today', 'content');
+  await captureOffline(page, 'shop-today');
+  await getButton(page, /#10486/).click();
+  await captureWithText(page, 'Total', 'shop-receipt', 'content');
+  await getButton(page, 'Back').click();
+
+  await openShopSection(page, 'Stock');
+  await captureWithText(page, 'Almond croissant', 'shop-stock', 'content');
+  await captureOffline(page, 'shop-stock');
+  await page.getByRole('searchbox', { name: 'Search by name or SKU' }).fill('saffron');
+  await captureWithText(page, 'No item found', 'shop-stock', 'no-match');
+});
+
+test('bookings', async ({ cafe, openApp }) => {
+  const page = await openApp(cafe.owner);
+  await openShopSection(page, 'Bookings');
+  await captureWithText(page, 'Lucy Chen', 'shop-bookings', 'content');
+  await captureOffline(page, 'shop-bookings');
+  await getButton(page, /Nina Rossi/).click();
+  await captureWithText(page, 'Party size', 'shop-booking', 'cancelled');
+  await getButton(page, 'Back').click();
+  await getButton(page, /Lucy Chen/).click();
+  await captureWithText(page, 'Party size', 'shop-booking', 'content');
+
+  await getTextbox(page, 'Party size').fill('51');
+  await pickValue(page, /^Date/, getCafeDate(-1));
+  await getButton(page, 'Save booking').click();
+  await captureWithText(page, 'A party has 1 to 50 people.', 'shop-booking', 'invalid');
+  await getTextbox(page, 'Party size').fill('6');
+  await pickValue(page, /^Date/, getCafeDate(1));
+  await pickValue(page, /^Start time/, '12:30');
+  await getButton(page, 'Save booking').click();
+  await captureWithText(page, 'That time is taken', 'shop-booking', 'clash');
+});
+
+test('approvals', async ({ cafe, openApp, openSimulator }) => {
+  const page = await openApp(cafe.owner);
+  await openShopSection(page, 'Approvals');
+  await captureWithText(page, 'History', 'shop-approvals', 'content');
+  await captureOffline(page, 'shop-approvals');
+  await getButton(page, /Refund · £12.00/).click();
+  await captureWithText(page, 'Asked by', 'shop-approval', 'content');
+  await getButton(page, 'Approve').click();
+  await answerBiometricPrompt(page, 'No match');
+  await captureWithText(page, /couldn't confirm/, 'shop-approval', 'biometric-failed');
+  await getButton(page, 'Approve').click();
+  await answerBiometricPrompt(page, 'Match');
+  await captureWithText(page, 'You approved this request', 'shop-approval', 'approved');
+  await getButton(page, 'Done').click();
+  await getButton(page, /Expired/).click();
+  await captureWithText(page, 'No longer pending', 'shop-approval', 'expired');
+
+  const simulator = await openSimulator(cafe);
+  await simulator.getByRole('tab', { name: 'Till', exact: true }).click();
+  await getButton(simulator, 'Flat white').click();
+  await getButton(simulator, 'Send request').click();
+  await captureWithText(simulator, 'waiting', 'simulator-till', 'content');
+});
+
+test('shop without data', async ({ shop, openApp }) => {
+  const page = await openApp(shop.owner);
+  await openTab(page, 'Shop');
+  await captureWithText(page, 'No sales yet today', 'shop-today', 'empty');
+  await openShopSection(page, 'Stock');
+  await captureWithText(page, 'No stock yet', 'shop-stock', 'empty');
+  await openShopSection(page, 'Approvals');
+  await captureWithText(page, 'No till requests yet', 'shop-approvals', 'empty');
+  await openShopSection(page, 'Bookings');
+  await captureWithText(page, 'No bookings on this day', 'shop-bookings', 'empty');
+
+  await stallBackend(page);
+  await pickValue(page, 'Choose a day', getCafeDate(2));
+  await captureScreen(page, 'shop-bookings', 'loading');
+  await expireListeners(page);
+  await captureWithText(page, "Couldn't load this", 'shop-bookings', 'error');
+  await openShopSection(page, 'Today');
+  await getButton(page, 'Previous day').click();
+  await captureScreen(page, 'shop-today', 'loading');
+  await failActions(page);
+  await getButton(page, 'Previous day').click();
+  await captureWithText(page, "Couldn't load this", 'shop-today', 'error');
+});
+
+test('shop on a narrow phone', async ({ shop, openApp }) => {
+  const name = 'Three-tier wedding cake with sugar flowers and delivery';
+  const receipts = (['card', 'cash', 'other'] as const).map((paymentType, index) => ({
+    receiptId: paymentType,
+    number: `2027-00012345${index}`,
+    totalMinor: 123_456_789,
+    currency: 'GBP',
+    paymentType,
+    createdAt: new Date().toISOString(),
+    lines: [{ name, quantity: 1.125, priceMinor: 123_456_789 }],
+  }));
+  await shop.callPlatform('receipts.create', { receipts });
+  const item = {
+    itemId: 'cake',
+    sku: 'CAKE-WEDDING-3T-000142',
+    name,
+    quantity: 123456.789,
+    unit: 'kg',
+  };
+  await shop.callPlatform('stock_items.upsert', { items: [item] });
+  const booking = await createBooking(shop, LONG_NAME, name);
+  await requestRefund(shop, 123_456_789, name);
+
+  const page = await openApp(shop.owner, { viewport: NARROW_VIEWPORT });
+  await openTab(page, 'Shop');
+  await captureWithText(page, '£3,703,703.67', 'shop-today', 'narrow');
+  await getButton(page, /#2027/).first().click();
+  await captureWithText(page, 'Sale', 'shop-receipt', 'narrow');
+  await getButton(page, 'Back').click();
+  await openShopSection(page, 'Stock');
+  await captureWithText(page, name, 'shop-stock', 'narrow');
+  await openShopSection(page, 'Approvals');
+  await captureWithText(page, 'Waiting', 'shop-approvals', 'narrow');
+  await getButton(page, /Refund · /).click();
+  await captureWithText(page, 'Asked by', 'shop-approval', 'narrow');
+  await getButton(page, 'Back').click();
+  await openShopSection(page, 'Bookings');
+  await pickValue(page, 'Choose a day', getCafeDate(1));
+  await captureWithText(page, LONG_NAME, 'shop-bookings', 'narrow');
+  await getButton(page, /Alexandra/).click();
+  await captureWithText(page, 'Party size', 'shop-booking', 'narrow');
+  await getTextbox(page, 'Party size').fill('8');
+  await shop.callPlatform('booking.upsert', { ...booking, version: 1, durationMin: 90 });
+  await getButton(page, 'Save booking').click();
+  await captureWithText(page, 'This booking has changed', 'shop-booking', 'changed');
+});

@@ -1,0 +1,31 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconTile, spacing, type Tone } from '../../../design-system';
+import { Headline } from './Headline';
+
+interface DetailHeaderProps {
+  icon: LucideIcon;
+  tone: Tone;
+  label: string;
+  headline: string;
+  children?: ReactNode;
+}
+
+export function DetailHeader({ icon, tone, label, headline, children }: DetailHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <IconTile icon={icon} tone={tone} size={72} />
+      <AppText color="secondary" style={styles.label}>
+        {label}
+      </AppText>
+      <Headline text={headline} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm },
+  label: { marginTop: spacing.sm },
+});

@@ -1,0 +1,30 @@
+import Check from 'lucide-react-native/icons/check';
+import Timer from 'lucide-react-native/icons/timer';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { getApprovalState, type TillApproval } from '../../../../../contracts/shop/approvals';
+import { Badge, spacing, type BadgeProps } from '../../../../design-system';
+import { formatTimer } from '../../../../shared/utils/formatText';
+
+/** The countdown or the outcome, and a mark if the requester decided it. */
+export function ApprovalBadges({ approval, nowMs }: { approval: TillApproval; nowMs: number }) {
+  const countdown = formatTimer(approval.expiresAt - nowMs);
+  const badgesByState = {
+    pending: { label: `Expires in ${countdown}`, tone: 'warning', icon: Timer },
+    approved: { label: 'Approved', tone: 'success', icon: Check },
+    denied: { label: 'Denied', tone: 'error', icon: X },
+    expired: { label: 'Expired', tone: 'neutral', icon: TimerOff },
+  } satisfies Record<string, BadgeProps>;
+
+  return (
+    <View style={styles.badges}>
+      <Badge {...badgesByState[getApprovalState(approval, nowMs)]} />
+      {approval.decidedBy === approval.requestedBy && <Badge label="Own request" tone="warning" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+});

@@ -1,0 +1,74 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { StyleSheet, View } from 'react-native';
+import { getApprovalState, type TillApproval } from '../../../../../contracts/shop/approvals';
+import { AppText, Banner, BottomBar, Button, spacing } from '../../../../design-system';
+import { useSession } from '../../../../shared/context/SessionContext';
+import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
+import { useDecision } from './useDecision';
+
+interface DecisionBarProps {
+  approval: TillApproval;
+  nowMs: number;
+  onDone(): void;
+}
+
+/** Approve and Deny while the request is pending, and afterwards what became of it. */
+export function DecisionBar({ approval, nowMs, onDone }: DecisionBarProps) {
+  const { user } = useSession();
+  const { decide, decisionInProgress, isRefused, errorMessage } = useDecision(approval);
+  const state = getApprovalState(approval, nowMs);
+
+  if (state !== 'pending' || isRefused) {
+    return (
+      <BottomBar>
+        {approval.decidedBy === user.id && !isRefused ? (
+          <Banner tone="success" icon={CircleCheck} title={`You ${state} this request`} />
+        ) : (
+          <Banner
+            tone="warning"
+            icon={CircleAlert}
+            title={getErrorMessage({ code: 'approval_not_pending' })}
+          />
+        )}
+        <Button label="Done" variant="secondary" onPress={onDone} />
+      </BottomBar>
+    );
+  }
+
+  return (
+    <BottomBar>
+      {errorMessage ? (
+        <Banner tone="error" icon={CircleAlert} text={errorMessage} />
+      ) : (
+        <AppText variant="detail" color="tertiary" align="center">
+          You'll confirm with your face, fingerprint or passcode.
+        </AppText>
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label="Deny"
+          variant="dangerOutline"
+          isLoading={decisionInProgress === 'denied'}
+          isDisabled={decisionInProgress === 'approved'}
+          onPress={() => decide('denied')}
+          style={styles.button}
+        />
+        <Button
+          label="Approve"
+          icon={ScanFace}
+          isLoading={decisionInProgress === 'approved'}
+          isDisabled={decisionInProgress === 'denied'}
+          onPress={() => decide('approved')}
+          style={styles.button}
+        />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: 136 },
+});

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Receipt } from '../../../../../contracts/shop/takings';
+import { AppText, IconTile, ListRow } from '../../../../design-system';
+import { useFormatter } from '../../../../hooks/useFormatter';
+import { formatCount } from '../../../../shared/utils/formatText';
+import { getReceiptAppearance } from './paymentTypes';
+
+export function ReceiptRow({ receipt }: { receipt: Receipt }) {
+  const navigation = useNavigation();
+  const { formatMoney, formatTime } = useFormatter();
+  const { id, date, number, totalMinor, currency, createdAt, lines } = receipt;
+  const { label, icon, tone } = getReceiptAppearance(receipt);
+
+  return (
+    <ListRow
+      title={`#${number}`}
+      subtitle={`${formatTime(createdAt)} · ${label} · ${formatCount(lines.length, 'item')}`}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={
+        <AppText variant="bodyStrong" color={totalMinor < 0 ? 'error' : 'primary'}>
+          {formatMoney(totalMinor, currency)}
+        </AppText>
+      }
+      onPress={() => navigation.navigate('Receipt', { receiptId: id, date })}
+    />
+  );
+}
