@@ -6,6 +6,7 @@ import { useAction } from '../../useAction';
 import { getMinorUnitsPerMajor, type Till } from './till';
 
 const TYPE_LABELS = { refund: 'Refund', drawer_open: 'Open drawer' };
+type RequestType = keyof typeof TYPE_LABELS;
 
 export function RequestForm({
   till,
@@ -14,7 +15,7 @@ export function RequestForm({
   till: Till;
   members: RouteInput<'member.upsert'>[];
 }) {
-  const [type, setType] = useState<keyof typeof TYPE_LABELS>('refund');
+  const [type, setType] = useState<RequestType>('refund');
   const { runAction, isPending, errorMessage } = useAction();
   const unitCount = getMinorUnitsPerMajor(till);
 
@@ -37,7 +38,7 @@ export function RequestForm({
   return (
     <form className="card stack" onSubmit={handleSubmit}>
       <h2>Ask a manager</h2>
-      <SegmentedControl
+      <SegmentedControl<RequestType>
         label="Request"
         labelsByValue={TYPE_LABELS}
         value={type}

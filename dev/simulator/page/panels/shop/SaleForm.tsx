@@ -41,7 +41,7 @@ export function SaleForm({ till }: { till: Till }) {
           </li>
         ))}
       </ul>
-      <SegmentedControl
+      <SegmentedControl<PaymentType>
         label="Payment"
         labelsByValue={PAYMENT_LABELS}
         value={paymentType}
