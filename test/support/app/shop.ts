@@ -1,0 +1,33 @@
+import type { Takings } from '../../../contracts/shop/takings';
+import { manager } from './members';
+import { createTestApp, press, type TestApp } from './testApp';
+
+export function createTakings(fields: Partial<Takings> = {}): Takings {
+  return {
+    currency: 'GBP',
+    totalMinor: 0,
+    receiptCount: 0,
+    refundCount: 0,
+    refundTotalMinor: 0,
+    totalsByPaymentType: { card: 0, cash: 0, other: 0 },
+    totalsByHour: Array(24).fill(0),
+    previousWeekTotalMinor: 0,
+    ...fields,
+  };
+}
+
+export function createShopApp(): TestApp {
+  const app = createTestApp();
+  app.backend.handleAction('getTakings', () => createTakings());
+  return app;
+}
+
+export async function openShopSection(app: TestApp, sectionName: RegExp): Promise<void> {
+  await app.launchAs(manager);
+  await press(/Shop/, 'tab');
+  await press(sectionName, 'radio');
+}
+
+export function getBusinessToday(): string {
+  return new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
+}
