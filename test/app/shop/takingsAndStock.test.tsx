@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { createStockSearchFields, getStockItemsPath } from '../../../contracts/shop/stock';
 import { getReceiptsPath, type Receipt, type Takings } from '../../../contracts/shop/takings';
 import { addDays } from '../../../contracts/wallClock';
@@ -102,6 +102,6 @@ it('searches the stored items offline', async () => {
   await screen.findByText('Butter');
   await app.setOnline(false);
   await enterText('Search by name or SKU', 'creme');
-  await waitFor(() => expect(screen.queryByText('Butter')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText('Butter'));
   expect(screen.getByText('Crème fraîche')).toBeOnTheScreen();
 });

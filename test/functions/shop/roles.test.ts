@@ -11,11 +11,11 @@ beforeAll(async () => {
 
 describe.each(Object.keys(shopActions))('%s', action => {
   const callWithoutInput = (userId: string) =>
-    runAction(shop.context, 'handleShopAction', userId, { action, input: {} });
+    runAction(shop.context, 'handleShopAction', { userId, signedInAtMs: 0 }, { action, input: {} });
 
   it('rejects staff', () => expectRefusal(callWithoutInput(shop.staff.id), { code: 'forbidden' }));
 
-  it.each(['manager', 'owner'] as const)('validates the input of a %s', role =>
+  it.each(['manager', 'owner'] as const)('validates the input of the %s', role =>
     expectRefusal(callWithoutInput(shop[role].id), { code: 'invalid_input' }),
   );
 });
