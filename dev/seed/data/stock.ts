@@ -4,7 +4,7 @@ const ROWS: [sku: string, name: string, quantity: number, unit: string][] = [
   ['DRY-SUG', 'Caster sugar', 12, 'kg'],
   ['DAI-CHE', 'Cheddar, mature', 3.4, 'kg'],
   ['BAK-CIN', 'Cinnamon bun', 0, 'each'],
-  ['DAI-CRF', 'Crème fraîche', 4, 'tubs'],
+  ['DAI-COM', 'Comté', 1.125, 'kg'],
   ['COF-DEC', 'Decaf beans', 2.5, 'kg'],
   ['TEA-EGR', 'Earl Grey tea', 1.2, 'kg'],
   ['DAI-EGG', 'Eggs, free range', 144, 'each'],
