@@ -10,9 +10,9 @@ import { createWebhookPlatformGateway } from './adapters/webhookPlatformGateway'
 import { createWebhookPushGateway } from './adapters/webhookPushGateway';
 import { createFaqMatcher } from './ai/faq/createFaqMatcher';
 import { createTextRecognizer } from './ai/ocr/createTextRecognizer';
-import { parseTurnSettings } from './calls/turnSettings';
 import { createSpeechRecognizer } from './ai/speech/createSpeechRecognizer';
 import { MODEL_DIRECTORY_NAME } from './ai/speech/modelDirectory';
+import { parseTurnSettings } from './calls/turnSettings';
 import { createFunctions } from './createFunctions';
 import { createFirestore } from './database/createFirestore';
 import type { Dependencies } from './dependencies';
@@ -49,6 +49,13 @@ function createDependencies(): Dependencies {
     textRecognizer: createTextRecognizer(),
     turn: parseTurnSettings(process.env),
   };
+}
+
+// Cloud Run sets K_SERVICE. Invalid settings then fail the deployment, and the previous revision
+// keeps serving. The Firebase CLI also loads this module, without settings, to list the functions.
+if (process.env.K_SERVICE) {
+  parseSettings(process.env);
+  parseTurnSettings(process.env);
 }
 
 module.exports = createFunctions(createDependencies, {

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { postSignedJson, type WebhookEndpoint } from '../../functions/src/adapters/signedWebhook';
 import { parseEnvironment, webhookSecretSchema } from '../../functions/src/settings';
 
-const HEALTH_CHECK_TIMEOUT_MS = 60_000;
+/** The function's own timeout. The first requests to a new deployment wait for a cold start. */
+const REQUEST_TIMEOUT_MS = 60_000;
 
 const environmentSchema = z.object({
   // Requests may carry passwords, so plain HTTP is accepted on loopback only.
@@ -20,11 +21,11 @@ export function parsePlatformEndpoint(
   return { url: settings.PLATFORM_API_URL, secret: settings.PLATFORM_API_SECRET };
 }
 
-/** Rejects unless `url` is a running platform API. The timeout allows for a cold start. */
+/** Rejects unless `url` is a running platform API. */
 export async function checkPlatformHealth({ url }: WebhookEndpoint): Promise<void> {
   const { status } = await fetch(url, {
     method: 'HEAD',
-    signal: AbortSignal.timeout(HEALTH_CHECK_TIMEOUT_MS),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   }).catch((error: Error) => {
     throw new Error(`PLATFORM_API_URL ${url} is unreachable: ${error.cause ?? error}`);
   });
@@ -38,7 +39,7 @@ export async function callPlatform(
   endpoint: WebhookEndpoint,
   envelope: { type: string; businessId: string; data: object },
 ): Promise<void> {
-  const response = await postSignedJson(endpoint, randomUUID(), envelope);
+  const response = await postSignedJson(endpoint, randomUUID(), envelope, REQUEST_TIMEOUT_MS);
   const body = await response.text();
   if (!response.ok) {
     throw new Error(`HTTP status ${response.status}: ${body}`);

@@ -21,6 +21,7 @@ export function postSignedJson(
   { url, secret }: WebhookEndpoint,
   webhookId: string,
   payload: object,
+  timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<Response> {
   const body = JSON.stringify(payload);
   const now = new Date();
@@ -34,7 +35,7 @@ export function postSignedJson(
       'webhook-signature': new Webhook(secret).sign(webhookId, now, body),
     },
     redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs),
   });
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseEnvironment } from '../settings';
 import type { TurnSettings } from './iceServers';
 
 const turnSettingsSchema = z.object({
@@ -16,9 +17,6 @@ export function parseTurnSettings(
   if (!environment.TURN_URLS) {
     return undefined;
   }
-  const result = turnSettingsSchema.safeParse(environment);
-  if (!result.success) {
-    throw new Error(`Invalid settings:\n${z.prettifyError(result.error)}`);
-  }
-  return { urls: result.data.TURN_URLS, secret: result.data.TURN_SECRET };
+  const settings = parseEnvironment(turnSettingsSchema, environment);
+  return { urls: settings.TURN_URLS, secret: settings.TURN_SECRET };
 }
