@@ -3,6 +3,9 @@ import { getUserPath } from '../../../../contracts/paths';
 import { deleteMatchingDocuments, deleteTree } from '../../database/deleteData';
 import type { BusinessContext } from '../../dependencies';
 import { getJobs } from '../../jobs/job';
+import { erasePocketData } from '../../pocket/eraseUserData';
+import { eraseMinutesData } from '../../pocket/minutes/eraseUserData';
+import { eraseTeamData } from '../../team/eraseUserData';
 import { getMembersQuery } from '../collections';
 import { removeMember } from '../removeMember';
 
@@ -19,5 +22,8 @@ async function eraseAuthoredNotifications(context: BusinessContext, userId: stri
 export async function eraseUser(context: BusinessContext, userId: string): Promise<void> {
   await removeMember(context, userId);
   await deleteTree(context, getUserPath(userId));
+  await eraseTeamData(context, userId);
+  await eraseMinutesData(context, userId);
+  await erasePocketData(context, userId);
   await eraseAuthoredNotifications(context, userId);
 }
