@@ -1,4 +1,6 @@
-import type { RecognizedPage } from '../../ports/textRecognizer';
+import type { RecognizedPage, RecognizedWord } from '../../ports/textRecognizer';
+import { correctWord, isKnownWord } from './correctWord';
+import { repairSpaces } from './repairSpaces';
 
 export interface Handwriting {
   /** One line for each written line. Empty for a blank page. */
@@ -7,12 +9,20 @@ export interface Handwriting {
   uncertainWords: string[];
 }
 
-const MIN_CERTAIN_CONFIDENCE = 0.6;
+const MIN_KNOWN_WORD_CONFIDENCE = 0.8;
+const MIN_UNKNOWN_WORD_CONFIDENCE = 0.95;
 
-export function readHandwriting({ rows }: RecognizedPage): Handwriting {
-  const uncertainWords = rows.flat().filter(word => word.confidence < MIN_CERTAIN_CONFIDENCE);
+export function readHandwriting(page: RecognizedPage): Handwriting {
+  const rows = page.rows.map(row => repairSpaces(row).map(readWord));
+  const uncertainWords = rows.flat().filter(word => !word.isCertain);
   return {
     text: rows.map(row => row.map(word => word.text).join(' ')).join('\n'),
     uncertainWords: [...new Set(uncertainWords.map(word => word.text))],
   };
+}
+
+function readWord(word: RecognizedWord): { text: string; isCertain: boolean } {
+  const { text, confidence } = correctWord(word);
+  const minConfidence = isKnownWord(text) ? MIN_KNOWN_WORD_CONFIDENCE : MIN_UNKNOWN_WORD_CONFIDENCE;
+  return { text, isCertain: confidence >= minConfidence };
 }

@@ -1,7 +1,7 @@
 import { findMaximum } from '../ocr/statistics';
 import { isAmount } from './numbers';
 import { cleanName } from './toLineItem';
-import { getLineHeight, joinText, splitWords, type Words } from './words';
+import { getLineHeight, joinText, splitWords, type Words } from '../ocr/words';
 
 const MAX_ROW_COUNT = 5;
 /** How much larger than the row above it a row must be to win. */

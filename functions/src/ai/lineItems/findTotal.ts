@@ -3,7 +3,7 @@ import type { LineItem } from './lineItem';
 import { type DecimalMark, isAmount, parseNumber } from './numbers';
 import { isSameAmount } from './reconcile';
 import { getRowKind } from './rowKind';
-import { joinText, type Words } from './words';
+import { joinText, type Words } from '../ocr/words';
 
 export function sumLines(lines: LineItem[]): number {
   return getSum(

@@ -1,15 +1,30 @@
 import type { RecognizedWord } from '../../ports/textRecognizer';
 import { getWidth } from '../ocr/boxes';
-import { isColumnGap, mergeWords, splitWords, type Words } from './words';
+import { isColumnGap, mergeWords, splitWords, type Words } from '../ocr/words';
+import { isAmount } from './numbers';
 
 /** A name that runs into its amount, with or without a dot leader or a currency sign. */
 const NAME_AND_AMOUNT = /^(.*[A-Za-z]{3}[.:]*|.*\.{2})([£$€]?\d+[.,]\d\d)$/;
+
+const MIN_AMOUNT_PROBABILITY = 0.1;
 
 /** Makes each number of row one word: joins "12." and "50", and splits "Coffee...2.40". */
 export function joinNumbers(row: Words): Words {
   return splitWords(row, (word, next) => !isSplitNumber(word, next))
     .map(mergeWords)
-    .flatMap(splitAmount);
+    .flatMap(splitAmount)
+    .map(preferAmountReading);
+}
+
+/** Replaces a misread amount, such as "4:50" or "4.5C", with a likely reading that is an amount. */
+function preferAmountReading(word: RecognizedWord): RecognizedWord {
+  const reading = word.readings?.find(
+    ({ text, probability }) => probability >= MIN_AMOUNT_PROBABILITY && isAmount(text),
+  );
+  const isNumber = /^[\d.,]+$/.test(word.text) && !/^\d{3,}$/.test(word.text);
+  return reading && !isNumber && !isAmount(word.text)
+    ? { ...word, text: reading.text, confidence: reading.probability }
+    : word;
 }
 
 function isSplitNumber(word: RecognizedWord, next: RecognizedWord): boolean {

@@ -1,5 +1,5 @@
 import type { RecognizedWord } from '../../ports/textRecognizer';
-import { isCertain } from './words';
+import { isCertain } from '../ocr/words';
 
 /** A number as printed. */
 export interface Figure {
@@ -74,8 +74,10 @@ export function readFigure(word: RecognizedWord, decimalMark: DecimalMark): Figu
   const alternativeValues = (word.readings ?? [])
     .filter(({ probability }) => probability >= MIN_ALTERNATIVE_PROBABILITY)
     .flatMap(({ text }) => parseNumber(text, decimalMark));
+  // A supplier's "1.500" is as likely to be 1500 as 1.5, so only arithmetic can confirm it.
+  const isAmbiguous = values.length > 1 && word.text.includes(decimalMark);
   return values.length > 0
-    ? { values, alternativeValues, isCertain: isCertain([word]) }
+    ? { values, alternativeValues, isCertain: isCertain([word]) && !isAmbiguous }
     : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { toLetters } from './words';
+import { toLetters } from '../ocr/words';
 
 /**
  * - `subtotal`: the sum of the lines.
@@ -19,7 +19,7 @@ function matchWords(alternatives: string): RegExp {
 const KEYWORDS: [RowKind, RegExp][] = [
   [
     'subtotal',
-    matchWords(`su[bh]_[a-z]?_t?[a-z]?ta?[li] sub_tot subt sbtl netto? nett net_total goods_(?:total|value)
+    matchWords(`su?[bh]_[a-z]?_t?[a-z]?ta?[li] sub_tot subt sbtl netto? nett net_total goods_(?:total|value)
       total_goods items?_total zwischensumme sous_total subtotaal subtotale total_ht merchandise
       total_(?:ex|excl|excluding|before)_(?:vat|tax|gst) base_imponible imponibile`),
   ],
@@ -54,7 +54,7 @@ const QUALIFIERS =
 
 /** Classifies a row by label, its text without figures. "Total Greek Yoghurt" is an item. */
 export function getRowKind(label: string): RowKind {
-  const letters = toLetters(label);
+  const letters = normalizeLabel(label);
   const remainder = KEYWORDS.reduce((text, [, pattern]) => text.replace(pattern, ''), letters);
   const isOnlyKeywords = remainder.replace(QUALIFIERS, '').trim() === '';
   return (isOnlyKeywords && findKeywordKind(label)) || 'item';
@@ -62,6 +62,14 @@ export function getRowKind(label: string): RowKind {
 
 /** Returns the kind of the keyword in label, whatever other words it has. */
 export function findKeywordKind(label: string): RowKind | undefined {
-  const letters = toLetters(label);
+  const letters = normalizeLabel(label);
   return KEYWORDS.find(([, pattern]) => letters.search(pattern) >= 0)?.[0];
+}
+
+/** Restores the spaces of "GrandTotal" and "Totalitems". */
+function normalizeLabel(label: string): string {
+  return toLetters(label).replace(
+    /(?<=[a-z]{3})(?=total)|(?<=total)(?=[a-z]{3})|(?<=sales)(?=tax)|(?<=amount|balance|change)(?=due)/g,
+    ' ',
+  );
 }

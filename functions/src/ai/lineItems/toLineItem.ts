@@ -1,7 +1,7 @@
 import type { LineItem, LineItemField } from './lineItem';
 import { formatAmount } from './numbers';
 import type { LineValues } from './reconcile';
-import { isCertain, joinText, type Words } from './words';
+import { isCertain, joinText, type Words } from '../ocr/words';
 
 /** Returns true if words contain enough letters to name a product. */
 export function isName(words: Words): boolean {

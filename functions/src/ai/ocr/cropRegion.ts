@@ -6,16 +6,15 @@ import type { TextRegion } from './textRegion';
 const LINE_HEIGHT = 48;
 const MIN_LINE_WIDTH = 32;
 const MAX_LINE_WIDTH = 2400;
-const WIDTH_SCALE = 1;
+/** Limits the gain, so that the noise of blank paper does not become ink. */
+const MIN_CONTRAST = 64;
 
 /** Returns region as a straight line of text, sized for the recognition network. */
-export function cropRegion(raster: Raster, region: TextRegion): Promise<Raster> {
-  const width = Math.round((WIDTH_SCALE * LINE_HEIGHT * getWidth(region)) / region.height);
-  return resizeRaster(
-    stretchContrast(straightenRegion(raster, region)),
-    clamp(width, MIN_LINE_WIDTH, MAX_LINE_WIDTH),
-    LINE_HEIGHT,
-  );
+export function cropRegion(raster: Raster, region: TextRegion, widthScale = 1): Promise<Raster> {
+  const width = Math.round((widthScale * LINE_HEIGHT * getWidth(region)) / region.height);
+  const line = straightenRegion(raster, region);
+  stretchContrast(line);
+  return resizeRaster(line, clamp(width, MIN_LINE_WIDTH, MAX_LINE_WIDTH), LINE_HEIGHT);
 }
 
 /** Shifts each pixel column of region so that its center line becomes horizontal. */
@@ -28,9 +27,11 @@ function straightenRegion(raster: Raster, region: TextRegion): Raster {
     const top = region.getCenterY(sourceX) - height / 2;
     const fraction = top - Math.floor(top);
     for (let y = 0; y < height; y += 1) {
+      const upperOffset = getOffset(raster, sourceX, Math.floor(top) + y);
+      const lowerOffset = getOffset(raster, sourceX, Math.floor(top) + y + 1);
       for (let channel = 0; channel < CHANNEL_COUNT; channel += 1) {
-        const upper = readPixel(raster, sourceX, Math.floor(top) + y, channel);
-        const lower = readPixel(raster, sourceX, Math.floor(top) + y + 1, channel);
+        const upper = raster.pixels[upperOffset + channel] ?? 0;
+        const lower = raster.pixels[lowerOffset + channel] ?? 0;
         pixels[(y * width + x) * CHANNEL_COUNT + channel] = upper + fraction * (lower - upper);
       }
     }
@@ -38,24 +39,22 @@ function straightenRegion(raster: Raster, region: TextRegion): Raster {
   return { pixels, width, height };
 }
 
-/** Spreads the values of a shadowed or faded line over the full range. */
-function stretchContrast(raster: Raster): Raster {
+/** Spreads the values of a shadowed or faded line over the full range, in place. */
+function stretchContrast({ pixels }: Raster): void {
   let minimum = 255;
   let maximum = 0;
-  for (const value of raster.pixels) {
-    minimum = Math.min(minimum, value);
-    maximum = Math.max(maximum, value);
+  for (let index = 0; index < pixels.length; index += 1) {
+    minimum = Math.min(minimum, pixels[index] ?? 0);
+    maximum = Math.max(maximum, pixels[index] ?? 0);
   }
-  const gain = 255 / Math.max(maximum - minimum, 64);
-  return {
-    ...raster,
-    pixels: Buffer.from(raster.pixels.map(value => 255 - (maximum - value) * gain)),
-  };
+  const gain = 255 / Math.max(maximum - minimum, MIN_CONTRAST);
+  for (let index = 0; index < pixels.length; index += 1) {
+    pixels[index] = 255 - (maximum - (pixels[index] ?? 0)) * gain;
+  }
 }
 
-function readPixel(raster: Raster, x: number, y: number, channel: number): number {
-  const index = clamp(y, 0, raster.height - 1) * raster.width + x;
-  return raster.pixels[index * CHANNEL_COUNT + channel] ?? 0;
+function getOffset({ width, height }: Raster, x: number, y: number): number {
+  return (clamp(y, 0, height - 1) * width + x) * CHANNEL_COUNT;
 }
 
 function clamp(value: number, minimum: number, maximum: number): number {

@@ -1,48 +1,71 @@
 import { BLANK, type Frame } from './alphabet';
-import { findMaximum } from './statistics';
+import { findMaximum, getMedian, getSum } from './statistics';
 
-/** A word of one text line. It covers the frames from startStep up to but excluding endStep. */
-export interface DecodedWord {
+/** Text that covers the frames from startStep up to but excluding endStep. */
+export interface DecodedText {
   text: string;
   confidence: number;
   startStep: number;
   endStep: number;
 }
 
-/** The network under-predicts spaces, so a blank step with this probability of one is a space. */
+/** The network under-predicts spaces, so a wide gap with this probability of one is a space. */
 const MIN_SPACE_PROBABILITY = 0.02;
-/** A gap of more steps, which is wider than any character, also separates words. */
-const MAX_CHARACTER_GAP_STEPS = 7;
+/** Distances between two characters, relative to the median distance in their line. */
+const MIN_WIDE_DISTANCE_RATIO = 1.3;
+const MAX_DISTANCE_RATIO = 3.5;
+const DEFAULT_CHARACTER_STEPS = 2;
 
-/** Decodes frames greedily by the CTC rule: repeats collapse, and blanks emit nothing. */
-export function decodeWords(frames: Frame[]): DecodedWord[] {
-  const words: DecodedWord[] = [];
-  let word: DecodedWord | undefined;
-  let previousCharacter = BLANK;
-  frames.forEach((frame, step) => {
-    const [character] = findMaximum(frame, entry => entry[1]) ?? [BLANK, 0];
-    const isSpace =
-      character === ' ' || (character === BLANK && (frame.get(' ') ?? 0) > MIN_SPACE_PROBABILITY);
-    if (isSpace || (word && step - word.endStep > MAX_CHARACTER_GAP_STEPS)) {
-      word = undefined;
+export function decodeWords(frames: Frame[]): DecodedText[] {
+  const characters = decodeCharacters(frames);
+  const distances = characters.map((character, index) =>
+    getDistance(characters[index - 1] ?? character, character),
+  );
+  const medianDistance = getMedian(distances.slice(1));
+  const words: DecodedText[] = [];
+  characters.forEach((character, index) => {
+    const word = words.at(-1);
+    const gapFrames = frames.slice(word?.endStep, character.startStep);
+    if (!word || isSpace(gapFrames, (distances[index] ?? 0) / medianDistance)) {
+      words.push({ ...character });
+    } else {
+      word.text += character.text;
+      word.confidence = Math.min(word.confidence, character.confidence);
+      word.endStep = character.endStep;
     }
-    if (!isSpace && character !== BLANK) {
-      if (!word) {
-        word = { text: '', confidence: 1, startStep: step, endStep: step };
-        words.push(word);
-      }
-      if (character !== previousCharacter) {
-        word.text += character;
-        word.confidence = Math.min(word.confidence, getPeakProbability(frames, step, character));
-      }
-      word.endStep = step + 1;
-    }
-    previousCharacter = character;
   });
   return words;
 }
 
-/** A character can span two steps, and be certain only in the second. */
-function getPeakProbability(frames: Frame[], step: number, character: string): number {
-  return Math.max(frames[step]?.get(character) ?? 0, frames[step + 1]?.get(character) ?? 0);
+/** Returns the mean number of steps from one character of words to the next. */
+export function getCharacterSteps(words: DecodedText[]): number {
+  const stepCount = getSum(words.map(({ startStep, endStep }) => endStep - startStep - 1));
+  const intervalCount = getSum(words.map(({ text }) => text.length - 1));
+  return intervalCount > 0 ? stepCount / intervalCount : DEFAULT_CHARACTER_STEPS;
+}
+
+/** Decodes greedily by the CTC rule: repeats collapse, and blanks emit nothing. Omits spaces. */
+function decodeCharacters(frames: Frame[]): DecodedText[] {
+  const characters: DecodedText[] = [];
+  frames.forEach((frame, step) => {
+    const [text, confidence] = findMaximum(frame, entry => entry[1]) ?? [BLANK, 0];
+    const previous = characters.at(-1);
+    if (previous?.text === text && previous.endStep === step) {
+      previous.confidence = Math.max(previous.confidence, confidence);
+      previous.endStep += 1;
+    } else if (text !== BLANK && text !== ' ') {
+      characters.push({ text, confidence, startStep: step, endStep: step + 1 });
+    }
+  });
+  return characters;
+}
+
+function getDistance(a: DecodedText, b: DecodedText): number {
+  return (b.startStep + b.endStep - a.startStep - a.endStep) / 2;
+}
+
+function isSpace(gapFrames: Frame[], distanceRatio: number): boolean {
+  const probability = Math.max(0, ...gapFrames.map(frame => frame.get(' ') ?? 0));
+  const minProbability = distanceRatio > MIN_WIDE_DISTANCE_RATIO ? MIN_SPACE_PROBABILITY : 0.5;
+  return probability > minProbability || distanceRatio > MAX_DISTANCE_RATIO;
 }

@@ -11,7 +11,7 @@ export interface TextCore {
   scale: Point;
 }
 
-const DETECTION_PIXEL_COUNT = 1_100_000;
+const DETECTION_PIXEL_COUNT = 800_000;
 const MAX_UPSCALE = 1.5;
 const MAX_SIDE_LENGTH = 4096;
 /** The network requires each side of its input to be a multiple of this. */

@@ -7,8 +7,8 @@ interface PrefixProbability {
   afterCharacter: number;
 }
 
-const BEAM_WIDTH = 100;
-const MIN_PREFIX_PROBABILITY = 1e-6;
+const BEAM_WIDTH = 60;
+const MIN_PREFIX_PROBABILITY = 1e-5;
 
 /** Returns the most probable texts of one word's frames, by CTC prefix beam search. */
 export function findReadings(frames: Frame[]): Reading[] {

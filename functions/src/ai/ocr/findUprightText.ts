@@ -6,7 +6,7 @@ import type { Models } from './models';
 import { type Raster, rotateRaster } from './raster';
 import { recognizeFrames } from './readRegion';
 import { getSum } from './statistics';
-import { type TextRegion, toTextRegion } from './textRegion';
+import { type TextRegion, toTextRegions } from './textRegion';
 
 export interface UprightText {
   raster: Raster;
@@ -20,6 +20,7 @@ const SAMPLE_REGION_COUNT = 4;
 const SAMPLE_ASPECT_RATIO = 5;
 /** Photos are usually upright, so the inverted samples must be this many times more legible. */
 const MIN_INVERTED_LEGIBILITY_RATIO = 1.2;
+const DECISIVE_LEGIBILITY_DIFFERENCE = 6;
 
 /** Detects the text of photo, rotating photo first if the text is tilted, sideways or inverted. */
 export async function findUprightText(photo: Raster, models: Models): Promise<UprightText> {
@@ -28,7 +29,7 @@ export async function findUprightText(photo: Raster, models: Models): Promise<Up
   const text =
     Math.abs(angle) > MAX_TILT_DEGREES
       ? await detectRotated(photo, -angle, models)
-      : { raster: photo, regions: cores.map(toTextRegion) };
+      : { raster: photo, regions: toTextRegions(cores) };
   return (await isInverted(text, models)) ? invertText(text) : text;
 }
 
@@ -36,7 +37,7 @@ async function detectRotated(photo: Raster, degrees: number, models: Models): Pr
   const quarterTurnDegrees = Math.round(degrees / 90) * 90;
   const isNearQuarterTurn = Math.abs(degrees - quarterTurnDegrees) <= MAX_TILT_DEGREES;
   const raster = await rotateRaster(photo, isNearQuarterTurn ? quarterTurnDegrees : degrees);
-  return { raster, regions: (await detectText(raster, models)).map(toTextRegion) };
+  return { raster, regions: toTextRegions(await detectText(raster, models)) };
 }
 
 async function isInverted({ raster, regions }: UprightText, models: Models): Promise<boolean> {
@@ -50,6 +51,9 @@ async function isInverted({ raster, regions }: UprightText, models: Models): Pro
     const line = await cropRegion(raster, { ...region, right });
     uprightLegibility += await measureLegibility(line, models);
     invertedLegibility += await measureLegibility(await rotateRaster(line, 180), models);
+    if (Math.abs(uprightLegibility - invertedLegibility) > DECISIVE_LEGIBILITY_DIFFERENCE) {
+      break;
+    }
   }
   return invertedLegibility > MIN_INVERTED_LEGIBILITY_RATIO * uprightLegibility;
 }

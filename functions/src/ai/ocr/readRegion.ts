@@ -2,7 +2,7 @@ import { getWidth } from './boxes';
 import type { Box } from '../../ports/textRecognizer';
 import { type Frame, toFrames } from './alphabet';
 import { cropRegion } from './cropRegion';
-import { decodeWords } from './decodeWords';
+import { decodeWords, getCharacterSteps } from './decodeWords';
 import { findReadings } from './findReadings';
 import type { Models } from './models';
 import type { Raster } from './raster';
@@ -10,7 +10,7 @@ import type { Segment } from './segment';
 import type { TextRegion } from './textRegion';
 
 /** A more confident word has no alternative worth searching for. */
-const MAX_AMBIGUOUS_CONFIDENCE = 0.995;
+const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
 
 export async function recognizeFrames(line: Raster, models: Models): Promise<Frame[]> {
   return toFrames(await models.runRecognition(line), models.alphabet);
@@ -20,18 +20,21 @@ export async function recognizeFrames(line: Raster, models: Models): Promise<Fra
 export async function readRegion(
   raster: Raster,
   region: TextRegion,
+  widthScale: number,
   models: Models,
 ): Promise<Segment> {
-  const frames = await recognizeFrames(await cropRegion(raster, region), models);
+  const frames = await recognizeFrames(await cropRegion(raster, region, widthScale), models);
   const stepWidth = getWidth(region) / frames.length;
-  const words = decodeWords(frames).map(({ text, confidence, startStep, endStep }) => ({
+  const decodedWords = decodeWords(frames);
+  // A character is emitted at its center, so a word extends half a character beyond its steps.
+  const marginSteps = (getCharacterSteps(decodedWords) - 1) / 2;
+  const words = decodedWords.map(({ text, confidence, startStep, endStep }) => ({
     text,
     confidence,
-    // A character is emitted at its center, about one step inside its edges.
     box: getBox(
       region,
-      region.left + (startStep - 0.5) * stepWidth,
-      region.left + (endStep + 0.5) * stepWidth,
+      region.left + (startStep - marginSteps) * stepWidth,
+      region.left + (endStep + marginSteps) * stepWidth,
     ),
     readings:
       confidence < MAX_AMBIGUOUS_CONFIDENCE

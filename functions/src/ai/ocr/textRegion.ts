@@ -1,3 +1,4 @@
+import { getCenterX, getWidth } from './boxes';
 import type { TextCore } from './detectText';
 import { fitLinearModel } from './fitLinearModel';
 import { getMean, getMedian } from './statistics';
@@ -17,8 +18,33 @@ const HORIZONTAL_MARGIN_RATIO = 0.9;
 const CENTER_LINE_PENALTIES = [1e-6, 0.002, 0.01, 0.03];
 /** The unit of the center line's polynomial, in core thicknesses. */
 const CURVE_UNIT = 20;
+/** A narrower region, in line heights, holds one or two characters. */
+const MAX_SHORT_ASPECT_RATIO = 2;
+const MAX_SHORT_HEIGHT_RATIO = 1.3;
+const NEIGHBOR_COUNT = 5;
 
-export function toTextRegion({ points, scale }: TextCore): TextRegion {
+/** Converts cores to regions. The core of a lone digit is too small to tell its height. */
+export function toTextRegions(cores: TextCore[]): TextRegion[] {
+  const regions = cores.map(toTextRegion);
+  const isShort = (region: TextRegion) => getWidth(region) < MAX_SHORT_ASPECT_RATIO * region.height;
+  const longRegions = regions.filter(region => !isShort(region));
+  return regions.map(region =>
+    isShort(region) && longRegions.length > 0 ? resizeLikeNeighbors(region, longRegions) : region,
+  );
+}
+
+function resizeLikeNeighbors(region: TextRegion, longRegions: TextRegion[]): TextRegion {
+  const centerX = getCenterX(region);
+  const getDistance = (other: TextRegion) =>
+    Math.abs(other.getCenterY(getCenterX(other)) - region.getCenterY(centerX));
+  const neighbors = longRegions.toSorted((a, b) => getDistance(a) - getDistance(b));
+  const lineHeight = getMedian(neighbors.slice(0, NEIGHBOR_COUNT).map(({ height }) => height));
+  const height = Math.min(Math.max(region.height, lineHeight), MAX_SHORT_HEIGHT_RATIO * lineHeight);
+  const width = Math.max(getWidth(region), height);
+  return { ...region, height, left: centerX - width / 2, right: centerX + width / 2 };
+}
+
+function toTextRegion({ points, scale }: TextCore): TextRegion {
   const yValuesByX = new Map<number, number[]>();
   for (const { x, y } of points) {
     const yValues = yValuesByX.get(x) ?? [];

@@ -4,7 +4,7 @@ import type { DecimalMark } from '../numbers';
 import { reconcileFigures } from '../reconcile';
 import { getRowKind } from '../rowKind';
 import { toLineItem } from '../toLineItem';
-import { joinText, type Words } from '../words';
+import { joinText, type Words } from '../../ocr/words';
 import { readReceiptRow, type ReceiptRow } from './receiptRow';
 
 const MIN_LINE_COUNT = 2;

@@ -4,7 +4,7 @@ import type { DecimalMark } from '../numbers';
 import { findConsistentValues, isSameAmount, reconcileFigures } from '../reconcile';
 import { findKeywordKind, getRowKind, type RowKind } from '../rowKind';
 import { toLineItem } from '../toLineItem';
-import { joinText, type Words } from '../words';
+import { joinText, type Words } from '../../ocr/words';
 import { readReceiptRow, type ReceiptRow } from './receiptRow';
 import { locateTotalColumn } from './totalColumn';
 
@@ -27,7 +27,7 @@ export function parseReceipt(pageRows: Words[], decimalMark: DecimalMark): LineI
     }
     const item = completeItem(rows, index);
     const kind = classifyRow(item);
-    const sum = getSum(items.map(({ lineTotal }) => lineTotal?.values[0] ?? 0));
+    const sum = sumItems(items);
     const isSum = [sum, sum - getSum(credits)].some(value => isSameAmount(value, amount));
     const isRunningSum = isSum && amount > 0 && isUnlabeledSum(row, items, rows.slice(index + 1));
     if (sum > 0 && (['subtotal', 'total', 'payment'].includes(kind) || isRunningSum)) {
@@ -40,6 +40,10 @@ export function parseReceipt(pageRows: Words[], decimalMark: DecimalMark): LineI
     }
   }
   return items.map(toReceiptLine).filter(({ quantity }) => quantity > 0);
+}
+
+function sumItems(items: ReceiptRow[]): number {
+  return getSum(items.map(({ lineTotal }) => lineTotal?.values[0] ?? 0));
 }
 
 function classifyRow(row: ReceiptRow): RowKind {
@@ -60,11 +64,9 @@ function isUnlabeledSum(row: ReceiptRow, items: ReceiptRow[], laterRows: Receipt
   const isPartOfLaterSum = laterAmounts.some((laterAmount, index) =>
     isSameAmount(laterAmount, 2 * amount + getSum(laterAmounts.slice(0, index))),
   );
-  return (
-    !isPartOfLaterSum &&
-    !(row.quantity && row.name.length > 0) &&
-    (items.length > 1 || row.name.length < 2)
-  );
+  const isCountedItem =
+    row.quantity && row.name.length > 0 && items.some(({ quantity }) => quantity);
+  return !isPartOfLaterSum && !isCountedItem && (items.length > 1 || row.name.length < 2);
 }
 
 /** Adds the name, or the "2 @ 1.50", that the row at index has on a neighboring row. */
@@ -80,7 +82,8 @@ function completeItem(rows: ReceiptRow[], index: number): ReceiptRow {
     detail && !row.unitCost
       ? { ...row, quantity: detail.quantity, unitCost: detail.unitCost }
       : row;
-  const nameRow = above?.name.length === 0 && above === detail ? rows[index - 2] : above;
+  const upperRow = above?.name.length === 0 && above === detail ? rows[index - 2] : above;
+  const nameRow = upperRow ?? (row.unitCost && below);
   if (row.name.length > 0 || !nameRow || nameRow.lineTotal) {
     return item;
   }

@@ -2,7 +2,7 @@ import type { RecognizedWord } from '../../../ports/textRecognizer';
 import { type DecimalMark, type Figure, isAmount, isNegative, readFigure } from '../numbers';
 import { findConsistentValues, type LineFigures } from '../reconcile';
 import { isName } from '../toLineItem';
-import { isColumnGap, joinText, type Words } from '../words';
+import { isColumnGap, joinText, type Words } from '../../ocr/words';
 
 /** What one row of a document without a usable header says. */
 export interface ReceiptRow extends LineFigures {
@@ -15,13 +15,12 @@ export interface ReceiptRow extends LineFigures {
 /** Returns the index in row of the amount that stands in the column of line totals, or -1. */
 export type FindTotalIndex = (row: Words) => number;
 
-const COUNT = /^(?:[xX*]?(\d[\d.,]*)|(\d[\d.,]*)(?:[xX*@]|kg|k9|lbs?|ea|pcs?|st)@?)$/i;
+const COUNT = /^(?:[xX*]?(\d[\d.,]*)|(\d[\d.,]*?)(?:[xX*@]|k[g9sq]|[l1I]bs?|ea|pcs?|st)@?)$/i;
 const MULTIPLIER = /^(?:\d{1,3}[xX*]|[xX]\d{1,3}|[Il][xX])$/;
 /** Operators, units, currency signs and tax flags that stand between the figures of a row. */
 const CONNECTIVE =
   /^(?:[^\p{Letter}\d]+|[a-zà]|\d+(?:[.,]\d+)?%|\/?(?:kg|lbs?|ea|each|pcs?|stk?|at|for|qty|net|wt)\W?|(?:eur|gbp|usd|chf|rm|rs)(?:\/\w+)?)$/iu;
 const CODE = /^(?:\d{5,14}[A-Z]{0,2}|(?=.*\d{3})[A-Z]{1,5}[-/]?[A-Z\d-]{3,})$/;
-const MAX_BARE_QUANTITY = 99;
 
 export function readReceiptRow(
   row: Words,
@@ -113,20 +112,23 @@ function findQuantityWord(label: Words): RecognizedWord | undefined {
     return first;
   }
   const [last, previous] = [label.at(-1), label.at(-2)];
-  const isBareCount = ({ text }: RecognizedWord) =>
-    /^(?:[1-9]\d*(?:[.,]0+)?|[Il])$/.test(text) && !(parseInt(text, 10) > MAX_BARE_QUANTITY);
-  if (
-    last &&
-    previous &&
-    isColumnGap(previous, last) &&
-    (isBareCount(last) || MULTIPLIER.test(last.text))
-  ) {
-    return first && MULTIPLIER.test(first.text) ? first : last;
+  if (last && previous && !MULTIPLIER.test(first?.text ?? '')) {
+    const isInColumn =
+      isColumnGap(previous, last) && (isBareCount(last) || MULTIPLIER.test(last.text));
+    // A till prints a quantity as "Latte x2", and a pack size as "EGGS X6" or "Cola 24 x 330".
+    const isMultiplied = /[a-z] x ?\d{1,2}$/.test(joinText(label));
+    if (isInColumn || (isMultiplied && !(first && isBareCount(first)))) {
+      return last;
+    }
   }
   const isMeasure = /^(?:oz|ml|cl|g|kg|lb|pk|pack|in|inch)$/i.test(second?.text ?? '');
   return first && !isMeasure && (isBareCount(first) || MULTIPLIER.test(first.text))
     ? first
     : undefined;
+}
+
+function isBareCount({ text }: RecognizedWord): boolean {
+  return /^(?:[1-9]\d?(?:[.,]0+)?|[Il])$/.test(text);
 }
 
 /** Drops connectives after the name, and operators and tax flags before it. */
@@ -143,7 +145,14 @@ function trimConnectives(words: Words): Words {
       previous &&
       !isColumnGap(previous, word) &&
       (/%$/.test(word.text) || (/^\d+$/.test(previous.text) && /^(l|g|kg|lb)$/i.test(word.text)));
-    return isSize || !CONNECTIVE.test(word.text) || (index === 0 && /^[Il]$/.test(word.text));
+    const isFlag =
+      previous &&
+      isColumnGap(previous, word) &&
+      /^[A-Z]{2}$/.test(word.text) &&
+      isName(words.slice(0, index));
+    return (
+      isSize || !(isFlag || CONNECTIVE.test(word.text)) || (index === 0 && /^[Il]$/.test(word.text))
+    );
   });
   return start < 0 ? [] : words.slice(start, end + 1);
 }

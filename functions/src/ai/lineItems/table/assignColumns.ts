@@ -1,9 +1,9 @@
 import { findMaximum } from '../../ocr/statistics';
 import { type DecimalMark, isAmount } from '../numbers';
 import { findConsistentValues, type LineFigures } from '../reconcile';
-import { joinText, type Words } from '../words';
+import { joinText, type Words } from '../../ocr/words';
 import type { ColumnRole } from './columnRole';
-import type { Heading } from './findHeader';
+import type { Heading } from './findHeaders';
 import { readAmountCell, readPercentageCell, readQuantityCell } from './readCells';
 import type { Cells } from './splitColumns';
 

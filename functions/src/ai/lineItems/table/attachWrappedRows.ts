@@ -1,6 +1,6 @@
 import { getWidth } from '../../ocr/boxes';
 import { findMaximum, getMedian } from '../../ocr/statistics';
-import { getBounds, getLineHeight, getRowY, joinText, type Words } from '../words';
+import { getBounds, getLineHeight, getRowY, joinText, type Words } from '../../ocr/words';
 
 /** A row of the body. A row without figures can hold a wrapped part of an item's name or SKU. */
 export interface TableRow {
@@ -14,6 +14,8 @@ export interface TableRow {
 const MAX_LINE_DISTANCE = 1.7;
 /** Lines of one name are closer than this share of the distance between items. */
 const MAX_TIGHT_DISTANCE_RATIO = 0.88;
+/** A name wraps only when its next word would bring it near the width of the widest name. */
+const MIN_WRAPPED_WIDTH_RATIO = 0.85;
 const REMARK =
   /^\W*(batch|lot|bbe|best before|use by|exp|expiry|note|s\/n|serial|to follow|back ?order|out of stock)\b/i;
 
@@ -22,10 +24,7 @@ const REMARK =
  * level with the first, middle or last line of a name. Section titles and remarks join no item.
  */
 export function attachWrappedRows<Row extends TableRow>(allRows: Row[]): Row[][] {
-  const rows = allRows.filter(
-    row =>
-      row.hasFigures || (row.name.length + row.sku.length > 0 && !REMARK.test(joinText(row.name))),
-  );
+  const rows = allRows.filter(row => row.hasFigures || row.name.length + row.sku.length > 0);
   const distances = rows.map((row, index) => getDistance(rows[index - 1], row));
   const itemDistance = getMedian(
     distances.filter((_, index) => rows[index]?.hasFigures && rows[index - 1]?.hasFigures),
@@ -53,7 +52,7 @@ export function attachWrappedRows<Row extends TableRow>(allRows: Row[]): Row[][]
       isIndented ||
       upper.name.length === 0 ||
       lower.name.length === 0 ||
-      widthIfUnwrapped > 0.85 * nameWidth
+      widthIfUnwrapped > MIN_WRAPPED_WIDTH_RATIO * nameWidth
     );
   }
 
@@ -72,7 +71,7 @@ export function attachWrappedRows<Row extends TableRow>(allRows: Row[]): Row[][]
     while (end < (boundaries[position + 1] ?? rows.length) && isSameItem(end)) {
       end += 1;
     }
-    return rows.slice(start, end);
+    return rows.slice(start, end).filter(row => row.hasFigures || !REMARK.test(joinText(row.name)));
   });
 }
 

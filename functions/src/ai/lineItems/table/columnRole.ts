@@ -1,4 +1,4 @@
-import { toLetters } from '../words';
+import { toLetters } from '../../ocr/words';
 
 export type ColumnRole =
   | 'name'

@@ -3,10 +3,10 @@ import { type DecimalMark, isNegative } from '../numbers';
 import { findConsistentValues, type LineFigures, reconcileFigures } from '../reconcile';
 import { getRowKind } from '../rowKind';
 import { isName, toLineItem } from '../toLineItem';
-import { getLineHeight, getRowY, joinText, type Words } from '../words';
+import { getLineHeight, getRowY, joinText, type Words } from '../../ocr/words';
 import { assignColumns, type ColumnIndexes, getCell, readFigures } from './assignColumns';
 import { attachWrappedRows, type TableRow } from './attachWrappedRows';
-import type { Header } from './findHeader';
+import type { Header } from './findHeaders';
 import { readQuantityCell } from './readCells';
 import { repairSkus } from './repairSkus';
 import { type Cells, splitColumns } from './splitColumns';
@@ -32,9 +32,13 @@ export function parseTable(
   const isFigureRow = (row: Words, index: number) =>
     index < endIndex &&
     row.length > 1 &&
-    row.some(({ text }) => /^\W?[\d.,]+$/.test(text)) &&
+    /\d/.test(joinText(row)) &&
     getRowKind(joinText(row)) === 'item';
-  const cellRows = splitColumns(rows, header.headings, rows.filter(isFigureRow));
+  const cellRows = splitColumns(
+    rows,
+    header.headings,
+    rows.slice(0, endIndex).filter(row => getRowKind(joinText(row)) === 'item'),
+  );
   const figureCellRows = cellRows.filter(
     (cells, index) =>
       isFigureRow(cells.flat(), index) && cells.filter(cell => cell.length > 0).length > 1,

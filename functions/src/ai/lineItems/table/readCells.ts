@@ -1,5 +1,5 @@
 import { type DecimalMark, type Figure, isAmount, readNumericCell } from '../numbers';
-import { joinText, mergeWords, splitWords, type Words } from '../words';
+import { joinText, mergeWords, splitWords, type Words } from '../../ocr/words';
 
 /** A dash or a word that a supplier prints in place of a zero quantity. */
 const NONE_DELIVERED = /^(-+|nil|none|n\/a|o\/s|oos|out of stock|to follow|b\/o)$/i;
@@ -28,7 +28,15 @@ export function readAmountCell(cell: Words, decimalMark: DecimalMark): Figure | 
   const words = joinThousands(cell);
   const word =
     words.findLast(({ text }) => isAmount(text)) ?? words.find(({ text }) => /\d/.test(text));
-  return word && readNumericCell(word, decimalMark);
+  const figure = word && readNumericCell(word, decimalMark);
+  if (!figure || /[.,]/.test(word.text)) {
+    return figure;
+  }
+  // A faint decimal mark is easily missed.
+  return {
+    ...figure,
+    alternativeValues: [...figure.alternativeValues, ...figure.values.map(value => value / 100)],
+  };
 }
 
 /** Returns the share from 0 to 1 that a cell such as "10%" or "12.5" stands for. */

@@ -1,14 +1,17 @@
 import { getCenterX, type Span } from '../../ocr/boxes';
 import { findMaximum } from '../../ocr/statistics';
-import { getLineHeight, type Words } from '../words';
-import type { Heading } from './findHeader';
+import { getLineHeight, type Words } from '../../ocr/words';
+import type { Heading } from './findHeaders';
 
 /** One row of the body: the words under each heading, in the order of the headings. */
 export type Cells = Words[];
 
-/** Splits each row at the gutters that the figure rows leave between the headings. */
-export function splitColumns(rows: Words[], headings: Heading[], figureRows: Words[]): Cells[] {
-  const spans = [...headings, ...figureRows.flat().map(({ box }) => box)];
+/** An interval that a word crosses must be this many times wider than a free one to win. */
+const CROSSING_PENALTY = 12;
+
+/** Splits each row at the gutters that itemRows leave between the headings. */
+export function splitColumns(rows: Words[], headings: Heading[], itemRows: Words[]): Cells[] {
+  const spans = [...headings, ...itemRows.flat().map(({ box }) => box)];
   const gutters = headings.flatMap((heading, index) => {
     const next = headings[index + 1];
     return next ? [findGutter(spans, getCenterX(heading), getCenterX(next))] : [];
@@ -32,7 +35,7 @@ function findGutter(spans: Span[], start: number, end: number): number {
   const gutter = findMaximum(intervals, interval => {
     const x = getCenterX(interval);
     const crossingCount = spans.filter(({ left, right }) => left < x && x < right).length;
-    return (interval.right - interval.left) / 8 ** crossingCount;
+    return (interval.right - interval.left) / CROSSING_PENALTY ** crossingCount;
   });
   return getCenterX(gutter ?? { left: start, right: end });
 }

@@ -1,6 +1,6 @@
 import type { Box, RecognizedWord } from '../../ports/textRecognizer';
-import { getCenterY, getHeight } from '../ocr/boxes';
-import { getMean } from '../ocr/statistics';
+import { getCenterY, getHeight } from './boxes';
+import { getMean } from './statistics';
 
 /** Words from left to right: a row of the page, or a part of one. */
 export type Words = RecognizedWord[];

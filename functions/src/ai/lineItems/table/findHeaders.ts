@@ -1,5 +1,5 @@
 import { getHorizontalOverlap, type Span } from '../../ocr/boxes';
-import { findMaximum } from '../../ocr/statistics';
+
 import { isAmount } from '../numbers';
 import {
   getBounds,
@@ -9,7 +9,7 @@ import {
   joinText,
   splitWords,
   type Words,
-} from '../words';
+} from '../../ocr/words';
 import { type ColumnRole, getColumnRole, isHeadingBoundary } from './columnRole';
 
 export interface Heading extends Span {
@@ -30,23 +30,29 @@ const QUANTITY_ROLES: ColumnRole[] = ['delivered', 'quantity', 'measure', 'order
 /** The greatest distance between two rows of one header, in line heights. */
 const MAX_HEADER_ROW_DISTANCE = 1.4;
 
-/** Returns the table header with the most known headings. A header can span up to three rows. */
-export function findHeader(rows: Words[]): Header | undefined {
-  const headers = rows.flatMap((_, startIndex) =>
-    [1, 2, 3].flatMap(rowCount => {
-      const headerRows = rows.slice(startIndex, startIndex + rowCount);
-      const headings = isHeaderBlock(headerRows) ? toHeadings(headerRows) : [];
-      const hasRole = (roles: ColumnRole[]) =>
-        headings.some(({ role }) => role && roles.includes(role));
-      return hasRole(NAME_ROLES) && hasRole(QUANTITY_ROLES)
-        ? [{ headings, startIndex, bodyIndex: startIndex + headerRows.length }]
-        : [];
-    }),
-  );
-  return findMaximum(
-    headers,
-    ({ headings, startIndex, bodyIndex }) => countKnown(headings) + (bodyIndex - startIndex) / 10,
-  );
+/** Returns every block of up to three rows that could head a table: lowest first, then tallest. */
+export function findHeaders(rows: Words[]): Header[] {
+  return rows
+    .flatMap((_, lastIndex) =>
+      [0, 1, 2].map(extraRowCount => ({
+        startIndex: lastIndex - extraRowCount,
+        bodyIndex: lastIndex + 1,
+      })),
+    )
+    .filter(
+      ({ startIndex, bodyIndex }) =>
+        startIndex >= 0 && isHeaderBlock(rows.slice(startIndex, bodyIndex)),
+    )
+    .map(range => ({
+      ...range,
+      headings: toHeadings(rows.slice(range.startIndex, range.bodyIndex)),
+    }))
+    .filter(({ headings }) => hasRole(headings, NAME_ROLES) && hasRole(headings, QUANTITY_ROLES))
+    .reverse();
+}
+
+function hasRole(headings: Heading[], roles: ColumnRole[]): boolean {
+  return headings.some(({ role }) => role && roles.includes(role));
 }
 
 function countKnown(headings: Heading[]): number {
@@ -59,7 +65,7 @@ function isHeaderBlock(rows: Words[]): boolean {
     const headings = toHeadings([row]);
     return (
       getRowY(row) - getRowY(previous) < MAX_HEADER_ROW_DISTANCE * getLineHeight(row) &&
-      !row.some(({ text }) => isAmount(text) || /^\d{2,}$/.test(text)) &&
+      !row.some(({ text }) => isAmount(text) || /^\d+$/.test(text)) &&
       headings.every(({ text }) => text.split(' ').length <= 4) &&
       countKnown(headings) >= headings.length / 2
     );
