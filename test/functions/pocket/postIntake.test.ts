@@ -83,13 +83,21 @@ describe('idempotency', () => {
     });
   });
 
-  it('adds the quantities once for 20 concurrent posts of one intake', async () => {
-    const results = await Promise.all(
-      Array.from({ length: 20 }, () => postLines([oatLine, newLine])),
-    );
-    expect(results.filter(result => !result.wasAlreadyPosted)).toHaveLength(1);
-    expect(await readQuantities(shop)).toMatchObject({ 'Oat milk 1 L': 30_000, Butter: 10_000 });
-  });
+  it.each([
+    ['matched items', [oatLine], { 'Oat milk 1 L': 30_000 }],
+    [
+      'a new item',
+      [oatLine, { ...newLine, sku: 'BUT-250' }],
+      { 'Oat milk 1 L': 30_000, Butter: 10_000 },
+    ],
+  ])(
+    'adds the quantities once for 20 concurrent posts of one intake with %s',
+    async (_, lines, expectedQuantities) => {
+      const results = await Promise.all(Array.from({ length: 20 }, () => postLines(lines)));
+      expect(results.filter(result => !result.wasAlreadyPosted)).toHaveLength(1);
+      expect(await readQuantities(shop)).toMatchObject(expectedQuantities);
+    },
+  );
 
   it('sends one stock_intake.posted event', async () => {
     await postLines([{ ...oatLine, unitCostMinor: 115 }], { supplierName: 'Valley Dairy' });

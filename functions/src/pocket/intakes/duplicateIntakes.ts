@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import type { Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../../contracts/durations';
 import { AppError } from '../../../../contracts/errors';
 import type { LineValues } from '../../../../contracts/pocket/models';
@@ -29,17 +28,15 @@ export function createFingerprint(
 /** Throws `duplicate_intake` if an intake with `fingerprint` was posted within DUPLICATE_WINDOW_MS. */
 export async function assertNotDuplicate(
   context: BusinessContext,
-  transaction: Transaction,
   fingerprint: string,
 ): Promise<void> {
   const [intake] = listData(
-    await transaction.get(
-      getStockIntakes(context)
-        .where('fingerprint', '==', fingerprint)
-        .where('postedAt', '>', getTimestamp(context.clock, -DUPLICATE_WINDOW_MS))
-        .orderBy('postedAt', 'desc')
-        .limit(1),
-    ),
+    await getStockIntakes(context)
+      .where('fingerprint', '==', fingerprint)
+      .where('postedAt', '>', getTimestamp(context.clock, -DUPLICATE_WINDOW_MS))
+      .orderBy('postedAt', 'desc')
+      .limit(1)
+      .get(),
   );
   if (intake) {
     const { postedBy, postedAt } = intake;

@@ -2,7 +2,7 @@ import { AppError } from '../../../../contracts/errors';
 import type { PostedLine } from '../../../../contracts/pocket/models';
 import { fromQuantityMilli } from '../../../../contracts/quantity';
 import { getNameKey } from '../../../../contracts/shop/stock';
-import type { ActionHandler } from '../../actions/actionHandler';
+import type { ActionContext, ActionHandler } from '../../actions/actionHandler';
 import { getTimestamp } from '../../database/documents';
 import type { BusinessContext } from '../../dependencies';
 import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
@@ -10,6 +10,8 @@ import { readBusiness } from '../../shop/readBusiness';
 import { getIntakePhotoKey, getStockIntakes, type StoredIntake } from '../collections';
 import { assertNotDuplicate, createFingerprint } from './duplicateIntakes';
 import { applyAdditions, readAdditions, type AppliedAddition } from './stockAdditions';
+
+type PostInput = Parameters<ActionHandler<'postIntake'>>[0];
 
 async function assertUploaded({ mediaStore }: BusinessContext, keys: string[]): Promise<void> {
   const metadata = await Promise.all(keys.map(key => mediaStore.getMetadata(key)));
@@ -62,30 +64,27 @@ function createPostedEvent({
   };
 }
 
-/** Changes the stock, stores the intake and enqueues its event in one transaction, once per intakeId. */
-export const postIntake: ActionHandler<'postIntake'> = async (
-  { intakeId, supplierName, pageIds, lines, isDuplicateConfirmed },
-  context,
-) => {
-  const intakeRef = getStockIntakes(context).doc(intakeId);
-  if ((await intakeRef.get()).exists) {
-    return { wasAlreadyPosted: true };
-  }
+/**
+ * Changes the stock, stores the intake and enqueues its event in one transaction. Creating the intake
+ * fails if it exists, which undoes the rest. Quantities are increments, so the items are read before
+ * the transaction and it takes no read locks on them.
+ */
+async function commitIntake(
+  { intakeId, supplierName, pageIds, lines, isDuplicateConfirmed }: PostInput,
+  context: ActionContext,
+): Promise<void> {
   const sourceImageKeys = pageIds.map(pageId => getIntakePhotoKey(context, intakeId, pageId));
-  const [{ currency }] = await Promise.all([
+  const [{ currency }, additions] = await Promise.all([
     readBusiness(context),
+    readAdditions(context, lines),
     assertUploaded(context, sourceImageKeys),
   ]);
+  const fingerprint = createFingerprint(additions);
+  if (!isDuplicateConfirmed) {
+    await assertNotDuplicate(context, fingerprint);
+  }
 
-  return context.firestore.runTransaction(async transaction => {
-    if ((await transaction.get(intakeRef)).exists) {
-      return { wasAlreadyPosted: true };
-    }
-    const additions = await readAdditions(context, transaction, lines);
-    const fingerprint = createFingerprint(additions);
-    if (!isDuplicateConfirmed) {
-      await assertNotDuplicate(context, transaction, fingerprint);
-    }
+  await context.firestore.runTransaction(async transaction => {
     const appliedAdditions = await applyAdditions(context, transaction, additions);
     const itemIdsByNameKey = mapNameKeysToItemIds(appliedAdditions);
     const intake: StoredIntake = {
@@ -101,8 +100,20 @@ export const postIntake: ActionHandler<'postIntake'> = async (
       itemIdsByNameKey,
       nameKeys: Object.keys(itemIdsByNameKey),
     };
-    transaction.create(intakeRef, intake);
+    transaction.create(getStockIntakes(context).doc(intakeId), intake);
     sendPlatformEvent(context, transaction, createPostedEvent(intake));
-    return { wasAlreadyPosted: false };
   });
+}
+
+export const postIntake: ActionHandler<'postIntake'> = async (input, context) => {
+  try {
+    await commitIntake(input, context);
+    return { wasAlreadyPosted: false };
+  } catch (error) {
+    // A repeat fails on what its first attempt wrote: the fingerprint, a SKU or the intake itself.
+    if ((await getStockIntakes(context).doc(input.intakeId).get()).exists) {
+      return { wasAlreadyPosted: true };
+    }
+    throw error;
+  }
 };

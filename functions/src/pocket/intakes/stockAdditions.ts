@@ -29,15 +29,14 @@ function getItemKey({ stockItemId, sku, name }: InputLine): string {
   return sku ? `sku:${getSkuKey(sku)}` : `name:${getNameKey(name) || name}`;
 }
 
-/** Groups `lines` by item. It only reads. Throws `stock_item_not_found`. */
+/** Groups `lines` by item. Throws `stock_item_not_found`. */
 export async function readAdditions(
   context: BusinessContext,
-  transaction: Transaction,
   lines: readonly InputLine[],
 ): Promise<StockAddition[]> {
   const itemIds = new Set(lines.flatMap(line => line.stockItemId ?? []));
   const itemRefs = [...itemIds].map(id => getStockItems(context).doc(id));
-  const snapshots = itemRefs.length > 0 ? await transaction.getAll(...itemRefs) : [];
+  const snapshots = itemRefs.length > 0 ? await context.firestore.getAll(...itemRefs) : [];
   const itemsById = new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
 
   const additionsByKey = new Map<string, StockAddition>();
@@ -66,7 +65,7 @@ export interface AppliedAddition extends StockAddition {
   item: StockItem;
 }
 
-/** Creates the new items and adds to the stored ones. Call it after the transaction's other reads. */
+/** Creates the new items and adds to the stored ones. Call it before the transaction's other writes. */
 export async function applyAdditions(
   context: BusinessContext,
   transaction: Transaction,

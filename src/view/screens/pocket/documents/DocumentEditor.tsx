@@ -71,7 +71,8 @@ export function DocumentEditor({ control, uncertainWords }: DocumentEditorProps)
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   title: { minHeight: sizes.touchTarget },
-  body: { flexGrow: 1, minHeight: 120 },
+  // The padding leaves room for a line that the input wraps and its copy does not.
+  body: { flexGrow: 1, minHeight: 120, paddingBottom: spacing.xl },
   bodyText: { ...inputTypography, lineHeight: 26 },
   badge: { marginTop: spacing.md },
 });
