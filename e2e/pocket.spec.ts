@@ -6,7 +6,9 @@ import { getDocuments } from '../functions/src/pocket/collections';
 import { readDocxParagraphs } from '../test/support/readDocx';
 import { getButton, getTextbox, getVisibleText, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { captureHandwriting, readQuantities, scanDocument } from './support/pocket';
+import { captureHandwriting, OCR_TIMEOUT_MS, readQuantities, scanDocument } from './support/pocket';
+
+test.use({ actionTimeout: OCR_TIMEOUT_MS });
 
 const DELIVERY_NOTE: SampleDocument = {
   kind: 'deliveryNote',
@@ -42,7 +44,9 @@ async function dropNextPostResponse(page: Page): Promise<void> {
 async function openEditor(page: Page): Promise<void> {
   await openTab(page, 'Pocket');
   await captureHandwriting(page, await renderText(['Spring menu', 'Lemon cake on Fridays']));
-  await expect(getTextbox(page, 'Text')).toHaveValue('Lemon cake on Fridays');
+  await expect(getTextbox(page, 'Text')).toHaveValue('Lemon cake on Fridays', {
+    timeout: OCR_TIMEOUT_MS,
+  });
 }
 
 test('acceptance check 6: a scanned note with 2 lines adds both as new items, once', async ({

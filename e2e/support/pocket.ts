@@ -5,6 +5,9 @@ import { getStockItems } from '../../functions/src/shop/stock/stockItems';
 import { getButton } from './controls';
 import type { TestShop } from './testShop';
 
+/** The OCR function's own timeout. Its first call also loads the engine. */
+export const OCR_TIMEOUT_MS = 60_000;
+
 /** Taps the button that opens the picker, and picks the JPEG `buffer`. */
 export async function pickPhoto(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
   const chooser = page.waitForEvent('filechooser');

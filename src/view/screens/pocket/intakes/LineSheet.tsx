@@ -114,12 +114,7 @@ function LineForm({
       )}
       <View style={styles.row}>
         {line && (
-          <Button
-            label="Delete"
-            aria-label="Delete line"
-            variant="dangerOutline"
-            onPress={() => deleteLine(line)}
-          />
+          <Button label="Delete line" variant="dangerOutline" onPress={() => deleteLine(line)} />
         )}
         <Button
           label={line ? 'Save line' : 'Add line'}
