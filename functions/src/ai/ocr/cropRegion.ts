@@ -4,6 +4,8 @@ import type { TextRegion } from './textRegion';
 
 /** The input height of the recognition network. */
 const LINE_HEIGHT = 48;
+/** The input width for each time step of its output. */
+const STEP_WIDTH = 8;
 const MIN_LINE_WIDTH = 32;
 const MAX_LINE_WIDTH = 2400;
 /** Limits the gain, so that the noise of blank paper does not become ink. */
@@ -11,10 +13,14 @@ const MIN_CONTRAST = 64;
 
 /** Returns region as a straight line of text, sized for the recognition network. */
 export function cropRegion(raster: Raster, region: TextRegion, widthScale = 1): Promise<Raster> {
-  const width = Math.round((widthScale * LINE_HEIGHT * getWidth(region)) / region.height);
+  const width = (widthScale * LINE_HEIGHT * getWidth(region)) / region.height;
   const line = straightenRegion(raster, region);
   stretchContrast(line);
-  return resizeRaster(line, clamp(width, MIN_LINE_WIDTH, MAX_LINE_WIDTH), LINE_HEIGHT);
+  return resizeRaster(
+    line,
+    clamp(STEP_WIDTH * Math.round(width / STEP_WIDTH), MIN_LINE_WIDTH, MAX_LINE_WIDTH),
+    LINE_HEIGHT,
+  );
 }
 
 /** Shifts each pixel column of region so that its center line becomes horizontal. */

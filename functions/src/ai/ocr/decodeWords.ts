@@ -10,11 +10,14 @@ export interface DecodedText {
 }
 
 /** The network under-predicts spaces, so a wide gap with this probability of one is a space. */
-const MIN_SPACE_PROBABILITY = 0.02;
+const MIN_WIDE_SPACE_PROBABILITY = 0.02;
+const MIN_SPACE_PROBABILITY = 0.25;
 /** Distances between two characters, relative to the median distance in their line. */
 const MIN_WIDE_DISTANCE_RATIO = 1.3;
 const MAX_DISTANCE_RATIO = 3.5;
 const DEFAULT_CHARACTER_STEPS = 2;
+/** The last three are how the network reads the rules of a table. */
+const OMITTED_CHARACTERS = [BLANK, ' ', '|', '[', ']'];
 
 export function decodeWords(frames: Frame[]): DecodedText[] {
   const characters = decodeCharacters(frames);
@@ -44,7 +47,7 @@ export function getCharacterSteps(words: DecodedText[]): number {
   return intervalCount > 0 ? stepCount / intervalCount : DEFAULT_CHARACTER_STEPS;
 }
 
-/** Decodes greedily by the CTC rule: repeats collapse, and blanks emit nothing. Omits spaces. */
+/** Decodes greedily by the CTC rule: repeats collapse, and blanks emit nothing.  */
 function decodeCharacters(frames: Frame[]): DecodedText[] {
   const characters: DecodedText[] = [];
   frames.forEach((frame, step) => {
@@ -53,7 +56,7 @@ function decodeCharacters(frames: Frame[]): DecodedText[] {
     if (previous?.text === text && previous.endStep === step) {
       previous.confidence = Math.max(previous.confidence, confidence);
       previous.endStep += 1;
-    } else if (text !== BLANK && text !== ' ') {
+    } else if (!OMITTED_CHARACTERS.includes(text)) {
       characters.push({ text, confidence, startStep: step, endStep: step + 1 });
     }
   });
@@ -66,6 +69,7 @@ function getDistance(a: DecodedText, b: DecodedText): number {
 
 function isSpace(gapFrames: Frame[], distanceRatio: number): boolean {
   const probability = Math.max(0, ...gapFrames.map(frame => frame.get(' ') ?? 0));
-  const minProbability = distanceRatio > MIN_WIDE_DISTANCE_RATIO ? MIN_SPACE_PROBABILITY : 0.5;
+  const minProbability =
+    distanceRatio > MIN_WIDE_DISTANCE_RATIO ? MIN_WIDE_SPACE_PROBABILITY : MIN_SPACE_PROBABILITY;
   return probability > minProbability || distanceRatio > MAX_DISTANCE_RATIO;
 }

@@ -46,6 +46,12 @@ export function rotateRaster(raster: Raster, degrees: number): Promise<Raster> {
   return toRaster(toPipeline(raster).rotate(degrees, { background: 'gray' }));
 }
 
+/** Returns copyCount copies of raster side by side. */
+export function repeatRaster(raster: Raster, copyCount: number): Promise<Raster> {
+  const right = (copyCount - 1) * raster.width;
+  return toRaster(toPipeline(raster).extend({ right, extendWith: 'repeat' }));
+}
+
 function toPipeline({ pixels, width, height }: Raster): Sharp {
   return sharp(pixels, { raw: { width, height, channels: CHANNEL_COUNT } });
 }

@@ -5,12 +5,14 @@ import { cropRegion } from './cropRegion';
 import { decodeWords, getCharacterSteps } from './decodeWords';
 import { findReadings } from './findReadings';
 import type { Models } from './models';
-import type { Raster } from './raster';
+import { type Raster, repeatRaster } from './raster';
 import type { Segment } from './segment';
 import type { TextRegion } from './textRegion';
 
 /** A more confident word has no alternative worth searching for. */
 const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
+const MIN_SETTLED_CONFIDENCE = 0.9;
+const MAX_LONE_CHARACTER_ASPECT_RATIO = 1.5;
 
 export async function recognizeFrames(line: Raster, models: Models): Promise<Frame[]> {
   return toFrames(await models.runRecognition(line), models.alphabet);
@@ -23,7 +25,7 @@ export async function readRegion(
   widthScale: number,
   models: Models,
 ): Promise<Segment> {
-  const frames = await recognizeFrames(await cropRegion(raster, region, widthScale), models);
+  const frames = await recognizeLine(await cropRegion(raster, region, widthScale), models);
   const stepWidth = getWidth(region) / frames.length;
   const decodedWords = decodeWords(frames);
   // A character is emitted at its center, so a word extends half a character beyond its steps.
@@ -45,6 +47,23 @@ export async function readRegion(
   const right = words.at(-1)?.box.right ?? region.right;
   const slope = (region.getCenterY(right) - region.getCenterY(left)) / (right - left);
   return { words, slope, box: getBox(region, left, right) };
+}
+
+/**
+ * The network also reads rotated text, so it takes a lone "1" for "-". A lone character that is not
+ * clearly a digit is read again between two copies of itself, which show the writing direction.
+ */
+async function recognizeLine(line: Raster, models: Models): Promise<Frame[]> {
+  const frames = await recognizeFrames(line, models);
+  const words = decodeWords(frames);
+  const isSettled = words.some(
+    ({ text, confidence }) => /\d|../.test(text) && confidence > MIN_SETTLED_CONFIDENCE,
+  );
+  if (isSettled || line.width > MAX_LONE_CHARACTER_ASPECT_RATIO * line.height) {
+    return frames;
+  }
+  const repeatedFrames = await recognizeFrames(await repeatRaster(line, 3), models);
+  return repeatedFrames.slice(frames.length, 2 * frames.length);
 }
 
 function getBox(region: TextRegion, left: number, right: number): Box {

@@ -1,52 +1,67 @@
-import { getMedian } from './statistics';
-import type { TextRegion } from './textRegion';
-import { getHeight, getWidth } from './boxes';
 import type { RecognizedPage } from '../../ports/textRecognizer';
 import { arrangeRows } from './arrangeRows';
+import { getHeight, getWidth } from './boxes';
 import { findUprightText } from './findUprightText';
 import type { Models } from './models';
 import type { Raster } from './raster';
 import { readRegion } from './readRegion';
 import type { Segment } from './segment';
+import { getMedian } from './statistics';
+import type { TextRegion } from './textRegion';
+import { joinText } from './words';
 
 /** Bounds the time that a photo of dense text or texture can take. */
 const MAX_REGION_COUNT = 800;
 /** A segment without any word of this confidence is a stain or a pattern. */
 const MIN_WORD_CONFIDENCE = 0.1;
-/** The character width, in line heights, below which the network starts to drop characters. */
-const MIN_CHARACTER_WIDTH = 0.41;
-const MIN_WIDTH_SCALE = 0.6;
-/** A narrower region, in line heights, is probably a figure or a code, and is cheap to read. */
-const MIN_SCALED_ASPECT_RATIO = 4.5;
-const SAMPLE_SEGMENT_COUNT = 3;
+const SAMPLE_REGION_COUNT = 4;
+/** The character widths, in line heights, between which the network is both exact and fast. */
+const MIN_CHARACTER_WIDTH = 0.35;
+const MAX_CHARACTER_WIDTH = 0.41;
+const MIN_WIDTH_SCALE = 0.7;
+const MAX_WIDTH_SCALE = 1.3;
+/** A narrower region, in line heights, is probably a figure or a code, and is never narrowed. */
+const MIN_NARROWED_ASPECT_RATIO = 4.5;
 
 export async function recognizePage(photo: Raster, models: Models): Promise<RecognizedPage> {
   const { raster, regions } = await findUprightText(photo, models);
   const widestRegions = regions
     .toSorted((a, b) => getWidth(b) - getWidth(a))
     .slice(0, MAX_REGION_COUNT);
-  const segments: Segment[] = [];
-  for (const region of widestRegions) {
-    const widthScale = getWidthScale(region, segments);
-    segments.push(await readRegion(raster, region, widthScale, models));
+
+  async function readRegions(batch: TextRegion[], widthScale: number): Promise<Segment[]> {
+    const segments = [];
+    for (const region of batch) {
+      const isShort = getWidth(region) < MIN_NARROWED_ASPECT_RATIO * region.height;
+      segments.push(
+        await readRegion(raster, region, isShort ? Math.max(widthScale, 1) : widthScale, models),
+      );
+    }
+    return segments.filter(({ words }) =>
+      words.some(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE),
+    );
   }
-  const textSegments = segments.filter(({ words }) =>
-    words.some(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE),
+
+  const samples = await readRegions(widestRegions.slice(0, SAMPLE_REGION_COUNT), 1);
+  const otherSegments = await readRegions(
+    widestRegions.slice(SAMPLE_REGION_COUNT),
+    getWidthScale(samples),
   );
-  return { rows: arrangeRows(textSegments) };
+  return { rows: arrangeRows([...samples, ...otherSegments]) };
 }
 
-/** Recognition time is proportional to width, so a page of wide characters is read narrowed. */
-function getWidthScale(region: TextRegion, segments: Segment[]): number {
-  if (
-    segments.length < SAMPLE_SEGMENT_COUNT ||
-    getWidth(region) < MIN_SCALED_ASPECT_RATIO * region.height
-  ) {
+/** Widens condensed type, whose characters get dropped, and narrows wide type to save time. */
+function getWidthScale(samples: Segment[]): number {
+  const widths = samples.map(
+    ({ box, words }) => getWidth(box) / getHeight(box) / joinText(words).length,
+  );
+  if (widths.length === 0) {
     return 1;
   }
-  const characterWidths = segments.slice(0, SAMPLE_SEGMENT_COUNT).map(({ box, words }) => {
-    const characterCount = words.map(({ text }) => text).join(' ').length;
-    return getWidth(box) / getHeight(box) / Math.max(characterCount, 1);
-  });
-  return Math.min(1, Math.max(MIN_WIDTH_SCALE, MIN_CHARACTER_WIDTH / getMedian(characterWidths)));
+  const wideningScale = MIN_CHARACTER_WIDTH / getMedian(widths);
+  // A page can mix typefaces, so the narrowest sample limits the narrowing.
+  const narrowingScale = Math.min(1, MAX_CHARACTER_WIDTH / Math.min(...widths));
+  return wideningScale > 1
+    ? Math.min(wideningScale, MAX_WIDTH_SCALE)
+    : Math.max(narrowingScale, MIN_WIDTH_SCALE);
 }

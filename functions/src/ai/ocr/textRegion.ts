@@ -20,7 +20,7 @@ const CENTER_LINE_PENALTIES = [1e-6, 0.002, 0.01, 0.03];
 const CURVE_UNIT = 20;
 /** A narrower region, in line heights, holds one or two characters. */
 const MAX_SHORT_ASPECT_RATIO = 2;
-const MAX_SHORT_HEIGHT_RATIO = 1.3;
+const MAX_SHORT_HEIGHT_RATIO = 1.15;
 const NEIGHBOR_COUNT = 5;
 
 /** Converts cores to regions. The core of a lone digit is too small to tell its height. */

@@ -85,8 +85,12 @@ const COMPOUND_HEADINGS = [
   /^(price|cost) (each|ea|per|kg)$|^(per|ex|excl|inc|incl|of) |^back order/,
 ];
 
+/** The position of the space that the recognizer dropped from "QtyOrdered" or "PartNo". */
+const MISSING_SPACE =
+  /(?<=\b(?:qty|quantity|product|item|part|stock|cat|unit|line|pack|vat))(?=n[aoue]|ord|del|s[hui]|rec|qty|rate|ref|val|am)/g;
+
 export function getColumnRole(heading: string): ColumnRole | undefined {
-  const letters = toLetters(heading.replace(/(?<=[a-z] ?)#/i, ' no'));
+  const letters = toLetters(heading.replace(/(?<=[a-z] ?)#/i, ' no')).replace(MISSING_SPACE, ' ');
   if (letters === '') {
     return { '#': 'ignored' as const, '@': 'unitCost' as const }[heading];
   }

@@ -3,7 +3,8 @@ import { joinText, mergeWords, splitWords, type Words } from '../../ocr/words';
 
 /** A dash or a word that a supplier prints in place of a zero quantity. */
 const NONE_DELIVERED = /^(-+|nil|none|n\/a|o\/s|oos|out of stock|to follow|b\/o)$/i;
-const ZERO: Figure = { values: [0], alternativeValues: [], isCertain: true };
+/** A dash can also be a misread "1", which the line total then shows. */
+const ZERO: Figure = { values: [0], alternativeValues: [1], isCertain: false };
 /** The number in "12", "x12", "12x", "2.5kg" or "3cs". */
 const COUNT = /^[xX]?(\d[\d.,]*)(?:[a-zA-Z]{1,7}\.?)?$/;
 /** A space groups thousands in "1 250,00". */
