@@ -3,7 +3,7 @@ import { getUserPath } from '../paths';
 export const MAX_ASSISTANT_MESSAGE_LENGTH = 500;
 
 export const SUGGESTED_PROMPTS: [string, ...string[]] = [
-  'Flights from Manchester to Lisbon next Friday',
+  'Manchester to Lisbon next Friday',
   'LHR to JFK in two weeks',
   'Fly to Rome tomorrow',
 ];

@@ -29,7 +29,7 @@ function Reply({ reply, timeLabel }: { reply: AssistantReply; timeLabel: string 
       ))}
       {flights.length > 0 && (
         <AppText variant="caption" color="tertiary" align="center">
-          Times are local to each airport. Tillside doesn't book flights.
+          Local times at each airport. For viewing only.
         </AppText>
       )}
     </>

@@ -19,5 +19,5 @@ export function SuggestionChips({ suggestions, onSelect, isCentered }: Suggestio
 
 const styles = StyleSheet.create({
   chips: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  centered: { justifyContent: 'center' },
+  centered: { justifyContent: 'center', marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ function describePendingCount(pendingCount: number | undefined): string {
   if (pendingCount === undefined) {
     return 'Requests from your computer';
   }
-  return pendingCount === 0 ? 'Nothing waiting' : `${pendingCount} waiting from your computer`;
+  return pendingCount === 0 ? 'Nothing waiting' : `${pendingCount} waiting for you`;
 }
 
 export function TaskApprovalsLink() {

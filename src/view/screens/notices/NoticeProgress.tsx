@@ -21,4 +21,4 @@ export function NoticeProgress({ notice, detail }: { notice: Notice; detail?: st
   );
 }
 
-const styles = StyleSheet.create({ progress: { flexGrow: 1, flexShrink: 1, gap: 6 } });
+const styles = StyleSheet.create({ progress: { gap: 6 } });

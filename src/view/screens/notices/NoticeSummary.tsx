@@ -7,6 +7,7 @@ import { AppText, Badge, IconTile, PressableScale, spacing } from '../../../desi
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMembers } from '../../../hooks/useMembers';
 import { useSession } from '../../../shared/context/SessionContext';
+import { getFirstName } from '../../../shared/utils/formatText';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { NoticeProgress } from './NoticeProgress';
 import { NoticeStateBadge } from './NoticeStateBadge';
@@ -27,7 +28,9 @@ function TrailingStatus({ notice }: { notice: Notice }) {
 export function NoticeSummary({ notice }: { notice: Notice }) {
   const navigation = useNavigation();
   const { formatRecentTime } = useFormatter();
-  const { getName } = useMembers();
+  const { getName, members } = useMembers();
+  const author = members.find(member => member.id === notice.authorId);
+  const authorName = author ? getFirstName(author.displayName) : getName(notice.authorId);
 
   return (
     <View style={styles.summary}>
@@ -47,7 +50,7 @@ export function NoticeSummary({ notice }: { notice: Notice }) {
         <View style={styles.progress}>
           <NoticeProgress
             notice={notice}
-            detail={`${getName(notice.authorId)}, ${formatRecentTime(notice.createdAt)}`}
+            detail={`${authorName}, ${formatRecentTime(notice.createdAt)}`}
           />
         </View>
         <TrailingStatus notice={notice} />
