@@ -49,6 +49,8 @@ describe('a complete request', () => {
     ['Newcastle to London, Ontario tomorrow', 'NCL YXU 2027-01-13'],
     ['Leeds to Birmingham in the US tomorrow', 'LBA BHM 2027-01-13'],
     ['Leeds to Mallorca this weekend', 'LBA PMI 2027-01-16'],
+    ['Leeds to Tenerife tomorrow', 'LBA TFN,TFS 2027-01-13'],
+    ['Leeds to Barcelona tomorrow', 'LBA BCN 2027-01-13'],
     ['SAT to JAN 3 March', 'SAT JAN 2027-03-03'],
     ['Leeds to Lisbon 12 January', 'LBA LIS 2027-01-12'],
     ['Leeds to Lisbon 5 January', 'LBA LIS 2028-01-05'],

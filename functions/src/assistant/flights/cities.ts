@@ -32,13 +32,16 @@ export function groupByCity(airports: Airport[]): City[] {
 
 /**
  * Returns the cities that a business in `timeZone` can mean by a name that matches `airports`. A
- * large airport and the business's own country each count for a city, and a tie stays ambiguous.
+ * large airport and the business's own country each score 2, another country of its continent
+ * scores 1, and a tie stays ambiguous.
  */
 export function selectLikelyCities(airports: Airport[], timeZone: string): City[] {
-  const homeCountryCode = AIRPORTS.find(airport => airport.timezone === timeZone)?.country;
-  const getScore = (city: City) =>
-    Number(city.airports.some(airport => airport.isLarge)) +
-    Number(city.countryCode === homeCountryCode);
+  const home = AIRPORTS.find(airport => airport.timezone === timeZone);
+  function getScore(city: City): number {
+    const sizeScore = city.airports.some(airport => airport.isLarge) ? 2 : 0;
+    const continentScore = city.airports[0]?.continent === home?.continent ? 1 : 0;
+    return sizeScore + (city.countryCode === home?.country ? 2 : continentScore);
+  }
   const cities = groupByCity(airports);
   const bestScore = Math.max(...cities.map(getScore));
   return cities.filter(city => getScore(city) === bestScore);

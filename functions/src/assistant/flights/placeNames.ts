@@ -26,6 +26,10 @@ const CITY_ALIASES: Record<string, string> = {
   geneve: 'geneva',
   majorca: 'palma',
   mallorca: 'palma',
+  tenerife: 'santa cruz de tenerife',
+  bali: 'denpasar',
+  crete: 'irakleion',
+  'st petersburg': 'saint petersburg',
 };
 
 const COUNTRY_ALIASES: Record<string, string> = {
