@@ -31,7 +31,8 @@ export default defineConfig({
     launchOptions: { executablePath: getChromiumPath(), args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/e2e/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/turn/**'] },
+    { name: 'turn', testDir: 'e2e/turn' },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -16,7 +16,7 @@ export function createBrowserCallAudio(): CallAudio {
   return {
     startRinging() {
       const playRingtone = () => playTone((audioContext ??= new AudioContext()));
-      window.setTimeout(playRingtone);
+      playRingtone();
       ringTimer = window.setInterval(playRingtone, RING_INTERVAL_MS);
     },
     stopRinging: () => window.clearInterval(ringTimer),

@@ -4,7 +4,7 @@ import { nativeAppState } from './appState';
 import { createNativeAudioPlayer } from './audioPlayer';
 import { createNativeAudioRecorder } from './audioRecorder';
 import { nativeBiometrics } from './biometrics';
-import { nativeCallAudio } from './callAudio';
+import { createNativeCallAudio } from './callAudio';
 import { createNativeConnectivity } from './connectivity';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFiles } from './files';
@@ -30,7 +30,7 @@ export function createNativeDevice({ reachabilityUrl }: NativeDeviceOptions): De
     audioPlayer: createNativeAudioPlayer(audioRecorder),
     audioRecorder,
     biometrics: nativeBiometrics,
-    callAudio: nativeCallAudio,
+    callAudio: createNativeCallAudio(audioRecorder),
     connectivity: createNativeConnectivity(reachabilityUrl),
     dateTimePicker: NativeDateTimePicker,
     documentPicker: nativeDocumentPicker,

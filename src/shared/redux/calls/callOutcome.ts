@@ -1,5 +1,7 @@
 import { isDroppedCall, type CallSession } from '../../../../contracts/calls/models';
 
+export const OUTCOME_DISPLAY_MS = 5000;
+
 /** Why a ring or a call is over for this phone. */
 export type CallOutcome =
   | 'answered_by_colleague'

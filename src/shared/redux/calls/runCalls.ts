@@ -1,12 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import type { SessionTask } from '../session/sessionTask';
+import { OUTCOME_DISPLAY_MS } from './callOutcome';
 import { callDismissed } from './callSlice';
 import { connectCall } from './connectCall';
 import { ringPhone } from './ringPhone';
 import { runInPhases } from './runInPhases';
 import { watchCallSessions } from './watchCallSessions';
-
-export const OUTCOME_DISPLAY_MS = 5000;
 
 /** Attaches its work to each phase of the state machine in callMachine.ts. */
 export const runCalls: SessionTask = context => {

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeCallServer, type FakeCallServer } from '../../support/app/calls';
+import { colleague, staff } from '../../support/app/members';
+import { applyChange, createTestApp, press, type TestApp } from '../../support/app/testApp';
+
+let app: TestApp;
+let server: FakeCallServer;
+
+async function answerCall() {
+  await press('Answer');
+  await screen.findByText('0:00');
+}
+
+beforeEach(async () => {
+  app = createTestApp();
+  server = createFakeCallServer(app.backend);
+  await app.launchAs({ ...staff, onDuty: true });
+  await applyChange(() => server.ring());
+});
+
+it('shows the caller, the channel and the summary', () => {
+  expect(screen.getByRole('heading', { name: 'Omar Diallo' })).toBeOnTheScreen();
+  expect(screen.getByText('Website call')).toBeOnTheScreen();
+  expect(screen.getByText('Was charged twice.')).toBeOnTheScreen();
+});
+
+it('returns to the app on Decline', async () => {
+  await press('Decline');
+
+  expect(screen.queryByText('Omar Diallo')).toBeNull();
+});
+
+it('shows "Answered by colleague" with their name', async () => {
+  await applyChange(() =>
+    server.updateCall({ state: 'active', answeredBy: colleague.id, peerId: 'other' }),
+  );
+
+  expect(screen.getByText('Answered by colleague')).toBeOnTheScreen();
+  expect(await screen.findByText('Priya Shah took the call.')).toBeOnTheScreen();
+});
+
+it('offers "Enable in Settings" when the microphone is blocked', async () => {
+  app.device.permissions.setStatus('microphone', 'blocked');
+  await press('Answer');
+
+  await press('Enable in Settings');
+
+  expect(app.device.permissions.openSettings).toHaveBeenCalled();
+});
+
+it('does not answer offline', async () => {
+  await app.setOnline(false);
+
+  await press('Answer');
+
+  expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
+  expect(app.backend.getActionInputs('answerCall')).toEqual([]);
+});
+
+it('mutes the microphone', async () => {
+  await answerCall();
+
+  await press('Mute', 'switch');
+
+  expect(app.device.webRtc.state.isMuted).toBe(true);
+});
+
+it('turns the speaker on', async () => {
+  await answerCall();
+
+  await press('Speaker', 'switch');
+
+  expect(app.device.callAudio.state.isSpeakerOn).toBe(true);
+});
+
+it('shows "Reconnecting…" after a network change', async () => {
+  await answerCall();
+  app.device.webRtc.state.canConnect = false;
+
+  await applyChange(app.device.connectivity.switchNetwork);
+
+  expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+});
+
+it('leads back to a minimised call from the bar', async () => {
+  await answerCall();
+  await press('Minimise call');
+  expect(screen.queryByRole('button', { name: 'Hang up' })).toBeNull();
+
+  await press(/^Return to call/);
+
+  expect(screen.getByRole('button', { name: 'Hang up' })).toBeOnTheScreen();
+});
+
+it('tells the server about a hang-up', async () => {
+  await answerCall();
+
+  await press('Hang up');
+
+  expect(app.backend.getActionInputs('endCall')).toMatchObject([{ reason: 'staff_hung_up' }]);
+});
