@@ -7,6 +7,7 @@ import { readDocxParagraphs } from '../test/support/readDocx';
 import { getButton, getTextbox, getVisibleText, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { captureHandwriting, OCR_TIMEOUT_MS, readQuantities, scanDocument } from './support/pocket';
+import { openShopSection } from './support/shopTab';
 
 test.use({ actionTimeout: OCR_TIMEOUT_MS });
 
@@ -66,8 +67,7 @@ test('acceptance check 6: a scanned note with 2 lines adds both as new items, on
   await expect(page.getByText(/Nothing new was added/)).toBeVisible();
 
   await getButton(page, 'Back').click();
-  await openTab(page, 'Shop');
-  await page.getByRole('radio', { name: 'Stock' }).click();
+  await openShopSection(page, 'Stock');
   for (const { name, quantity } of DELIVERY_NOTE.lines) {
     await page.getByRole('searchbox', { name: 'Search by name or SKU' }).fill(name);
     await expect(getVisibleText(page, /^(Whole milk|Salted butter)$/)).toHaveText([name]);
