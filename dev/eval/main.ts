@@ -7,6 +7,7 @@ const TASK_LOADERS: Record<string, () => Promise<EvalTask>> = {
   handoff: async () => (await import('./tasks/handoff')).handoffTask,
   'delivery-notes': async () => (await import('./tasks/lineItems')).deliveryNotesTask,
   receipts: async () => (await import('./tasks/lineItems')).receiptsTask,
+  speech: async () => (await import('./tasks/speech')).speechTask,
   handwriting: async () => (await import('./tasks/handwriting')).handwritingTask,
 };
 

@@ -5,9 +5,9 @@ const SENTENCE_PAUSE_MS = 800;
 
 const SAMPLE_SENTENCES = [
   'this is a sample transcript because no speech model is installed',
-  'the spring menu starts in march and saturday mornings are short of staff',
-  'we agreed to double the milk order',
-  'ben can you call the dairy by wednesday',
+  'the spring menu starts in march and the shop is very busy at the weekend',
+  'we agreed to change the prices',
+  'priya please send the new menu by wednesday',
 ];
 
 /** Returns the words of `sentences` at an even pace, with a pause after each sentence. */

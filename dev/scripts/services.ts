@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { concurrently } from 'concurrently';
 import { PLATFORM_API_URL, PROJECT_ID, SIMULATOR_URL } from '../environment';
 import { DEV_FUNCTIONS } from './devFunctions';
@@ -16,6 +17,8 @@ const LOCAL_ENVIRONMENT = {
   VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
   // In seconds. The default of 10 is too short while the other services start.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // The functions run in another working directory.
+  SPEECH_MODEL_PATH: process.env.SPEECH_MODEL_PATH && path.resolve(process.env.SPEECH_MODEL_PATH),
 };
 
 interface Service {

@@ -1,6 +1,7 @@
 import { provisionShop, seedAccount, type Shop, type ShopIdentity } from './account';
 import { seedAssistant } from './assistant';
 import { seedInbox } from './inbox';
+import { seedMinutes } from './minutes';
 import { seedNotices } from './notices';
 import { seedPocket } from './pocket';
 import { seedShop } from './shop';
@@ -15,6 +16,7 @@ const FEATURE_SEEDS: ((shop: Shop) => Promise<void>)[] = [
   seedNotices,
   seedAssistant,
   seedShop,
+  seedMinutes,
 ];
 
 /** Creates Harbour Lane Cafe on a working day, dated relative to now. */

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../../../contracts/durations';
 import type { ActionPoint, TranscriptLine } from '../../../../contracts/pocket/minutes/models';
+import { findDecision } from './findDecision';
 import { findDueDate } from './findDueDate';
 import { findTask, type Task } from './findTask';
 import { formatSentence } from './formatSentence';
@@ -69,8 +70,10 @@ export function draftActionPoints(
 ): { action: ActionPoint; isBookmarked: boolean }[] {
   const tasksByLine = new Map<TranscriptLine, Task>();
   for (const line of lines) {
-    const task = findTask(splitWords(line.text), context.members);
-    if (task) {
+    const words = removeOpeningWords(splitWords(line.text));
+    const task = findTask(words, context.members);
+    // "We'll open earlier" is a decision. It is a task too only if it names an owner.
+    if (task && (task.owner || !findDecision(words))) {
       tasksByLine.set(line, task);
     }
   }

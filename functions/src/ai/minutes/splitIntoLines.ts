@@ -12,7 +12,7 @@ const MIN_LINE_WORD_COUNT = 4;
 
 /** Phrases that start a sentence, even when the speaker does not pause before them. */
 const OPENER_PATTERN =
-  /^(?:(?:and|so|okay|also) )?(?:(?<name>\S+) (?:(?:can|could|would|will) you|will|is going to|needs to)|i'll|i will|let's|we(?:'ve| have)? (?:decided|agreed)|action (?:point|item)|next (?:item|thing|up)|moving on)\b/;
+  /^(?:(?:and|so|okay|also|then) ){0,2}(?:(?<name>\S+) (?:(?:can|could|would|will) you|will|is going to|needs to)|i'll|i will|let's|we(?:'ve| have)? (?:decided|agreed)|action (?:point|item)|next (?:item|thing|up)|moving on)\b/;
 
 function getPauseMs(words: RecognizedWord[], index: number): number {
   return (words[index]?.startMs ?? 0) - (words[index - 1]?.endMs ?? 0);
@@ -41,7 +41,7 @@ export function splitIntoLines(allWords: RecognizedWord[], members: Member[]): T
     if (getPauseMs(words, index) >= (isUnfinished ? HESITATION_PAUSE_MS : SENTENCE_PAUSE_MS)) {
       return true;
     }
-    const upcomingTexts = words.slice(index, index + 6).map(word => word.text);
+    const upcomingTexts = words.slice(index, index + 7).map(word => word.text);
     const opener = OPENER_PATTERN.exec(upcomingTexts.join(' '));
     const name = opener?.groups?.name;
     return (
