@@ -85,6 +85,12 @@ describe('recording', () => {
     expect(phone.backend.getActionInputs('createMinutes')[0]?.segments).toHaveLength(12);
   });
 
+  it('notifies a locked phone that the limit has stopped the recording', async () => {
+    phone.device.appState.setForeground(false);
+    await record(...Array(12).fill(10));
+    expect(phone.device.notifier.getDisplayed()).toMatchObject([{ title: 'Recording stopped.' }]);
+  });
+
   it('loses no audio to a call at minute 40', async () => {
     await record(10, 10, 10, 9.5);
     await answerCustomerCall();

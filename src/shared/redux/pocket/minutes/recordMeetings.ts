@@ -1,4 +1,4 @@
-import { MAX_SEGMENT_COUNT } from '../../../../../contracts/pocket/minutes/limits';
+import { MAX_MEETING_DURATION_MS, MAX_SEGMENT_COUNT } from '../../../../../contracts/pocket/minutes/limits';
 import { selectIsInCall } from '../../calls/callSlice';
 import { selectIsForeground } from '../../connectionSlice';
 import { createNotificationData } from '../../notifications/notificationData';
@@ -10,12 +10,13 @@ import {
   meetingRemoved,
   meetingStopped,
   selectActiveMeeting,
+  selectElapsedMs,
   stopRequested,
   type LocalMeeting,
 } from './meetingsSlice';
-import { PAUSE_MESSAGES } from './pauseMessages';
+import { LIMIT_MESSAGE, PAUSE_MESSAGES, type RecorderMessage } from './recorderMessages';
 
-const PAUSE_NOTIFICATION_ID = 'meeting-paused';
+const NOTIFICATION_ID = 'meeting-recorder';
 
 /** Keeps the recorder, the foreground service and the pause notification in step with the active meeting. */
 export const recordMeetings: SessionTask = context => {
@@ -37,6 +38,25 @@ export const recordMeetings: SessionTask = context => {
     }
   }
 
+  function displayNotification(meeting: LocalMeeting, message: RecorderMessage): void {
+    device.notifier
+      .display({
+        id: NOTIFICATION_ID,
+        title: message.title,
+        body: message.text,
+        data: createNotificationData(userId, { type: 'minutes', id: meeting.id }),
+        isSilent: meeting.pauseReason === 'call',
+      })
+      .catch(error => console.warn('The recorder notification was not displayed', error));
+  }
+
+  function finishMeeting(meeting: LocalMeeting): void {
+    store.dispatch(meeting.segments.length > 0 ? meetingStopped() : meetingRemoved(meeting.id));
+    if (!selectIsForeground(store.getState()) && selectElapsedMs(store.getState()) >= MAX_MEETING_DURATION_MS) {
+      displayNotification(meeting, LIMIT_MESSAGE);
+    }
+  }
+
   /** Takes one step toward the meeting's status. Each change of the meeting schedules another. */
   async function syncRecorder(): Promise<void> {
     const meeting = getMeeting();
@@ -55,7 +75,7 @@ export const recordMeetings: SessionTask = context => {
       await openFile(meeting);
     } else {
       if (meeting?.status === 'stopping') {
-        store.dispatch(meeting.segments.length > 0 ? meetingStopped() : meetingRemoved(meeting.id));
+        finishMeeting(meeting);
       }
       await device.foregroundService.setReason('recording', false);
     }
@@ -69,20 +89,13 @@ export const recordMeetings: SessionTask = context => {
   }
 
   /** A phone that lies locked on the table must not stop recording unnoticed. */
-  async function syncNotification(): Promise<void> {
+  function notifyPause(): void {
     const meeting = getMeeting();
     const message = meeting?.pauseReason && PAUSE_MESSAGES[meeting.pauseReason];
-    const isUnnoticed = !selectIsForeground(store.getState()) || meeting?.pauseReason === 'call';
     if (!message) {
-      await device.notifier.cancel(PAUSE_NOTIFICATION_ID);
-    } else if (isUnnoticed) {
-      await device.notifier.display({
-        id: PAUSE_NOTIFICATION_ID,
-        title: message.title,
-        body: message.text,
-        data: createNotificationData(userId, { type: 'minutes', id: meeting.id }),
-        isSilent: meeting.pauseReason === 'call',
-      });
+      void device.notifier.cancel(NOTIFICATION_ID);
+    } else if (!selectIsForeground(store.getState()) || meeting.pauseReason === 'call') {
+      displayNotification(meeting, message);
     }
   }
 
@@ -96,7 +109,7 @@ export const recordMeetings: SessionTask = context => {
     watchState(
       store,
       state => selectActiveMeeting(state)?.pauseReason,
-      () => syncNotification().catch(error => console.warn('The pause was not notified', error)),
+      notifyPause,
     ),
   ];
   return () => {

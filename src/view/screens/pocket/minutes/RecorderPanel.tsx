@@ -24,7 +24,7 @@ import {
   stopRequested,
   type LocalMeeting,
 } from '../../../../shared/redux/pocket/minutes/meetingsSlice';
-import { PAUSE_MESSAGES } from '../../../../shared/redux/pocket/minutes/pauseMessages';
+import { PAUSE_MESSAGES } from '../../../../shared/redux/pocket/minutes/recorderMessages';
 import { formatCount, formatTimer } from '../../../../shared/utils/formatText';
 import { RecorderDisplay } from './RecorderDisplay';
 

@@ -1,7 +1,17 @@
 import type { PauseReason } from './meetingsSlice';
 
+export interface RecorderMessage {
+  title: string;
+  text: string;
+}
+
+export const LIMIT_MESSAGE: RecorderMessage = {
+  title: 'Recording stopped.',
+  text: 'It reached the 2-hour limit. Open Tillside to get your minutes.',
+};
+
 /** What the user is told about each pause that they did not ask for. */
-export const PAUSE_MESSAGES: Partial<Record<PauseReason, { title: string; text: string }>> = {
+export const PAUSE_MESSAGES: Partial<Record<PauseReason, RecorderMessage>> = {
   call: {
     title: 'Paused for a call.',
     text: 'Everything so far is saved. Resume when the call is over.',
