@@ -7,7 +7,7 @@ const SAMPLE_SENTENCES = [
   'this is a sample transcript because no speech model is installed',
   'the spring menu starts in march and the shop is very busy at the weekend',
   'we agreed to change the prices',
-  'priya please send the new menu by wednesday',
+  'priya could you send the new menu by wednesday',
 ];
 
 /** Returns the words of `sentences` at an even pace, with a pause after each sentence. */
