@@ -36,7 +36,10 @@ export async function createMeeting(durationsMin = [10], overrides?: Partial<Bus
   await shop.callAction(staff, 'createMinutes', buildMeetingInput(durationsMin));
 
   async function putSegment(segmentIndex: number): Promise<void> {
-    const { target } = await shop.callAction(staff, 'createSegmentUpload', { minutesId, segmentIndex });
+    const { target } = await shop.callAction(staff, 'createSegmentUpload', {
+      minutesId,
+      segmentIndex,
+    });
     expect(target && (await uploadFile(target, SEGMENT_AUDIO))).toBe(200);
   }
 

@@ -117,12 +117,13 @@ describe('decisions', () => {
     expect(draftFrom([sentence]).decisions).toMatchObject([{ text }]);
   });
 
-  it.each(["we haven't decided on the menu", 'have we decided on the menu', "let's move on to the rota"])(
-    'finds no decision in "%s"',
-    sentence => {
-      expect(draftFrom([sentence]).decisions).toEqual([]);
-    },
-  );
+  it.each([
+    "we haven't decided on the menu",
+    'have we decided on the menu',
+    "let's move on to the rota",
+  ])('finds no decision in "%s"', sentence => {
+    expect(draftFrom([sentence]).decisions).toEqual([]);
+  });
 
   it('does not repeat a decision as an action point', () => {
     expect(draftFrom(["we'll open earlier on saturdays"]).actions).toEqual([]);
@@ -165,7 +166,11 @@ describe('any transcript', () => {
   const bookmarksArbitrary = fc.array(fc.nat(60_000), { maxLength: 5 });
 
   function assertForDrafts(
-    check: (draft: ReturnType<typeof draftFrom>, sentences: string[], bookmarksMs: number[]) => void,
+    check: (
+      draft: ReturnType<typeof draftFrom>,
+      sentences: string[],
+      bookmarksMs: number[],
+    ) => void,
   ) {
     fc.assert(
       fc.property(sentencesArbitrary, bookmarksArbitrary, (sentences, bookmarksMs) =>

@@ -12,9 +12,11 @@ export interface Task {
 type Assignment = Omit<Task, 'words'>;
 
 // Each of these four patterns matches the words just before a task's verb.
-const REQUEST_PATTERN = /\b(?:(?:can|could|would|will) you|you(?:'ll| will| need to| should)|please)$/;
+const REQUEST_PATTERN =
+  /\b(?:(?:can|could|would|will) you|you(?:'ll| will| need to| should)|please)$/;
 const DELEGATION_PATTERN = /\b(?:ask|asked|get|need|want|like|tell|remind|for) \S+(?: \S+)? to$/;
-const SUBJECT_PATTERN = /\b(?:will|can|should|must|(?:(?:is |are )?going|needs|has|is|agreed|offered) to|is gonna)$/;
+const SUBJECT_PATTERN =
+  /\b(?:will|can|should|must|(?:(?:is |are )?going|needs|has|is|agreed|offered) to|is gonna)$/;
 /** The engine cannot tell who is speaking, so these tasks have no owner. */
 const UNOWNED_PATTERN = new RegExp(
   `\\b(?:${[
@@ -30,7 +32,8 @@ const UNOWNED_PATTERN = new RegExp(
 );
 
 /** One word that is neither a plural nor a pronoun for a thing. */
-const UNKNOWN_SUBJECT_PATTERN = /^(?!it |that |there |which |what |who |they |nobody )\S*[^s ] (?:will|is going to|needs to)$/;
+const UNKNOWN_SUBJECT_PATTERN =
+  /^(?!it |that |there |which |what |who |they |nobody )\S*[^s ] (?:will|is going to|needs to)$/;
 
 const MODIFIER_PATTERN = /^(?:please|also|just|then|quickly|definitely|maybe)$/;
 const NEGATION_PATTERN = /\b(?:don't|do not|not|never|if|whether|unless|did|didn't)(?: \S+){0,2}$/;

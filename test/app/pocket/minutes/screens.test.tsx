@@ -34,7 +34,12 @@ const readyMinutes: Minutes = {
   startedAt: Date.parse('2027-01-11T09:00:00Z'),
   durationMs: 20 * MINUTE_MS,
   bookmarksMs: [],
-  segments: spans.map(span => ({ ...span, contentType: 'audio/mp4', byteCount: 9, isUploaded: true })),
+  segments: spans.map(span => ({
+    ...span,
+    contentType: 'audio/mp4',
+    byteCount: 9,
+    isUploaded: true,
+  })),
   parts: spans.map((span, segmentIndex) => ({
     ...span,
     segmentIndex,
@@ -62,7 +67,9 @@ function putMinutes({ backend }: TestApp, fields: Partial<Minutes>) {
 
 async function openMinutes(fields: Partial<Minutes> = {}) {
   const app = createTestApp();
-  app.backend.handleAction('getSegmentUrl', ({ segmentIndex }) => ({ url: `audio-${segmentIndex}` }));
+  app.backend.handleAction('getSegmentUrl', ({ segmentIndex }) => ({
+    url: `audio-${segmentIndex}`,
+  }));
   await app.launchAs(staff);
   await putMinutes(app, fields);
   await applyChange(() => navigationRef.navigate('Minutes', { minutesId }));

@@ -1,4 +1,7 @@
-import { MAX_MEETING_DURATION_MS, MAX_SEGMENT_COUNT } from '../../../../../contracts/pocket/minutes/limits';
+import {
+  MAX_MEETING_DURATION_MS,
+  MAX_SEGMENT_COUNT,
+} from '../../../../../contracts/pocket/minutes/limits';
 import { selectIsInCall } from '../../calls/callSlice';
 import { selectIsForeground } from '../../connectionSlice';
 import { createNotificationData } from '../../notifications/notificationData';
@@ -52,7 +55,10 @@ export const recordMeetings: SessionTask = context => {
 
   function finishMeeting(meeting: LocalMeeting): void {
     store.dispatch(meeting.segments.length > 0 ? meetingStopped() : meetingRemoved(meeting.id));
-    if (!selectIsForeground(store.getState()) && selectElapsedMs(store.getState()) >= MAX_MEETING_DURATION_MS) {
+    if (
+      !selectIsForeground(store.getState()) &&
+      selectElapsedMs(store.getState()) >= MAX_MEETING_DURATION_MS
+    ) {
       displayNotification(meeting, LIMIT_MESSAGE);
     }
   }
@@ -106,11 +112,7 @@ export const recordMeetings: SessionTask = context => {
       selectIsInCall,
       isInCall => isInCall && store.dispatch(meetingPaused('call')),
     ),
-    watchState(
-      store,
-      state => selectActiveMeeting(state)?.pauseReason,
-      notifyPause,
-    ),
+    watchState(store, state => selectActiveMeeting(state)?.pauseReason, notifyPause),
   ];
   return () => {
     isSessionOver = true;
