@@ -1,8 +1,12 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { APP_NAME, registerApp } from '../../src/registerApp';
 import { createEmulatorBackend } from '../createEmulatorBackend';
 import { createBrowserDevice } from './device';
+
+// On by default on a phone. Without it, the controls of an inactive tab stay focusable.
+enableScreens();
 
 registerApp({
   backend: createEmulatorBackend({
