@@ -33,6 +33,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['**/e2e/screenshots/**', '**/e2e/turn/**'] },
     { name: 'turn', testDir: 'e2e/turn' },
+    { name: 'benchmark', testDir: 'dev/benchmark', timeout: 1_200_000 },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

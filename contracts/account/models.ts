@@ -13,7 +13,8 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .min(1, 'Enter your e-mail address.')
-  .pipe(z.email('Enter an e-mail address like name@example.com.').max(254));
+  .max(254, 'An e-mail address can have up to 254 characters.')
+  .pipe(z.email('Enter an e-mail address like name@example.com.'));
 
 /**
  * The membership document, `users/{id}`.

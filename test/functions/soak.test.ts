@@ -30,33 +30,47 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
   const listQueuedMessages = () => results[index].rounds.flatMap(round => round.messages);
 
   async function listStoredMessages() {
-    return listData(await getTeamMessages(results[index].shop.context, SHOP_CHANNEL_ID).orderBy('sentAt').get());
+    return listData(
+      await getTeamMessages(results[index].shop.context, SHOP_CHANNEL_ID).orderBy('sentAt').get(),
+    );
   }
 
   it('stores each queued team message once', async () => {
-    expect(listIds(await listStoredMessages()).sort()).toEqual(listIds(listQueuedMessages()).sort());
+    expect(listIds(await listStoredMessages()).sort()).toEqual(
+      listIds(listQueuedMessages()).sort(),
+    );
   });
 
   it("keeps the order of each author's texts", async () => {
     const groupTexts = (messages: NewTeamMessage[]) =>
-      results[index].members.map(({ id }) => listIds(messages.filter(({ authorId, kind }) => authorId === id && kind === 'text')));
+      results[index].members.map(({ id }) =>
+        listIds(messages.filter(({ authorId, kind }) => authorId === id && kind === 'text')),
+      );
     expect(groupTexts(await listStoredMessages())).toEqual(groupTexts(listQueuedMessages()));
   });
 
   it('stores the file of each file message', async () => {
-    const mediaKeys = listQueuedMessages().flatMap(message => (message.kind === 'text' ? [] : [message.mediaKey]));
+    const mediaKeys = listQueuedMessages().flatMap(message =>
+      message.kind === 'text' ? [] : [message.mediaKey],
+    );
     expect((await results[index].shop.readStoredData()).mediaKeys.sort()).toEqual(mediaKeys.sort());
   });
 
   it('summarizes the chat with its newest message', async () => {
-    const channel = (await getTeamChannels(results[index].shop.context).doc(SHOP_CHANNEL_ID).get()).data();
+    const channel = (
+      await getTeamChannels(results[index].shop.context).doc(SHOP_CHANNEL_ID).get()
+    ).data();
     expect(channel?.recentMessages[0]?.id).toBe((await listStoredMessages()).at(-1)?.id);
   });
 
   it("notifies a member once of each colleague's message", async () => {
     const { shop } = results[index];
-    const notifications = (await shop.listNotifications(shop.owner)).filter(({ kind }) => kind === 'team_message');
-    expect(notifications).toHaveLength(listQueuedMessages().filter(({ authorId }) => authorId !== shop.owner.id).length);
+    const notifications = (await shop.listNotifications(shop.owner)).filter(
+      ({ kind }) => kind === 'team_message',
+    );
+    expect(notifications).toHaveLength(
+      listQueuedMessages().filter(({ authorId }) => authorId !== shop.owner.id).length,
+    );
   });
 
   it('gives each take-over one winner, who is the assignee', async () => {
@@ -68,27 +82,34 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
   });
 
   it('delivers each staff reply once', () => {
-    const replies = results[index].listEvents('message.created').filter(data => 'sender' in data && data.sender === 'staff');
+    const replies = results[index]
+      .listEvents('message.created')
+      .filter(data => 'sender' in data && data.sender === 'staff');
     expect(replies).toHaveLength(ROUND_COUNT);
   });
 
   it('gives each call one answerer', async () => {
     const { rounds, shop } = results[index];
     for (const { callId, winners } of rounds.map(round => round.call)) {
-      expect(listIds(winners)).toEqual([(await getCallSessions(shop.context).doc(callId).get()).data()?.answeredBy]);
+      expect(listIds(winners)).toEqual([
+        (await getCallSessions(shop.context).doc(callId).get()).data()?.answeredBy,
+      ]);
     }
   });
 
   it('completes each notice with one acknowledgement per member of staff', async () => {
     const { shop, staff } = results[index];
     const notices = listData(await getNotices(shop.context).get());
-    expect(notices.map(({ state, ackUserIds }) => [state, ackUserIds.sort()])).toEqual(Array(ROUND_COUNT).fill(['completed', listIds(staff).sort()]));
+    expect(notices.map(({ state, ackUserIds }) => [state, ackUserIds.sort()])).toEqual(
+      Array(ROUND_COUNT).fill(['completed', listIds(staff).sort()]),
+    );
   });
 
   it('accepts no decision other than the stored one', async () => {
     const { rounds, shop } = results[index];
     for (const { approvalId, winners } of rounds.map(round => round.approval)) {
-      const decidedBy = (await getTillApprovals(shop.context).doc(approvalId).get()).data()?.decidedBy;
+      const decidedBy = (await getTillApprovals(shop.context).doc(approvalId).get()).data()
+        ?.decidedBy;
       expect([...new Set([decidedBy, ...listIds(winners)])]).toEqual([expect.any(String)]);
     }
   });
@@ -99,7 +120,9 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
 
   it('has stock equal to deliveries minus sales', async () => {
     const { rounds, shop } = results[index];
-    expect(await readQuantities(shop)).toEqual({ 'Oat milk': sumNumbers(rounds.map(round => round.stockChangeMilli)) });
+    expect(await readQuantities(shop)).toEqual({
+      'Oat milk': sumNumbers(rounds.map(round => round.stockChangeMilli)),
+    });
   });
 
   it('has takings equal to the sum of its receipts', async () => {
@@ -116,7 +139,13 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
   it('holds and sends nothing of the other business', async () => {
     const { shop } = results[index];
     const other = results[index === 0 ? 1 : 0];
-    const content = JSON.stringify([await shop.readStoredData(), shop.platformGateway.sentEvents, shop.pushGateway.sentPushes]);
-    expect([other.shop.businessId, ...listIds(other.members)].filter(id => content.includes(id))).toEqual([]);
+    const content = JSON.stringify([
+      await shop.readStoredData(),
+      shop.platformGateway.sentEvents,
+      shop.pushGateway.sentPushes,
+    ]);
+    expect(
+      [other.shop.businessId, ...listIds(other.members)].filter(id => content.includes(id)),
+    ).toEqual([]);
   });
 });

@@ -25,6 +25,7 @@ const segmentsSchema = z
       byteCount: z.int().positive('That recording is empty.'),
       contentType: z
         .string()
+        .max(255)
         .pipe(z.enum(SEGMENT_CONTENT_TYPES, "That file isn't an audio recording.")),
     }),
   )

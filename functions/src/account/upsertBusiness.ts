@@ -19,12 +19,14 @@ export const upsertBusinessRoute = definePlatformRoute({
     name: z.string().trim().min(1).max(120),
     timeZone: z
       .string()
+      .max(64)
       .refine(
         timeZone => isAcceptedByIntl(() => new Intl.DateTimeFormat('en', { timeZone })),
         'Expected an IANA time zone such as "Europe/London"',
       ),
     currency: z
       .string()
+      .length(3)
       .toUpperCase()
       .refine(
         currency => Intl.supportedValuesOf('currency').includes(currency),
@@ -32,6 +34,7 @@ export const upsertBusinessRoute = definePlatformRoute({
       ),
     locale: z
       .string()
+      .max(35)
       .refine(
         locale => isAcceptedByIntl(() => new Intl.Locale(locale)),
         'Expected a BCP 47 tag such as "en-GB"',

@@ -7,6 +7,7 @@ export const amountSchema = z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR)
 
 export const instantSchema = z.iso
   .datetime({ offset: true })
+  .max(40)
   .regex(/^2/, 'Expected a year from 2000 to 2999');
 
 export const MAX_BATCH_SIZE = 200;

@@ -4,7 +4,10 @@ import type { Random } from './random';
 const MAX_ATTEMPT_COUNT = 30;
 
 /** Makes one attempt, in which the request may be dropped or duplicated, or its response lost. */
-export async function sendOnce<Result>(random: Random, request: () => Promise<Result>): Promise<Result> {
+export async function sendOnce<Result>(
+  random: Random,
+  request: () => Promise<Result>,
+): Promise<Result> {
   if (random.hasChance(15)) {
     throw new AppError({ code: 'unavailable' });
   }
@@ -17,7 +20,10 @@ export async function sendOnce<Result>(random: Random, request: () => Promise<Re
 }
 
 /** Repeats `request` as a user or the platform would, until a result or a refusal arrives. */
-export async function sendUntilAnswered<Result>(random: Random, request: () => Promise<Result>): Promise<Result> {
+export async function sendUntilAnswered<Result>(
+  random: Random,
+  request: () => Promise<Result>,
+): Promise<Result> {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       return await sendOnce(random, request);

@@ -2,20 +2,29 @@ import { SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { getMessages } from '../../../functions/src/inbox/collections';
 import { recordTeamMessage } from '../../../functions/src/team/recordTeamMessage';
 import { createRandom } from './random';
-import { acknowledgeNotice, answerCall, chat, decideApproval, moveStock, ringUp, takeOver } from './scenarios';
+import {
+  acknowledgeNotice,
+  answerCall,
+  chat,
+  decideApproval,
+  moveStock,
+  ringUp,
+  takeOver,
+} from './scenarios';
 import { createSoakShop, type SoakShop } from './soakShop';
 
 async function runRound(soak: SoakShop, id: string) {
-  const [messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals] = await Promise.all([
-    chat(soak),
-    takeOver(soak, id),
-    answerCall(soak, id),
-    acknowledgeNotice(soak, id),
-    decideApproval(soak, id),
-    moveStock(soak, id),
-    ringUp(soak, id),
-    soak.runSomeJobs(),
-  ]);
+  const [messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals] =
+    await Promise.all([
+      chat(soak),
+      takeOver(soak, id),
+      answerCall(soak, id),
+      acknowledgeNotice(soak, id),
+      decideApproval(soak, id),
+      moveStock(soak, id),
+      ringUp(soak, id),
+      soak.runSomeJobs(),
+    ]);
   await Promise.all(soak.phones.map(phone => phone.waitUntilSent()));
 
   // The message trigger arrives out of order, and sometimes twice.
@@ -33,7 +42,10 @@ async function retryFailedReplies({ shop }: SoakShop, rounds: Round[]) {
   for (const { conversationId, winners } of rounds.map(round => round.conversation)) {
     const reply = (await getMessages(shop.context, conversationId).doc('reply').get()).data();
     if (reply?.deliveryState === 'failed' && winners[0]) {
-      await shop.callAction(winners[0], 'retryReplyDelivery', { conversationId, messageId: 'reply' });
+      await shop.callAction(winners[0], 'retryReplyDelivery', {
+        conversationId,
+        messageId: 'reply',
+      });
     }
   }
 }

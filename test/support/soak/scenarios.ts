@@ -12,16 +12,36 @@ const MESSAGES_PER_PHONE = 4;
 const CONTENDER_COUNT = 3;
 
 function createCustomer(conversationId: string, { shop }: SoakShop) {
-  return { conversationId, channel: 'web', customerName: 'Customer', customerHandle: shop.businessId } as const;
+  return {
+    conversationId,
+    channel: 'web',
+    customerName: 'Customer',
+    customerHandle: shop.businessId,
+  } as const;
 }
 
-async function createTeamMessage({ random, shop }: SoakShop, { files, member }: SoakPhone): Promise<NewTeamMessage> {
-  const header = { id: randomUUID(), channelId: SHOP_CHANNEL_ID, authorId: member.id, text: shop.businessId };
+async function createTeamMessage(
+  { random, shop }: SoakShop,
+  { files, member }: SoakPhone,
+): Promise<NewTeamMessage> {
+  const header = {
+    id: randomUUID(),
+    channelId: SHOP_CHANNEL_ID,
+    authorId: member.id,
+    text: shop.businessId,
+  };
   if (random.hasChance(75)) {
     return { ...header, kind: 'text' };
   }
   const mediaKey = getTeamMediaKey(shop.businessId, header);
-  const message = { ...header, kind: 'file', fileName: 'Rota.txt', contentType: 'text/plain', mediaBytes: FILE_CONTENT.length, mediaKey } as const;
+  const message = {
+    ...header,
+    kind: 'file',
+    fileName: 'Rota.txt',
+    contentType: 'text/plain',
+    mediaBytes: FILE_CONTENT.length,
+    mediaKey,
+  } as const;
   await files.keepFile('file:///Rota.txt', getMediaPath(member.id, getTeamMedia(message)));
   return message;
 }
@@ -46,11 +66,19 @@ export async function chat(soak: SoakShop): Promise<NewTeamMessage[]> {
 
 export async function takeOver(soak: SoakShop, id: string) {
   const conversationId = `chat-${id}`;
-  await soak.callPlatform('customer_message.create', { ...createCustomer(conversationId, soak), messageId: 'question', text: 'Can I talk to a person?' });
+  await soak.callPlatform('customer_message.create', {
+    ...createCustomer(conversationId, soak),
+    messageId: 'question',
+    text: 'Can I talk to a person?',
+  });
   const contenders = soak.random.shuffle(soak.members).slice(0, CONTENDER_COUNT);
   const winners = await soak.race(contenders, 'takeOverConversation', () => ({ conversationId }));
   for (const winner of winners) {
-    await soak.callAction(winner, 'sendReply', { conversationId, messageId: 'reply', text: 'Hello' });
+    await soak.callAction(winner, 'sendReply', {
+      conversationId,
+      messageId: 'reply',
+      text: 'Hello',
+    });
   }
   return { conversationId, winners };
 }
@@ -58,13 +86,20 @@ export async function takeOver(soak: SoakShop, id: string) {
 export async function answerCall(soak: SoakShop, callId: string) {
   await soak.callPlatform('call.escalate', { ...createCustomer(`call-${callId}`, soak), callId });
   const contenders = soak.random.shuffle(soak.members).slice(0, CONTENDER_COUNT);
-  const winners = await soak.race(contenders, 'answerCall', member => ({ callId, peerId: member.id }));
+  const winners = await soak.race(contenders, 'answerCall', member => ({
+    callId,
+    peerId: member.id,
+  }));
   await soak.callPlatform('call.hang_up', { callId });
   return { callId, winners };
 }
 
 export async function acknowledgeNotice(soak: SoakShop, noticeId: string) {
-  await soak.callAction(soak.shop.manager, 'createNotice', { noticeId, title: 'Notice', body: soak.shop.businessId });
+  await soak.callAction(soak.shop.manager, 'createNotice', {
+    noticeId,
+    title: 'Notice',
+    body: soak.shop.businessId,
+  });
   await soak.race(soak.staff, 'acknowledgeNotice', () => ({ noticeId }));
   return { noticeId };
 }
@@ -72,8 +107,19 @@ export async function acknowledgeNotice(soak: SoakShop, noticeId: string) {
 /** A winner whose response is lost is refused on the repeat, so `winners` can be empty. */
 export async function decideApproval(soak: SoakShop, approvalId: string) {
   const { owner, staff } = soak.shop;
-  await soak.callPlatform('till_approval.create', { approvalId, type: 'refund', amountMinor: 1200, tillId: 'till-1', tillName: 'Front', requestedBy: staff.id });
-  const winners = await soak.race(soak.managers, 'decideTillApproval', member => ({ approvalId, decision: member === owner ? 'approved' : 'denied' }) as const);
+  await soak.callPlatform('till_approval.create', {
+    approvalId,
+    type: 'refund',
+    amountMinor: 1200,
+    tillId: 'till-1',
+    tillName: 'Front',
+    requestedBy: staff.id,
+  });
+  const winners = await soak.race(
+    soak.managers,
+    'decideTillApproval',
+    member => ({ approvalId, decision: member === owner ? 'approved' : 'denied' }) as const,
+  );
   return { approvalId, winners };
 }
 
@@ -88,7 +134,10 @@ export async function moveStock(soak: SoakShop, id: string): Promise<number> {
       lines: [{ stockItemId: 'oat', name: 'Oat milk', quantityMilli: deliveredMilli }],
       isDuplicateConfirmed: true,
     }),
-    soak.callPlatform('stock.adjust', { adjustmentId: id, lines: [{ itemId: 'oat', quantityDelta: -soldCount }] }),
+    soak.callPlatform('stock.adjust', {
+      adjustmentId: id,
+      lines: [{ itemId: 'oat', quantityDelta: -soldCount }],
+    }),
   ]);
   return deliveredMilli - soldCount * 1000;
 }
@@ -100,8 +149,17 @@ export function ringUp(soak: SoakShop, id: string): Promise<number[]> {
   return Promise.all(
     ['till-1', 'till-2'].map(async tillId => {
       const totalMinor = soak.random.getInteger(6000) - 1000;
-      const receipt = { receiptId: `${tillId}-${id}`, number: id, totalMinor, currency: 'GBP', createdAt: `${SALES_DATE}T12:00:00Z`, lines: [] };
-      await soak.callPlatform('receipts.create', { receipts: [{ ...receipt, paymentType: 'card' }] });
+      const receipt = {
+        receiptId: `${tillId}-${id}`,
+        number: id,
+        totalMinor,
+        currency: 'GBP',
+        createdAt: `${SALES_DATE}T12:00:00Z`,
+        lines: [],
+      };
+      await soak.callPlatform('receipts.create', {
+        receipts: [{ ...receipt, paymentType: 'card' }],
+      });
       return totalMinor;
     }),
   );

@@ -31,12 +31,15 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, member.id);
   const firestore = getFirestore(app);
   const { hostname, port } = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
-  connectFirestoreEmulator(firestore, hostname, Number(port), { mockUserToken: { sub: member.id } });
+  connectFirestoreEmulator(firestore, hostname, Number(port), {
+    mockUserToken: { sub: member.id },
+  });
   const database = createDatabase(firestore);
 
   const backend: Omit<Backend, 'auth'> = {
     ...database,
-    createDocument: (...parameters) => sendOnce(random, () => database.createDocument(...parameters)),
+    createDocument: (...parameters) =>
+      sendOnce(random, () => database.createDocument(...parameters)),
     callAction: (action, input) => sendOnce(random, () => shop.callAction(member, action, input)),
     getServerTimeMs: () => Date.now(),
   };
@@ -48,7 +51,10 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
     assertTransferSucceeded(await uploadFile(target, FILE_CONTENT));
   });
   // The outbox uses no other service.
-  const services = { backend, device: { files, storage: createFakeStorage() } } as unknown as AppServices;
+  const services = {
+    backend,
+    device: { files, storage: createFakeStorage() },
+  } as unknown as AppServices;
   const session = {
     user: await database.getDocument(getUserSource(member.id)),
     business: await database.getDocument(getBusinessSource(shop.businessId)),
@@ -57,7 +63,10 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
   function launch() {
     const store = createAppStore(services);
     store.dispatch(signedIn(session));
-    return { store, stop: sendOutbox({ ...services, store, userId: member.id, businessId: shop.businessId }) };
+    return {
+      store,
+      stop: sendOutbox({ ...services, store, userId: member.id, businessId: shop.businessId }),
+    };
   }
   let running = launch();
 
@@ -70,7 +79,9 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
   function retryUnsent(): boolean {
     const state = running.store.getState();
     const unsent = selectOutboxEntries(state).filter(entry => entry.state !== 'sent');
-    unsent.filter(entry => entry.state === 'failed').forEach(entry => running.store.dispatch(queueMessage(entry.message)));
+    unsent
+      .filter(entry => entry.state === 'failed')
+      .forEach(entry => running.store.dispatch(queueMessage(entry.message)));
     return state.outbox.isRestored && unsent.length === 0;
   }
 

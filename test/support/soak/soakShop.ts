@@ -15,15 +15,20 @@ export type SoakShop = Awaited<ReturnType<typeof createSoakShop>>;
 /** A business of ten members on duty, whose every request and job is subject to faults. */
 export async function createSoakShop(random: Random) {
   const shop = await createTestShop();
-  const extraStaff = await Promise.all(EXTRA_STAFF_NAMES.map(name => shop.addMember('staff', name)));
+  const extraStaff = await Promise.all(
+    EXTRA_STAFF_NAMES.map(name => shop.addMember('staff', name)),
+  );
   const staff = [shop.staff, shop.secondStaff, shop.thirdStaff, ...extraStaff];
   const managers = [shop.owner, shop.manager];
   const members = [...managers, ...staff];
   await Promise.all(members.map(member => shop.callAction(member, 'setOnDuty', { onDuty: true })));
-  await shop.callPlatformOrThrow('stock_items.upsert', { items: [{ itemId: 'oat', sku: 'OAT', name: 'Oat milk' }] });
+  await shop.callPlatformOrThrow('stock_items.upsert', {
+    items: [{ itemId: 'oat', sku: 'OAT', name: 'Oat milk' }],
+  });
   const phones = await Promise.all(members.map(member => createSoakPhone(shop, member, random)));
 
-  const callAction: TestShop['callAction'] = (member, action, input) => sendUntilAnswered(random, () => shop.callAction(member, action, input));
+  const callAction: TestShop['callAction'] = (member, action, input) =>
+    sendUntilAnswered(random, () => shop.callAction(member, action, input));
 
   const callPlatform: TestShop['callPlatformOrThrow'] = (type, data) => {
     const eventId = randomUUID();
@@ -37,7 +42,11 @@ export async function createSoakShop(random: Random) {
   };
 
   /** Has all `contenders` call `action` at once. Returns those whom the server did not refuse. */
-  async function race<Name extends ActionName>(contenders: TestMember[], action: Name, getInput: (member: TestMember) => ActionInput<Name>) {
+  async function race<Name extends ActionName>(
+    contenders: TestMember[],
+    action: Name,
+    getInput: (member: TestMember) => ActionInput<Name>,
+  ) {
     const winners: TestMember[] = [];
     await Promise.all(
       contenders.map(member =>
@@ -57,7 +66,9 @@ export async function createSoakShop(random: Random) {
       shop.platformGateway.isFailing = random.hasChance(30);
       shop.pushGateway.isFailing = random.hasChance(30);
       // A rejected delivery leaves its job stored, as a trigger that will be retried does.
-      await Promise.allSettled(Array.from({ length: random.hasChance(15) ? 2 : 1 }, () => processJob(shop.context, id)));
+      await Promise.allSettled(
+        Array.from({ length: random.hasChance(15) ? 2 : 1 }, () => processJob(shop.context, id)),
+      );
     }
   }
 
@@ -75,5 +86,18 @@ export async function createSoakShop(random: Random) {
     return [...new Map(events.map(event => [event.id, event.data])).values()];
   }
 
-  return { shop, random, staff, managers, members, phones, callAction, callPlatform, race, runSomeJobs, finishJobs, listEvents };
+  return {
+    shop,
+    random,
+    staff,
+    managers,
+    members,
+    phones,
+    callAction,
+    callPlatform,
+    race,
+    runSomeJobs,
+    finishJobs,
+    listEvents,
+  };
 }

@@ -6,19 +6,36 @@ import { platformRoutes } from '../../../functions/src/platform/platformRoutes';
 type JsonSchema = z.core.JSONSchema.JSONSchema;
 
 const schemas: [name: string, schema: z.ZodType][] = [
-  ...Object.values<ActionTable>(actionsByCallable).flatMap(table => Object.entries(table).map(([name, { input }]): [string, z.ZodType] => [name, input])),
-  ...Object.entries(platformRoutes).map(([type, { schema }]): [string, z.ZodType] => [type, schema]),
+  ...Object.values<ActionTable>(actionsByCallable).flatMap(table =>
+    Object.entries(table).map(([name, { input }]): [string, z.ZodType] => [name, input]),
+  ),
+  ...Object.entries(platformRoutes).map(([type, { schema }]): [string, z.ZodType] => [
+    type,
+    schema,
+  ]),
 ];
 
-function isUnbounded({ type, maxItems, maxLength, pattern, enum: options, const: constant }: JsonSchema): boolean {
-  return type === 'array' ? maxItems === undefined : type === 'string' && !(maxLength ?? pattern ?? options ?? constant);
+function isUnbounded({
+  type,
+  format,
+  maxItems,
+  maxLength,
+  pattern,
+  enum: options,
+  const: constant,
+}: JsonSchema): boolean {
+  return type === 'array'
+    ? maxItems === undefined
+    : type === 'string' && format !== 'date' && !(maxLength ?? pattern ?? options ?? constant);
 }
 
 function listUnboundedPaths(node: unknown, path: string): string[] {
   if (node === null || typeof node !== 'object') {
     return [];
   }
-  const nestedPaths = Object.entries(node).flatMap(([key, child]) => listUnboundedPaths(child, `${path}.${key}`));
+  const nestedPaths = Object.entries(node).flatMap(([key, child]) =>
+    listUnboundedPaths(child, `${path}.${key}`),
+  );
   return isUnbounded(node as JsonSchema) ? [path, ...nestedPaths] : nestedPaths;
 }
 

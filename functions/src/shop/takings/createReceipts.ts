@@ -16,7 +16,7 @@ const receiptSchema = z.object({
   receiptId: idSchema,
   number: z.string().trim().min(1).max(40),
   totalMinor: amountSchema,
-  currency: z.string().toUpperCase(),
+  currency: z.string().length(3).toUpperCase(),
   paymentType: z.enum(PAYMENT_TYPES),
   createdAt: instantSchema,
   lines: z
