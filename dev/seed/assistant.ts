@@ -1,13 +1,13 @@
 import { SUGGESTED_PROMPTS, type AssistantTaskState } from '../../contracts/assistant/models';
 import { DAY_MS, MINUTE_MS } from '../../contracts/durations';
-import { getUsers } from '../../functions/src/account/collections';
-import { askAssistant } from '../../functions/src/assistant/askAssistant';
-import { getAssistantTasks } from '../../functions/src/assistant/collections';
-import { getTimestamp, requireData } from '../../functions/src/database/documents';
+import { getAssistantMessages, getAssistantTasks } from '../../functions/src/assistant/collections';
+import { composeReply } from '../../functions/src/assistant/composeReply';
+import { getTimestamp } from '../../functions/src/database/documents';
 import { callPlatform } from '../simulator/client';
 import type { Shop } from './account';
 import { createAdminContext } from './admin';
 import { COMPUTER_NAME, SAMPLE_TASKS } from './data/assistantTasks';
+import { CAFE } from './data/shops';
 
 const TASK_HISTORY: { state: AssistantTaskState; ageMs: number }[] = [
   { state: 'pending', ageMs: 25 * MINUTE_MS },
@@ -18,11 +18,18 @@ const TASK_HISTORY: { state: AssistantTaskState; ageMs: number }[] = [
 /** Gives the owner one flight search, two pending tasks and one that is done. */
 export async function seedAssistant({ businessId, owner }: Shop): Promise<void> {
   const context = createAdminContext(businessId);
-  const user = requireData(await getUsers(context).doc(owner.id).get());
-  await askAssistant(
-    { messageId: 'lisbon', text: SUGGESTED_PROMPTS[0] },
-    { ...context, user, signedInAtMs: context.clock.getTimeMs() },
-  );
+  // Not askAssistant: Playwright, which also runs this seed, cannot compile its dynamic import.
+  const [text] = SUGGESTED_PROMPTS;
+  const reply = await composeReply(text, {
+    flightSource: context.flightSource,
+    nowMs: context.clock.getTimeMs(),
+    previousRequest: {},
+    timeZone: CAFE.timeZone,
+    locale: CAFE.locale,
+  });
+  await getAssistantMessages(context, owner.id)
+    .doc('lisbon')
+    .set({ id: 'lisbon', text, reply, sentAt: getTimestamp(context.clock) });
 
   for (const [index, { state, ageMs }] of TASK_HISTORY.entries()) {
     const taskId = `sample-task-${index + 1}`;
