@@ -57,6 +57,17 @@ it('does not answer offline', async () => {
   expect(app.backend.getActionInputs('answerCall')).toEqual([]);
 });
 
+it('does not hang up on the second tap of a double tap on Answer', async () => {
+  app.device.webRtc.state.canConnect = false;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+
+  await press('Answer');
+  await press('Hang up');
+  clock.mockRestore();
+
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+});
+
 it('mutes the microphone', async () => {
   await answerCall();
 

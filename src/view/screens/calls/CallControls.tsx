@@ -8,6 +8,7 @@ const BUTTON_SIZE = 76;
 interface CallControlProps {
   label: string;
   icon: LucideIcon;
+  /** `danger` turns the handset icon face down. */
   variant?: 'danger' | 'success';
   /** Makes the control a switch. */
   isOn?: boolean;
@@ -17,14 +18,16 @@ interface CallControlProps {
 export function CallControl({ label, icon, variant, isOn, onPress }: CallControlProps) {
   return (
     <View style={styles.control}>
-      <IconButton
-        {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
-        label={label}
-        icon={icon}
-        variant={variant ?? (isOn ? 'gold' : 'hero')}
-        size={BUTTON_SIZE}
-        onPress={onPress}
-      />
+      <View style={variant === 'danger' && styles.handsetDown}>
+        <IconButton
+          {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
+          label={label}
+          icon={icon}
+          variant={variant ?? (isOn ? 'gold' : 'hero')}
+          size={BUTTON_SIZE}
+          onPress={onPress}
+        />
+      </View>
       <AppText aria-hidden color="onHero" align="center">
         {label}
       </AppText>
@@ -38,5 +41,6 @@ export function CallControls({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  handsetDown: { transform: [{ rotate: '135deg' }] },
   control: { flex: 1, alignItems: 'center', gap: spacing.sm },
 });

@@ -35,6 +35,7 @@ export function CallLayout({
       <View style={styles.header}>{header}</View>
       <ScrollView
         tabIndex={0}
+        style={styles.scrollView}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, { paddingTop: margin }]}
       >
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.screen,
   },
+  // The overlay gives this view the initial focus, which must not draw a frame around it.
+  scrollView: { outlineStyle: 'solid', outlineWidth: 0 },
   content: {
     alignItems: 'center',
     gap: spacing.sm,

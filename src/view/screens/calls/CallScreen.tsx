@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import MicOff from 'lucide-react-native/icons/mic-off';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
+import Phone from 'lucide-react-native/icons/phone';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CallSession } from '../../../../contracts/calls/models';
 import { IconButton, Spinner } from '../../../design-system';
@@ -22,9 +23,19 @@ import { PROGRESS_LABELS } from './labels';
 import { StatusPill } from './StatusPill';
 import { SummaryCard } from './SummaryCard';
 
+const DOUBLE_TAP_WINDOW_MS = 600;
+
 export function CallScreen({ session }: { session: CallSession }) {
   const dispatch = useAppDispatch();
   const { phase, connectedAtMs, isMuted, isSpeakerOn } = useAppSelector(selectCall);
+  const [openedAtMs] = useState(Date.now);
+
+  // Hang up appears where Answer was, so a double tap on Answer would end the call.
+  function hangUp() {
+    if (phase !== 'connecting' || Date.now() - openedAtMs > DOUBLE_TAP_WINDOW_MS) {
+      dispatch(callEnded('hung_up'));
+    }
+  }
 
   function openConversation() {
     navigationRef.navigate('Conversation', { conversationId: session.conversationId });
@@ -64,12 +75,7 @@ export function CallScreen({ session }: { session: CallSession }) {
             isOn={isSpeakerOn}
             onPress={() => dispatch(speakerToggled())}
           />
-          <CallControl
-            label="Hang up"
-            icon={PhoneOff}
-            variant="danger"
-            onPress={() => dispatch(callEnded('hung_up'))}
-          />
+          <CallControl label="Hang up" icon={Phone} variant="danger" onPress={hangUp} />
         </CallControls>
       }
     >

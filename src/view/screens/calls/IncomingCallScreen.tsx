@@ -1,6 +1,5 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Phone from 'lucide-react-native/icons/phone';
-import PhoneOff from 'lucide-react-native/icons/phone-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { listRingingUserIds, type CallSession } from '../../../../contracts/calls/models';
@@ -57,7 +56,7 @@ export function IncomingCallScreen({ session }: { session: CallSession }) {
           <CallControls>
             <CallControl
               label="Decline"
-              icon={PhoneOff}
+              icon={Phone}
               variant="danger"
               onPress={() => dispatch(declineCall())}
             />
