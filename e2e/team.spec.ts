@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { LOOPBACK_HOST, PORTS } from '../dev/environment';
 import { createCakePhoto } from '../dev/seed/data/teamAttachments';
+import { seedChat } from '../dev/seed/team';
 import { setFaults } from '../dev/simulator/client';
 import { NO_FAULTS } from '../dev/simulator/models';
 import { getTeamMessages } from '../functions/src/team/collections';
@@ -71,7 +72,7 @@ test("reading a direct message on one phone clears the badge on the user's other
   await sendText(benPage, 'Can you cover Friday?');
   await expect(secondPhone.getByRole('tab', { name: 'Team, 1 new' })).toBeVisible();
 
-  await openChat(firstPhone, /Ben Okafor/);
+  await openChat(firstPhone, /Ben Okafor.*Friday\? 1$/);
 
   await expect(getVisibleText(firstPhone, 'New messages')).toBeVisible();
   await expect(secondPhone.getByRole('tab', { name: 'Team', exact: true })).toBeVisible();
@@ -106,4 +107,26 @@ test('a colleague receives a photo, a voice note and a file whose first upload w
   const download = priyaPage.waitForEvent('download');
   await getButton(priyaPage, /^Open Rota.csv/).click();
   expect(await readFile(await (await download).path())).toEqual(rota.buffer);
+});
+
+test('a long thread opens at its first unread message and pages back to its start', async ({
+  shop,
+  openApp,
+}) => {
+  const messages = Array.from({ length: 45 }, (_, index) => ({
+    author: 'priya' as const,
+    minutesAgo: 45 - index,
+    text: `Message ${index + 1}`,
+  }));
+  await seedChat(shop, { messages, unreadCount: 15 });
+  const page = await openApp(shop.ben);
+
+  await openChat(page, /Whole shop/);
+  await expect(getVisibleText(page, 'New messages')).toBeInViewport();
+
+  await getVisibleText(page, 'New messages').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(getVisibleText(page, 'Message 1')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
 });

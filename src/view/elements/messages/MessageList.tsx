@@ -12,7 +12,7 @@ interface MessageListProps<Item> extends MessageRowSource<Item> {
   renderItem: (item: Item) => ReactNode;
   hasOlder?: boolean;
   onLoadOlder?: () => void;
-  /** Key of the first unread item; "New messages" renders above it. */
+  /** Key of the first unread item; "New messages" renders above it, and the list mounts there. */
   unreadMarkerKey?: string;
   /** A new last item for which this returns true scrolls into view from any position. */
   isOwnItem?: (item: Item) => boolean;
@@ -35,6 +35,8 @@ export function MessageList<Item>({
     () => buildMessageRows({ items, getKey, getTimeMs, formatDay }),
     [items, getKey, getTimeMs, formatDay],
   );
+  const unreadIndex = rows.findIndex(row => row.key === unreadMarkerKey);
+  const initialScrollIndex = useRef(unreadIndex >= 0 ? unreadIndex : undefined).current;
   const lastRow = rows[rows.length - 1];
   const ownLastKey = lastRow && isOwnItem?.(lastRow.item) ? lastRow.key : undefined;
   const initialOwnLastKey = useRef(ownLastKey).current;
@@ -50,6 +52,7 @@ export function MessageList<Item>({
       ref={listRef}
       tabIndex={0}
       data={rows}
+      initialScrollIndex={initialScrollIndex}
       keyExtractor={row => row.key}
       renderItem={({ item: row }) => (
         <View style={styles.row}>

@@ -33,7 +33,7 @@ export function TeamThread({ channelId, getName, hasColleagueLeft }: TeamThreadP
   const isOnline = useAppSelector(selectIsOnline);
   const outboxEntries = useAppSelector(selectOutboxEntries);
   const messages = usePagedQuery(getTeamMessagesSource(business.id, channelId));
-  const firstUnreadId = useUnreadMarker(channelId, messages);
+  const { wasUnread, firstUnreadId } = useUnreadMarker(channelId, messages);
   const isShopChannel = channelId === SHOP_CHANNEL_ID;
 
   const items = useMemo(() => {
@@ -60,12 +60,14 @@ export function TeamThread({ channelId, getName, hasColleagueLeft }: TeamThreadP
             illustration: 'team',
             title: 'No messages yet',
             text: isShopChannel
-              ? 'Everyone in the shop sees what you write here.'
+              ? 'Everyone in the shop can read this chat.'
               : 'Only the two of you can read this chat.',
           }}
         >
           {loadedItems => (
             <MessageList
+              // A list that was mounted with the mirror's page mounts again at the unread marker.
+              key={wasUnread ? 'unread' : 'read'}
               items={loadedItems}
               getKey={getItemKey}
               getTimeMs={getItemTimeMs}

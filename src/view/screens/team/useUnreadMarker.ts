@@ -9,11 +9,17 @@ import { channelRead } from '../../../shared/redux/team/readMarkersSlice';
 import { findFirstUnreadId, type UnreadRange } from './threadItems';
 import { useReadMarkers } from './useReadMarkers';
 
-/** Marks the thread read while it is on screen. Returns the id of the first message that was unread. */
+interface UnreadMarker {
+  /** True once the thread is known to have been unread when it was opened. */
+  wasUnread: boolean;
+  firstUnreadId: string | undefined;
+}
+
+/** Marks the thread read while it is on screen, and remembers where its unread messages began. */
 export function useUnreadMarker(
   channelId: string,
   { data: messages, hasMore, isFromServer }: PagedLoadable<TeamMessage>,
-): string | undefined {
+): UnreadMarker {
   const dispatch = useAppDispatch();
   const userId = useSession().user.id;
   const isFocused = useIsFocused();
@@ -36,5 +42,9 @@ export function useUnreadMarker(
     }
   }, [channelId, dispatch, isReading, newestAtMs, readUntilMs]);
 
-  return messages && unreadRange && findFirstUnreadId(messages, hasMore, userId, unreadRange);
+  return {
+    wasUnread: unreadRange !== undefined && unreadRange.untilMs > unreadRange.afterMs,
+    firstUnreadId:
+      messages && unreadRange && findFirstUnreadId(messages, hasMore, userId, unreadRange),
+  };
 }
