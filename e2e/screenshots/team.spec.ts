@@ -1,5 +1,7 @@
+import { seedAccount } from '../../dev/seed/account';
 import { createCakePhoto, createVoiceNote } from '../../dev/seed/data/teamAttachments';
-import { seedChat } from '../../dev/seed/team';
+import { seedNotices } from '../../dev/seed/notices';
+import { seedChat, seedTeam } from '../../dev/seed/team';
 import { setFaults } from '../../dev/simulator/client';
 import { NO_FAULTS } from '../../dev/simulator/models';
 import { getUsers } from '../../functions/src/account/collections';
@@ -15,8 +17,11 @@ const largeFile = {
   buffer: Buffer.alloc(2_600_000),
 };
 
-test('team list and thread with data', async ({ cafe, openApp }) => {
-  const page = await openApp(cafe.owner, { permissions: { microphone: 'granted' } });
+test('team list and thread with data', async ({ shop, openApp }) => {
+  for (const seedFeature of [seedAccount, seedNotices, seedTeam]) {
+    await seedFeature(shop);
+  }
+  const page = await openApp(shop.owner, { permissions: { microphone: 'granted' } });
   await openTab(page, 'Team');
   await expect(getButton(page, /Jo Kowalski/)).toBeVisible();
   await captureScreen(page, 'team', 'content');

@@ -67,7 +67,9 @@ export function MessageBubble({
       </View>
       {deliveryState === 'failed' && (
         <View style={[styles.line, styles.failure]}>
-          <Icon icon={CircleAlert} size={16} color="error" />
+          <View>
+            <Icon icon={CircleAlert} size={16} color="error" />
+          </View>
           <AppText role="alert" variant="detail" color="error" style={styles.shrink}>
             {failureText}
           </AppText>
@@ -150,6 +152,6 @@ const useStyles = createThemedStyles(colors => ({
   unsent: { backgroundColor: colors.pendingMessage },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   timestamp: { alignSelf: 'flex-end' },
-  failure: { maxWidth: '90%', minHeight: 28 },
+  failure: { maxWidth: '90%', minHeight: 28, marginTop: spacing.xs },
   shrink: { flexShrink: 1 },
 }));

@@ -43,12 +43,7 @@ export function FileAttachment({ message, isOwn }: FileAttachmentProps) {
     >
       <IconTile icon={FileText} tone={contentType === 'application/pdf' ? 'error' : 'info'} />
       <View style={styles.texts}>
-        <AppText
-          variant="bodyStrong"
-          color={isOwn ? 'onHero' : 'primary'}
-          numberOfLines={2}
-          ellipsizeMode="middle"
-        >
+        <AppText variant="bodyStrong" color={isOwn ? 'onHero' : 'primary'} numberOfLines={2}>
           {fileName}
         </AppText>
         <View style={styles.status}>

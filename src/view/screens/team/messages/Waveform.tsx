@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: 1,
     overflow: 'hidden',
   },
   bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
