@@ -142,6 +142,10 @@ describe('summary', () => {
     expect(summary).toBe('The spring menu starts in March. Oat milk keeps running out.');
   });
 
+  it('is empty for noise that was read as function words', () => {
+    expect(draftFrom(['the', 'huh']).summary).toBe('');
+  });
+
   it('is empty for a silent recording', () => {
     expect(draftFrom([]).summary).toBe('');
   });

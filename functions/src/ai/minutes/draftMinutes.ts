@@ -14,7 +14,7 @@ import { findDecision } from './findDecision';
 import { formatSentence } from './formatSentence';
 import type { Member } from './matchName';
 import { selectSummaryLines } from './selectSummaryLines';
-import { removeOpeningWords, splitWords } from './vocabulary';
+import { isContentWord, removeOpeningWords, splitWords } from './vocabulary';
 
 export interface MeetingContext {
   members: Member[];
@@ -45,7 +45,7 @@ function draftDecisions(lines: TranscriptLine[], members: Member[]): Decision[] 
   });
 }
 
-/** Prefers lines that no item repeats. A very short meeting is summarized by its first line. */
+/** Prefers lines that no item repeats. A very short meeting is summarized by its first statement. */
 function draftSummary(lines: TranscriptLine[], items: Decision[], members: Member[]): string {
   const itemPositions = new Set(items.map(item => item.positionMs));
   const allWords = lines.map(getLineWords);
@@ -53,13 +53,16 @@ function draftSummary(lines: TranscriptLine[], items: Decision[], members: Membe
   const sentences = [
     selectSummaryLines(otherWords, allWords),
     selectSummaryLines(allWords, allWords),
-    lines.slice(0, 1).map(line => splitWords(line.text)),
+    allWords.filter(words => words.some(isContentWord)).slice(0, 1),
   ].find(selection => selection.length > 0);
   const summary = (sentences ?? []).map(words => `${formatSentence(words, members)}.`).join(' ');
   return truncateText(summary, MAX_SUMMARY_LENGTH);
 }
 
-/** Extracts minutes from a transcript. The text of every item is made of words that were said. */
+/**
+ * Extracts minutes from a transcript, using only words that were said. The summary is empty if and
+ * only if the transcript has no content word, as when the engine reads noise as "the".
+ */
 export function draftMinutes(
   lines: TranscriptLine[],
   { members, bookmarksMs, startedAtMs, timeZone }: MeetingContext,

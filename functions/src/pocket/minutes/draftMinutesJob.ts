@@ -35,7 +35,7 @@ export const draftMinutesJob: Job<{ minutesId: string }> = {
       });
       const failure =
         minutes.parts.find(part => part.failure)?.failure ??
-        (lines.length === 0 ? 'no_speech' : null);
+        (draft.summary === '' ? 'no_speech' : null);
       transaction.update(minutesRef, { ...draft, failure, state: failure ? 'failed' : 'ready' });
       notifyUsers(context, transaction, [minutes.ownerId], {
         // Each retry is an event of its own.

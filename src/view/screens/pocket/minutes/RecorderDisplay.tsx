@@ -29,6 +29,13 @@ const STATUS_LABELS: Record<LocalMeeting['status'], string> = {
   stopped: 'Saving',
 };
 
+function getRecordingHint(elapsedMs: number): string {
+  const remainingMs = MAX_MEETING_DURATION_MS - elapsedMs;
+  return remainingMs <= ENDING_SOON_MS
+    ? `Recording stops by itself in ${formatMeetingLength(remainingMs)}.`
+    : 'You can lock the screen or leave this page.';
+}
+
 function LevelMeter({ isRecording }: { isRecording: boolean }) {
   const styles = useStyles();
   const levels = useAppSelector(selectLevels);
@@ -48,7 +55,6 @@ function LevelMeter({ isRecording }: { isRecording: boolean }) {
 export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) {
   const styles = useStyles();
   const elapsedMs = useAppSelector(selectElapsedMs);
-  const remainingMs = MAX_MEETING_DURATION_MS - elapsedMs;
   const isRecording = status === 'recording';
   return (
     <HeroGradient style={styles.hero}>
@@ -69,9 +75,7 @@ export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) 
       </AppText>
       <LevelMeter isRecording={isRecording} />
       <AppText variant="subtitle" color="onHeroMuted" align="center">
-        {remainingMs <= ENDING_SOON_MS
-          ? `Recording stops by itself in ${formatMeetingLength(remainingMs)}.`
-          : 'You can lock the screen or leave this page.'}
+        {isRecording ? getRecordingHint(elapsedMs) : 'Stop to get your minutes.'}
       </AppText>
     </HeroGradient>
   );
