@@ -1,6 +1,7 @@
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { splitSearchWords } from '../../../../contracts/search';
 import {
+  createStockSearchFields,
   getNameKey,
   getSkuKey,
   matchesStockSearch,
@@ -10,25 +11,30 @@ import {
 } from '../../../../contracts/shop/stock';
 import { listData } from '../../database/documents';
 import type { BusinessContext } from '../../dependencies';
-import { findItemsBySku, getStockItems } from './stockItems';
+import { getStockItems } from './stockItems';
 
 /** Further words filter the page in memory. */
 const MAX_FILTER_COUNT = 10;
 const MAX_CODE_POINT = '\u{10FFFF}';
 
+/** Reads the items without their search tokens, which are most of a document. */
+async function readItems(query: Query<IndexedStockItem>): Promise<StockItem[]> {
+  const projection = query.select('id', 'sku', 'name', 'quantityMilli', 'unit');
+  return listData(await (projection as Query<StockItem>).get());
+}
+
 /** Returns the item whose SKU is `text` and the first items whose name starts with it. */
 async function findBestMatches(context: BusinessContext, text: string, limit: number) {
   const nameKey = getNameKey(text);
-  const [itemsBySkuKey, nameMatches] = await Promise.all([
-    findItemsBySku(context, [text]),
+  const queries = [
+    getStockItems(context).where('skuKey', '==', getSkuKey(text)),
     getStockItems(context)
+      .where('nameKey', '>=', nameKey)
+      .where('nameKey', '<', nameKey + MAX_CODE_POINT)
       .orderBy('nameKey')
-      .startAt(nameKey)
-      .endAt(nameKey + MAX_CODE_POINT)
-      .limit(limit)
-      .get(),
-  ]);
-  return [...itemsBySkuKey.values(), ...listData(nameMatches)];
+      .limit(limit),
+  ];
+  return (await Promise.all(queries.map(readItems))).flat();
 }
 
 function sortByRelevance(items: IndexedStockItem[], text: string): IndexedStockItem[] {
@@ -59,13 +65,15 @@ export async function searchStockItems(
       (filtered, word) => filtered.where(new FieldPath('searchTokens', word), '==', true),
       getStockItems(context),
     );
-  const page = listData(await query.limit(limit + 1).get());
+  const page = await readItems(query.limit(limit + 1));
   const hasMore = page.length > limit;
   // The page is in id order, so a truncated one can lack the best matches.
   const bestMatches = hasMore ? await findBestMatches(context, text, limit) : [];
 
-  const matches = [...page.filter(item => matchesStockSearch(item, text)), ...bestMatches];
-  const uniqueMatches = [...new Map(matches.map(item => [item.id, item])).values()];
-  const items = sortByRelevance(uniqueMatches, text).slice(0, limit).map(removeSearchFields);
+  const itemsById = new Map([...page, ...bestMatches].map(item => [item.id, item]));
+  const matches = [...itemsById.values()]
+    .map(item => ({ ...item, ...createStockSearchFields(item.name, item.sku) }))
+    .filter(item => matchesStockSearch(item, text));
+  const items = sortByRelevance(matches, text).slice(0, limit).map(removeSearchFields);
   return { items, hasMore };
 }
