@@ -11,6 +11,7 @@ import { useContentBottomInset } from '../../../elements/StateScrollView';
 import { LONG_DATE } from '../dateOptions';
 import { DayHeader } from '../DayHeader';
 import { BookingRow } from './BookingRow';
+import { BookingsSkeleton } from './BookingsSkeleton';
 import { summarizeBookings } from './bookingText';
 import { useBookingDate } from './useBookingDate';
 import { WeekStrip } from './WeekStrip';
@@ -44,7 +45,7 @@ export function BookingsSection() {
         <IconButton icon={Plus} label="New booking" variant="primary" onPress={openNewBooking} />
       </DayHeader>
       <WeekStrip date={date} today={today} onChange={selectDate} />
-      <LoadableView loadable={bookings} empty={empty}>
+      <LoadableView loadable={bookings} empty={empty} skeleton={<BookingsSkeleton />}>
         {items => (
           <FlashList
             key={date}

@@ -47,7 +47,7 @@ export function DayTakings({ date, isToday }: { date: string; isToday: boolean }
       <EmptyState
         illustration="receipts"
         title={isToday ? 'No sales yet today' : 'No sales on this day'}
-        text={isToday ? 'Each receipt shows up here as a till rings it up.' : undefined}
+        text={isToday ? 'Receipts show up here as you sell.' : undefined}
       />
     );
 
