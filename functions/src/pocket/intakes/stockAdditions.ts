@@ -35,8 +35,7 @@ export async function readAdditions(
   lines: readonly InputLine[],
 ): Promise<StockAddition[]> {
   const itemIds = new Set(lines.flatMap(line => line.stockItemId ?? []));
-  const itemRefs = [...itemIds].map(id => getStockItems(context).doc(id));
-  const snapshots = itemRefs.length > 0 ? await context.firestore.getAll(...itemRefs) : [];
+  const snapshots = await Promise.all([...itemIds].map(id => getStockItems(context).doc(id).get()));
   const itemsById = new Map(snapshots.map(snapshot => [snapshot.id, snapshot.data()]));
 
   const additionsByKey = new Map<string, StockAddition>();

@@ -34,6 +34,13 @@ interface IntakeReviewProps {
   onDiscard(): void;
 }
 
+function getInstruction(lineCount: number, unresolvedCount: number): string {
+  if (unresolvedCount > 0) {
+    return `${formatCount(unresolvedCount, 'line')} to add, match or skip`;
+  }
+  return lineCount > 0 ? 'Tap a line to edit or delete it' : 'Nothing is added yet';
+}
+
 function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewProps) {
   const { files } = useServices().device;
   const pages = useIntakePages(draft, changeDraft);
@@ -55,11 +62,7 @@ function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewP
   return (
     <StackScreen
       title="Check the delivery"
-      subtitle={
-        unresolvedCount > 0
-          ? `${formatCount(unresolvedCount, 'line')} to add, match or skip`
-          : 'Tap a line to edit or delete it'
-      }
+      subtitle={getInstruction(draft.lines.length, unresolvedCount)}
       actions={
         <PagePhotosButton
           isLocal
