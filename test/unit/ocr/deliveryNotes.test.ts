@@ -79,6 +79,14 @@ describe('parseLineItems on the columns of a delivery note', () => {
     ).toEqual(['2 × Rye flour @ 9.00']);
   });
 
+  it('takes a labelled SKU out of the name', () => {
+    expect(
+      listLines(`
+      Item                      Qty
+      Rye flour (SKU: RF-10)      2`),
+    ).toEqual(['2 × [RF-10] Rye flour']);
+  });
+
   it('reads quantities that carry a unit', () => {
     expect(
       listLines(`
@@ -245,6 +253,10 @@ describe('parseLineItems on the arithmetic of a delivery note', () => {
     expect(parseLineItems(toPage('Item     Qty\nBags   1.500')).lines).toMatchObject([
       { uncertainFields: ['quantity'] },
     ]);
+  });
+
+  it('takes a dash for a misread 1 when the line total says so', () => {
+    expect(parseRow('Jam      -    2.00             2.00')).toMatchObject({ quantity: 1 });
   });
 
   it('allows for a line discount', () => {

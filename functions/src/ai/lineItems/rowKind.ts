@@ -39,7 +39,7 @@ const KEYWORDS: [RowKind, RegExp][] = [
   [
     'total',
     matchWords(`t_[o0]_t_a_[li]s? tota tot ttl tl totaal totale totalt summe gesamt(?:betrag|summe)? betrag
-      importe amount balance bal due to_pay payable (?:carried|brought)_forward a_payer te_betalen`),
+      number_of no_of importe amount balance bal due to_pay payable (?:carried|brought)_forward a_payer te_betalen`),
   ],
 ];
 
@@ -50,7 +50,7 @@ const QUALIFIERS =
   cost rate standard std zero reduced next day express fuel trade settlement loyalty member staff open
   manager store you your today items? lines? units? cases? qty quantity number no count weight kg page
   value goods eur euro gbp usd chf rm rs kr ttc added suggested adj adjustment dine eat take out away
-  purchase received sub final check new now pay free`);
+  parcels? pallets? cartons? boxes packages? purchase received sub final check new now pay free`);
 
 /** Classifies a row by label, its text without figures. "Total Greek Yoghurt" is an item. */
 export function getRowKind(label: string): RowKind {

@@ -11,10 +11,22 @@ const MAX_LINE_WIDTH = 2400;
 /** Limits the gain, so that the noise of blank paper does not become ink. */
 const MIN_CONTRAST = 64;
 
+export interface CropScale {
+  /** Stretches the characters horizontally. */
+  width: number;
+  /** Takes in more of the raster above and below the region. */
+  height: number;
+}
+
 /** Returns region as a straight line of text, sized for the recognition network. */
-export function cropRegion(raster: Raster, region: TextRegion, widthScale = 1): Promise<Raster> {
-  const width = (widthScale * LINE_HEIGHT * getWidth(region)) / region.height;
-  const line = straightenRegion(raster, region);
+export function cropRegion(
+  raster: Raster,
+  region: TextRegion,
+  scale: CropScale = { width: 1, height: 1 },
+): Promise<Raster> {
+  const height = scale.height * region.height;
+  const width = (scale.width * LINE_HEIGHT * getWidth(region)) / height;
+  const line = straightenRegion(raster, { ...region, height });
   stretchContrast(line);
   return resizeRaster(
     line,

@@ -5,8 +5,9 @@ import { detectText, getTextAngle } from './detectText';
 import type { Models } from './models';
 import { type Raster, rotateRaster } from './raster';
 import { recognizeFrames } from './readRegion';
-import { getSum } from './statistics';
+
 import { type TextRegion, toTextRegions } from './textRegion';
+import { getLegibility } from './words';
 
 export interface UprightText {
   raster: Raster;
@@ -58,10 +59,8 @@ async function isInverted({ raster, regions }: UprightText, models: Models): Pro
   return invertedLegibility > MIN_INVERTED_LEGIBILITY_RATIO * uprightLegibility;
 }
 
-/** Returns the number of characters in line, each weighted by the confidence of its word. */
 async function measureLegibility(line: Raster, models: Models): Promise<number> {
-  const words = decodeWords(await recognizeFrames(line, models));
-  return getSum(words.map(({ text, confidence }) => text.length * confidence));
+  return getLegibility(decodeWords(await recognizeFrames(line, models)));
 }
 
 async function invertText({ raster, regions }: UprightText): Promise<UprightText> {

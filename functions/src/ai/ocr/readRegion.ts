@@ -1,7 +1,7 @@
 import { getWidth } from './boxes';
 import type { Box } from '../../ports/textRecognizer';
 import { type Frame, toFrames } from './alphabet';
-import { cropRegion } from './cropRegion';
+import { cropRegion, type CropScale } from './cropRegion';
 import { decodeWords, getCharacterSteps } from './decodeWords';
 import { findReadings } from './findReadings';
 import type { Models } from './models';
@@ -22,10 +22,10 @@ export async function recognizeFrames(line: Raster, models: Models): Promise<Fra
 export async function readRegion(
   raster: Raster,
   region: TextRegion,
-  widthScale: number,
+  scale: CropScale,
   models: Models,
 ): Promise<Segment> {
-  const frames = await recognizeLine(await cropRegion(raster, region, widthScale), models);
+  const frames = await recognizeLine(await cropRegion(raster, region, scale), models);
   const stepWidth = getWidth(region) / frames.length;
   const decodedWords = decodeWords(frames);
   // A character is emitted at its center, so a word extends half a character beyond its steps.

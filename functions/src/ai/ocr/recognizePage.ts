@@ -1,20 +1,24 @@
 import type { RecognizedPage } from '../../ports/textRecognizer';
 import { arrangeRows } from './arrangeRows';
 import { getHeight, getWidth } from './boxes';
+import type { CropScale } from './cropRegion';
 import { findUprightText } from './findUprightText';
 import type { Models } from './models';
 import type { Raster } from './raster';
 import { readRegion } from './readRegion';
 import type { Segment } from './segment';
-import { getMedian } from './statistics';
+import { getMedian, getSum } from './statistics';
 import type { TextRegion } from './textRegion';
-import { joinText } from './words';
+import { getLegibility, joinText, type Words } from './words';
 
 /** Bounds the time that a photo of dense text or texture can take. */
 const MAX_REGION_COUNT = 800;
 /** A segment without any word of this confidence is a stain or a pattern. */
 const MIN_WORD_CONFIDENCE = 0.1;
 const SAMPLE_REGION_COUNT = 4;
+/** Below this mean confidence the samples can be handwriting, whose loops need a taller crop. */
+const MIN_CLEAR_CONFIDENCE = 0.72;
+const TALL_HEIGHT_SCALE = 1.3;
 /** The character widths, in line heights, between which the network is both exact and fast. */
 const MIN_CHARACTER_WIDTH = 0.35;
 const MAX_CHARACTER_WIDTH = 0.41;
@@ -29,31 +33,47 @@ export async function recognizePage(photo: Raster, models: Models): Promise<Reco
     .toSorted((a, b) => getWidth(b) - getWidth(a))
     .slice(0, MAX_REGION_COUNT);
 
-  async function readRegions(batch: TextRegion[], widthScale: number): Promise<Segment[]> {
+  async function readRegions(batch: TextRegion[], scale: CropScale): Promise<Segment[]> {
     const segments = [];
     for (const region of batch) {
       const isShort = getWidth(region) < MIN_NARROWED_ASPECT_RATIO * region.height;
-      segments.push(
-        await readRegion(raster, region, isShort ? Math.max(widthScale, 1) : widthScale, models),
-      );
+      const widthScale = isShort ? Math.max(scale.width, 1) : scale.width;
+      segments.push(await readRegion(raster, region, { ...scale, width: widthScale }, models));
     }
     return segments.filter(({ words }) =>
       words.some(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE),
     );
   }
 
-  const samples = await readRegions(widestRegions.slice(0, SAMPLE_REGION_COUNT), 1);
-  const otherSegments = await readRegions(
-    widestRegions.slice(SAMPLE_REGION_COUNT),
-    getWidthScale(samples),
-  );
+  // The widest regions show which crop suits the page's type or handwriting.
+  const sampleRegions = widestRegions.slice(0, SAMPLE_REGION_COUNT);
+  let samples = await readRegions(sampleRegions, { width: 1, height: 1 });
+  let heightScale = 1;
+  if (!isClear(samples)) {
+    const tallSamples = await readRegions(sampleRegions, { width: 1, height: TALL_HEIGHT_SCALE });
+    if (getLegibility(listWords(tallSamples)) > getLegibility(listWords(samples))) {
+      [samples, heightScale] = [tallSamples, TALL_HEIGHT_SCALE];
+    }
+  }
+  const scale = { width: getWidthScale(samples, heightScale), height: heightScale };
+  const otherSegments = await readRegions(widestRegions.slice(SAMPLE_REGION_COUNT), scale);
   return { rows: arrangeRows([...samples, ...otherSegments]) };
 }
 
+function listWords(segments: Segment[]): Words {
+  return segments.flatMap(({ words }) => words);
+}
+
+function isClear(segments: Segment[]): boolean {
+  const words = listWords(segments);
+  const characterCount = getSum(words.map(({ text }) => text.length));
+  return getLegibility(words) >= MIN_CLEAR_CONFIDENCE * characterCount;
+}
+
 /** Widens condensed type, whose characters get dropped, and narrows wide type to save time. */
-function getWidthScale(samples: Segment[]): number {
+function getWidthScale(samples: Segment[], heightScale: number): number {
   const widths = samples.map(
-    ({ box, words }) => getWidth(box) / getHeight(box) / joinText(words).length,
+    ({ box, words }) => getWidth(box) / (heightScale * getHeight(box)) / joinText(words).length,
   );
   if (widths.length === 0) {
     return 1;

@@ -1,6 +1,6 @@
 import type { Box, RecognizedWord } from '../../ports/textRecognizer';
 import { getCenterY, getHeight } from './boxes';
-import { getMean } from './statistics';
+import { getMean, getSum } from './statistics';
 
 /** Words from left to right: a row of the page, or a part of one. */
 export type Words = RecognizedWord[];
@@ -65,6 +65,11 @@ export function splitWords(
 
 export function isCertain(words: Words): boolean {
   return words.every(({ confidence }) => confidence >= MIN_CERTAIN_CONFIDENCE);
+}
+
+/** Returns the number of characters in words, each weighted by the confidence of its word. */
+export function getLegibility(words: { text: string; confidence: number }[]): number {
+  return getSum(words.map(({ text, confidence }) => text.length * confidence));
 }
 
 /** Returns one word that spans words, with their texts concatenated. */

@@ -45,7 +45,7 @@ export function assignColumns(
       .flatMap(role => headings.flatMap((heading, index) => (heading.role === role ? [index] : [])))
       .filter(index => listTexts(index).length >= rows.length / 3);
   const filterColumns = (indexes: number[], isMatch: (text: string) => boolean) =>
-    indexes.filter(index => listTexts(index).filter(isMatch).length > listTexts(index).length / 2);
+    indexes.filter(index => listTexts(index).filter(isMatch).length >= listTexts(index).length / 2);
 
   const name = findMaximum(
     findColumns('name', 'item'),

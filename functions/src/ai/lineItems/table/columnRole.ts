@@ -24,7 +24,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
   ],
   [
     'ignored',
-    /^(vat|tax|gst|mwst|tva|iva|btw)\b|\b(batch|lot|expiry|bbe|date|origin|location|bin|hsn?)\b/,
+    /^(vat|tax|gst|mwst|tva|iva|btw|order (no|number))\b|\b(batch|lot|expiry|bbe|date|origin|location|bin|hsn?)\b/,
   ],
   ['discount', /^(disc|discount|dsc|rabatt|remise|dto|korting)\b/],
   [

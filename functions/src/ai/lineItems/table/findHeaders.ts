@@ -29,10 +29,11 @@ const NAME_ROLES: ColumnRole[] = ['name', 'item'];
 const QUANTITY_ROLES: ColumnRole[] = ['delivered', 'quantity', 'measure', 'ordered', 'lineTotal'];
 /** The greatest distance between two rows of one header, in line heights. */
 const MAX_HEADER_ROW_DISTANCE = 1.4;
+const MAX_CAPTION_ROW_DISTANCE = 6;
 
 /** Returns every block of up to three rows that could head a table: lowest first, then tallest. */
 export function findHeaders(rows: Words[]): Header[] {
-  return rows
+  const headers = rows
     .flatMap((_, lastIndex) =>
       [0, 1, 2].map(extraRowCount => ({
         startIndex: lastIndex - extraRowCount,
@@ -49,6 +50,19 @@ export function findHeaders(rows: Words[]): Header[] {
     }))
     .filter(({ headings }) => hasRole(headings, NAME_ROLES) && hasRole(headings, QUANTITY_ROLES))
     .reverse();
+  return headers.filter(header => !headers.some(other => isCaptionOf(header, other)));
+}
+
+/** Returns true if candidate is only a title or an order summary shortly above header. */
+function isCaptionOf(candidate: Header, header: Header): boolean {
+  const countFields = ({ headings }: Header) =>
+    countKnown(headings.filter(({ role }) => role !== 'ignored'));
+  const rowDistance = header.startIndex - candidate.bodyIndex;
+  return (
+    rowDistance >= 0 &&
+    rowDistance <= MAX_CAPTION_ROW_DISTANCE &&
+    countFields(header) > countFields(candidate)
+  );
 }
 
 function hasRole(headings: Heading[], roles: ColumnRole[]): boolean {

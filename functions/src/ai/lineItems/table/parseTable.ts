@@ -3,7 +3,7 @@ import { type DecimalMark, isNegative } from '../numbers';
 import { findConsistentValues, type LineFigures, reconcileFigures } from '../reconcile';
 import { getRowKind } from '../rowKind';
 import { isName, toLineItem } from '../toLineItem';
-import { getLineHeight, getRowY, joinText, type Words } from '../../ocr/words';
+import { getLineHeight, getRowY, joinText, splitWords, type Words } from '../../ocr/words';
 import { assignColumns, type ColumnIndexes, getCell, readFigures } from './assignColumns';
 import { attachWrappedRows, type TableRow } from './attachWrappedRows';
 import type { Header } from './findHeaders';
@@ -18,8 +18,11 @@ interface BodyRow extends TableRow {
 
 /** A greater distance between two rows, in line heights, ends the table. */
 const MAX_ROW_DISTANCE = 5;
+const SKU_LABEL = /^\(?(?:sku[:#]?|(?:code|ref)[:#])$/i;
 const FOOTER =
   /^(received (by|in)|signed|signature|print name|checked by|driver|thank you|page \d|terms|payment|bank|please|registered)\b/i;
+/** A longer run of words is a sentence, such as the terms of sale, if it also ends in a point. */
+const MAX_PHRASE_WORD_COUNT = 7;
 
 /** Reads the rows below header. Returns no lines if no column holds names or none quantities. */
 export function parseTable(
@@ -59,12 +62,18 @@ function findEndIndex(rows: Words[]): number {
     const distance = getRowY(row) - getRowY(rows[rowIndex - 1] ?? row);
     const isSum = ['subtotal', 'total'].includes(getRowKind(joinText(row)));
     return (
-      (rowIndex > 0 && isSum) ||
-      FOOTER.test(joinText(row)) ||
-      distance > MAX_ROW_DISTANCE * getLineHeight(row)
+      (rowIndex > 0 && isSum) || isFooter(row) || distance > MAX_ROW_DISTANCE * getLineHeight(row)
     );
   });
   return index < 0 ? rows.length : index;
+}
+
+function isFooter(row: Words): boolean {
+  const text = joinText(row);
+  return (
+    FOOTER.test(text) ||
+    (row.length > MAX_PHRASE_WORD_COUNT && /[a-z]\.$/.test(text) && splitWords(row).length === 1)
+  );
 }
 
 function toBodyRow(cells: Cells, columns: ColumnIndexes, decimalMark: DecimalMark): BodyRow {
@@ -73,14 +82,14 @@ function toBodyRow(cells: Cells, columns: ColumnIndexes, decimalMark: DecimalMar
   const quantity = figures.quantity ?? (ordered && { ...ordered, isCertain: false });
   const [name, sku] = [getCell(cells, columns.name), getCell(cells, columns.sku)];
   const isCoded = /\d/.test(joinText(sku)) && sku.length === 1 && isName(name);
+  const isPriced = columns.unitCost !== undefined || columns.lineTotal !== undefined;
   return {
     words: cells.flat(),
     name,
     sku,
     figures: { ...figures, quantity },
     hasFigures:
-      Boolean(quantity ?? figures.unitCost ?? figures.lineTotal) ||
-      (isCoded && !columns.unitCost && !columns.lineTotal),
+      Boolean(quantity ?? figures.unitCost ?? figures.lineTotal) || (isCoded && !isPriced),
     isCredit: [columns.quantity, columns.lineTotal].some(index =>
       isNegative(joinText(getCell(cells, index))),
     ),
@@ -94,11 +103,22 @@ function isUnmistakableItem({ name, sku, figures }: BodyRow): boolean {
   return isName(name) && (isCoded || findConsistentValues(figures) !== undefined);
 }
 
+/** Moves a labelled code, as in "Rye flour (SKU: RF-10)", from name to an empty sku. */
+function separateSku(name: Words, sku: Words): { name: Words; sku: Words } {
+  const labelIndex = name.findIndex(({ text }) => SKU_LABEL.test(text));
+  const code = name[labelIndex + 1];
+  return sku.length === 0 && labelIndex >= 0 && code
+    ? { name: name.toSpliced(labelIndex, 2), sku: [code] }
+    : { name, sku };
+}
+
 /** Returns the one line of an item's rows, or none if it is a charge, a credit or not delivered. */
 function toLineItems(rows: BodyRow[]): LineItem[] {
   const figureRow = rows.find(row => row.hasFigures);
-  const name = rows.flatMap(row => row.name);
-  const sku = rows.flatMap(row => row.sku);
+  const { name, sku } = separateSku(
+    rows.flatMap(row => row.name),
+    rows.flatMap(row => row.sku),
+  );
   if (!figureRow || figureRow.isCredit || !isName(name) || getRowKind(joinText(name)) !== 'item') {
     return [];
   }
