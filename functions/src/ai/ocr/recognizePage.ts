@@ -34,12 +34,14 @@ export async function recognizePage(photo: Raster, models: Models): Promise<Reco
     .slice(0, MAX_REGION_COUNT);
 
   async function readRegions(batch: TextRegion[], scale: CropScale): Promise<Segment[]> {
-    const segments = [];
-    for (const region of batch) {
-      const isShort = getWidth(region) < MIN_NARROWED_ASPECT_RATIO * region.height;
-      const widthScale = isShort ? Math.max(scale.width, 1) : scale.width;
-      segments.push(await readRegion(raster, region, { ...scale, width: widthScale }, models));
-    }
+    // sharp resizes the next crops on its own threads while the network reads one.
+    const segments = await Promise.all(
+      batch.map(region => {
+        const isShort = getWidth(region) < MIN_NARROWED_ASPECT_RATIO * region.height;
+        const width = isShort ? Math.max(scale.width, 1) : scale.width;
+        return readRegion(raster, region, { ...scale, width }, models);
+      }),
+    );
     return segments.filter(({ words }) =>
       words.some(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE),
     );
