@@ -29,6 +29,15 @@ it('returns each line in thousandths and minor units, with its match', async () 
   ]);
 });
 
+it('marks a low-confidence name only on a line without a match', async () => {
+  const rows = deliveryNote.rows.map(row =>
+    row.map(word => (['milk', 'Butter'].includes(word.text) ? { ...word, confidence: 0.2 } : word)),
+  );
+  shop.textRecognizer.recognizeText.mockResolvedValue({ ...deliveryNote, rows });
+  const { lines } = await shop.callAction(shop.staff, 'extractLineItems', image);
+  expect(lines.map(line => line.uncertainFields)).toEqual([[], ['name']]);
+});
+
 it('reports no_items_found for text without items', async () => {
   shop.textRecognizer.recognizeText.mockResolvedValue(createRecognizedPage(['Thank you']));
   await expectRefusal(shop.callAction(shop.staff, 'extractLineItems', image), {

@@ -4,6 +4,7 @@ import {
   MAX_INTAKE_LINE_COUNT,
   MAX_SUPPLIER_NAME_LENGTH,
   type ScannedLine,
+  type StockMatch,
 } from '../../../../contracts/pocket/models';
 import { toQuantityMilli } from '../../../../contracts/quantity';
 import { MAX_ITEM_NAME_LENGTH, MAX_SKU_LENGTH } from '../../../../contracts/shop/stock';
@@ -33,6 +34,15 @@ function toScannedLine(item: LineItem, currency: string): ScannedLine {
   };
 }
 
+/** A certain match identifies the item, so its name and SKU need no further check. */
+function attachMatch(line: ScannedLine, match: StockMatch | undefined): ScannedLine {
+  const uncertainFields =
+    match && !match.isUncertain
+      ? line.uncertainFields.filter(field => field !== 'name' && field !== 'sku')
+      : line.uncertainFields;
+  return { ...line, uncertainFields, match };
+}
+
 export const extractLineItems: ActionHandler<'extractLineItems'> = async (
   { imageBase64 },
   context,
@@ -51,7 +61,7 @@ export const extractLineItems: ActionHandler<'extractLineItems'> = async (
   const lines = items.map(item => toScannedLine(item, business.currency));
   return {
     lines: await Promise.all(
-      lines.map(async line => ({ ...line, match: await matchLine(context, line) })),
+      lines.map(async line => attachMatch(line, await matchLine(context, line))),
     ),
     supplierName: supplierName && truncateText(supplierName, MAX_SUPPLIER_NAME_LENGTH),
     totalMinor: toMinorUnits(total, business.currency),
