@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import type { TaskScheduler } from '../../functions/src/ports/taskScheduler';
 
 /** The longest delay that setTimeout accepts. A job that runs too early schedules itself again. */
