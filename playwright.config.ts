@@ -13,6 +13,7 @@ const CHROMIUM_ARGUMENTS = [
 // dev/scripts/e2e.ts starts the emulators, the simulator and the preview.
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
+  globalTeardown: './e2e/support/globalTeardown.ts',
   outputDir: 'build/e2e-results',
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
