@@ -50,7 +50,9 @@ export function createFormatter(
   }
 
   function getWallClock(timeMs: number): WallClock {
-    const time = formatWithIntl(timeMs, 'en-GB', { timeZone, hour: '2-digit', minute: '2-digit' });
+    // Without hourCycle, iOS can apply the user's 12-hour setting.
+    const options = { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+    const time = formatWithIntl(timeMs, 'en-GB', options);
     return { date: getDate(timeMs), time };
   }
 
