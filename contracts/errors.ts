@@ -44,3 +44,10 @@ export class AppError extends Error {
     this.name = 'AppError';
   }
 }
+
+export function hasErrorCode<Code extends ErrorDetails['code']>(
+  error: unknown,
+  code: Code,
+): error is AppError & { details: { code: Code } } {
+  return error instanceof AppError && error.details.code === code;
+}

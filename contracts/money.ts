@@ -10,3 +10,16 @@ export function getCurrencyDecimals(currency: string): number {
   }
   return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
 }
+
+export type MoneyFormatter = (amountMinor: number) => string;
+
+export function createMoneyFormatter(locale: string, currency: string): MoneyFormatter {
+  const decimals = getCurrencyDecimals(currency);
+  const numberFormat = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  });
+  return amountMinor => numberFormat.format(amountMinor / 10 ** decimals);
+}

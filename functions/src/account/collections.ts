@@ -1,6 +1,6 @@
 import type { Timestamp } from 'firebase-admin/firestore';
 import type { Business, User } from '../../../contracts/account/models';
-import { getCollection } from '../database/documents';
+import { getCollection, requireData } from '../database/documents';
 import type { BusinessContext, Dependencies } from '../dependencies';
 import type { PushRegistration } from '../ports/pushGateway';
 
@@ -17,6 +17,14 @@ export function getMembersQuery(context: BusinessContext) {
 
 export function getBusinesses({ firestore }: Dependencies) {
   return getCollection<StoredBusiness>(firestore, 'businesses');
+}
+
+export function getBusinessRef(context: BusinessContext) {
+  return getBusinesses(context).doc(context.businessId);
+}
+
+export async function readBusiness(context: BusinessContext): Promise<StoredBusiness> {
+  return requireData(await getBusinessRef(context).get());
 }
 
 export function getPushTokens({ firestore }: Dependencies) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from '../../../contracts/ids';
 import { definePlatformRoute } from '../platform/platformRoute';
-import { getBusinesses } from './collections';
+import { getBusinessRef } from './collections';
 
 /** Returns false if `construct` throws, as an Intl constructor does for an unknown identifier. */
 function isAcceptedByIntl(construct: () => unknown): boolean {
@@ -44,7 +44,7 @@ export const upsertBusinessRoute = definePlatformRoute({
   }),
   handle: (fields, context) =>
     context.firestore.runTransaction(async transaction => {
-      const businessRef = getBusinesses(context).doc(context.businessId);
+      const businessRef = getBusinessRef(context);
       const existing = (await transaction.get(businessRef)).data();
       transaction.set(businessRef, {
         id: context.businessId,

@@ -1,20 +1,19 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { getBusinesses, getUsers } from '../account/collections';
+import { getUsers, readBusiness } from '../account/collections';
 import type { ActionHandler } from '../actions/actionHandler';
-import { listData, requireData } from '../database/documents';
+import { listData } from '../database/documents';
 import { getAssistantMessages } from './collections';
 
 export const askAssistant: ActionHandler<'askAssistant'> = async ({ messageId, text }, context) => {
   const { clock, firestore, flightSource, user } = context;
   const messages = getAssistantMessages(context, user.id);
   // The import is dynamic so that no other function loads the airport data.
-  const [{ composeReply }, business, latestMessages] = await Promise.all([
+  const [{ composeReply }, { timeZone, locale }, latestMessages] = await Promise.all([
     import('./composeReply'),
-    getBusinesses(context).doc(context.businessId).get(),
+    readBusiness(context),
     messages.orderBy('sentAt', 'desc').limit(1).get(),
   ]);
   const [previous] = listData(latestMessages);
-  const { timeZone, locale } = requireData(business);
   const nowMs = clock.getTimeMs();
   const previousRequest = previous?.reply.request ?? {};
   const reply = await composeReply(text, {

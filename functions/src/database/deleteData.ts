@@ -16,14 +16,21 @@ export async function deleteMatchingDocuments(query: Query): Promise<void> {
   }
 }
 
-/** Deletes the document at `path`, its subcollections, and every media object that they own. */
-export async function deleteTree(
-  { firestore, mediaStore }: Dependencies,
-  path: string,
-): Promise<void> {
-  const keys = await mediaStore.listKeys(`${path}/`);
-  while (keys.length > 0) {
-    await Promise.all(keys.splice(0, MEDIA_BATCH_SIZE).map(key => mediaStore.remove(key)));
+export async function deleteMedia({ mediaStore }: Dependencies, keys: string[]): Promise<void> {
+  for (let index = 0; index < keys.length; index += MEDIA_BATCH_SIZE) {
+    const batchKeys = keys.slice(index, index + MEDIA_BATCH_SIZE);
+    await Promise.all(batchKeys.map(key => mediaStore.remove(key)));
   }
+}
+
+/** Deletes every media object that the document at `path` or one of its descendants owns. */
+export async function deleteOwnedMedia(dependencies: Dependencies, path: string): Promise<void> {
+  await deleteMedia(dependencies, await dependencies.mediaStore.listKeys(`${path}/`));
+}
+
+/** Deletes the document at `path`, its subcollections, and every media object that they own. */
+export async function deleteTree(dependencies: Dependencies, path: string): Promise<void> {
+  const { firestore } = dependencies;
+  await deleteOwnedMedia(dependencies, path);
   await firestore.recursiveDelete(firestore.doc(path));
 }

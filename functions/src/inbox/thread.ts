@@ -7,9 +7,9 @@ import type {
   ConversationStatus,
 } from '../../../contracts/inbox/models';
 import { getTimestamp, requireData } from '../database/documents';
-import { truncateText } from '../database/truncateText';
 import type { BusinessContext } from '../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { truncateText } from '../text/truncateText';
 import {
   getConversations,
   getMessages,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../../contracts/ids';
-import { getBusinesses } from '../account/collections';
-import { listData, requireData } from '../database/documents';
-import { PlatformError } from '../platform/platformError';
+import { assertTillExists } from '../account/assertTillExists';
+import { readBusiness } from '../account/collections';
+import { listData } from '../database/documents';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getActiveNoticesQuery } from './collections';
 
@@ -20,12 +20,10 @@ export const listTillNoticesRoute = definePlatformRoute({
   isQuery: true,
   async handle({ tillId }, context): Promise<{ notices: TillNotice[] }> {
     const [business, notices] = await Promise.all([
-      getBusinesses(context).doc(context.businessId).get(),
+      readBusiness(context),
       getActiveNoticesQuery(context).orderBy('createdAt', 'desc').get(),
     ]);
-    if (!requireData(business).tillIds.includes(tillId)) {
-      throw new PlatformError(404, 'unknown_till', `The business has no till with id "${tillId}"`);
-    }
+    assertTillExists(business, tillId);
     return {
       notices: listData(notices).map(notice => ({
         noticeId: notice.id,

@@ -9,9 +9,9 @@ import {
 import { isManagerRole } from '../../../contracts/roles';
 import { getMembersQuery, getPushTokens, type StoredUser } from '../account/collections';
 import { getCollection, getTimestamp, listData } from '../database/documents';
-import { truncateText } from '../database/truncateText';
 import type { BusinessContext } from '../dependencies';
 import { enqueueJob, type Job } from '../jobs/job';
+import { truncateText } from '../text/truncateText';
 
 const NOTIFICATION_LIFETIME_MS = 7 * DAY_MS;
 const MAX_BODY_LENGTH = 180;

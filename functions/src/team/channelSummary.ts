@@ -2,7 +2,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import { getDirectMemberIds, SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { getMessagePreview } from '../../../contracts/team/messagePreview';
 import { MAX_RECENT_MESSAGE_COUNT, type MessageHeader } from '../../../contracts/team/models';
-import { truncateText } from '../database/truncateText';
+import { truncateText } from '../text/truncateText';
 import type { StoredTeamChannel, StoredTeamMessage } from './collections';
 
 const MAX_PREVIEW_LENGTH = 120;

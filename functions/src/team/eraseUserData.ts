@@ -1,22 +1,10 @@
 import { canAccessChannel } from '../../../contracts/team/channelIds';
 import { getTeamChannelsPath, MAX_RECENT_MESSAGE_COUNT } from '../../../contracts/team/models';
+import { deleteMatchingDocuments, deleteMedia } from '../database/deleteData';
 import { listData } from '../database/documents';
 import type { BusinessContext } from '../dependencies';
 import { createSummary } from './channelSummary';
 import { getTeamChannels, getTeamMessages } from './collections';
-
-const DELETE_BATCH_SIZE = 400;
-
-async function deleteMessages(context: BusinessContext, channelId: string, authorId: string) {
-  const query = getTeamMessages(context, channelId)
-    .where('authorId', '==', authorId)
-    .limit(DELETE_BATCH_SIZE);
-  for (let page = await query.get(); !page.empty; page = await query.get()) {
-    const batch = context.firestore.batch();
-    page.forEach(message => batch.delete(message.ref));
-    await batch.commit();
-  }
-}
 
 async function rebuildSummary(context: BusinessContext, channelId: string) {
   const channelRef = getTeamChannels(context).doc(channelId);
@@ -38,14 +26,15 @@ export async function eraseTeamData(context: BusinessContext, userId: string): P
   // listDocuments includes a channel that has messages and no summary yet.
   const channelRefs = await getTeamChannels(context).listDocuments();
   for (const { id: channelId } of channelRefs.filter(({ id }) => canAccessChannel(id, userId))) {
-    await deleteMessages(context, channelId, userId);
+    await deleteMatchingDocuments(
+      getTeamMessages(context, channelId).where('authorId', '==', userId),
+    );
     await rebuildSummary(context, channelId);
   }
 
   const mediaKeys = await context.mediaStore.listKeys(
     `${getTeamChannelsPath(context.businessId)}/`,
   );
-  for (const mediaKey of mediaKeys.filter(key => key.endsWith(`/${userId}`))) {
-    await context.mediaStore.remove(mediaKey);
-  }
+  const ownMediaKeys = mediaKeys.filter(key => key.endsWith(`/${userId}`));
+  await deleteMedia(context, ownMediaKeys);
 }

@@ -1,3 +1,5 @@
+import type { UploadTarget } from '../../../contracts/media';
+
 export const UNKNOWN_CONTENT_TYPE = 'application/octet-stream';
 
 export interface LocalFile {
@@ -8,11 +10,6 @@ export interface LocalFile {
 }
 
 export type FileReference = Omit<LocalFile, 'byteCount'>;
-
-export interface UploadTarget {
-  url: string;
-  headers: Record<string, string>;
-}
 
 /** Receives the transferred fraction, from 0 to 1. */
 export type TransferProgressListener = (fraction: number) => void;

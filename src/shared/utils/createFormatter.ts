@@ -1,6 +1,6 @@
 import type { Business } from '../../../contracts/account/models';
 import { DAY_MS } from '../../../contracts/durations';
-import { getCurrencyDecimals } from '../../../contracts/money';
+import { createMoneyFormatter, type MoneyFormatter } from '../../../contracts/money';
 import { fromQuantityMilli } from '../../../contracts/quantity';
 import type { WallClock } from '../../../contracts/wallClock';
 
@@ -11,6 +11,7 @@ const TIME_OPTIONS: Intl.DateTimeFormatOptions = { hour: 'numeric', minute: '2-d
 /** Constructing an Intl formatter takes milliseconds on a phone, so each is made once. */
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
+const moneyFormatters = new Map<string, MoneyFormatter>();
 
 function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
   const value = cache.get(key) ?? create();
@@ -120,19 +121,10 @@ export function createFormatter(
   }
 
   function formatMoney(amountMinor: number, currency = businessCurrency): string {
-    const decimals = getCurrencyDecimals(currency);
-    const options = {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    } as const;
-    const format = getOrCreate(
-      numberFormats,
-      locale + currency,
-      () => new Intl.NumberFormat(locale, options),
+    const format = getOrCreate(moneyFormatters, locale + currency, () =>
+      createMoneyFormatter(locale, currency),
     );
-    return format.format(amountMinor / 10 ** decimals).replace('-', '−');
+    return format(amountMinor).replace('-', '−');
   }
 
   return {

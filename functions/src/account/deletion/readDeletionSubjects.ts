@@ -3,7 +3,7 @@ import { isOnlyOwner, type DeletionScope } from '../../../../contracts/account/d
 import { AppError } from '../../../../contracts/errors';
 import type { ActionContext } from '../../actions/actionHandler';
 import { listData, requireData } from '../../database/documents';
-import { getBusinesses, getMembersQuery, getUsers } from '../collections';
+import { getBusinessRef, getMembersQuery, getUsers } from '../collections';
 
 interface DeletionSubject {
   ref: DocumentReference;
@@ -17,7 +17,7 @@ export async function readDeletionSubjects(
   scope: DeletionScope,
 ) {
   const userRef = getUsers(context).doc(context.user.id);
-  const businessRef = getBusinesses(context).doc(context.businessId);
+  const businessRef = getBusinessRef(context);
   const user = requireData(await transaction.get(userRef));
   if (scope === 'business' && user.role !== 'owner') {
     throw new AppError({ code: 'forbidden' });

@@ -8,7 +8,7 @@ import type {
   MinutesContent,
   TranscriptLine,
 } from '../../../../contracts/pocket/minutes/models';
-import { truncateText } from '../../database/truncateText';
+import { truncateText } from '../../text/truncateText';
 import { draftActionPoints } from './draftActionPoints';
 import { findDecision } from './findDecision';
 import { formatSentence } from './formatSentence';

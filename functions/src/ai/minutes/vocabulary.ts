@@ -1,6 +1,4 @@
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { createWordSet } from '../../text/createWordSet';
 
 export const FILLER_WORDS = createWordSet('um umm uh uhm er erm ah hmm mm mhm huh');
 

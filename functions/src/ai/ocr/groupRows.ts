@@ -1,6 +1,7 @@
-import { getCenterY, getHeight, getHorizontalOverlap } from './boxes';
+import { getCenterY, getHorizontalOverlap } from './boxes';
 import { type Segment } from './segment';
 import { getMean } from './statistics';
+import { getLineHeight, getRowY } from './words';
 
 /** The greatest vertical offset between two segments of a row, in line heights. */
 const MAX_ROW_OFFSET = 0.55;
@@ -27,24 +28,16 @@ export function groupRows(segments: Segment[]): Segment[][] {
     .sort((a, b) => getRowY(a) - getRowY(b));
 }
 
-function getLineHeight(a: Segment, b: Segment): number {
-  return (getHeight(a.box) + getHeight(b.box)) / 2;
-}
-
 function getOffset(a: Segment, b: Segment): number {
-  return Math.abs(getCenterY(a.box) - getCenterY(b.box)) / getLineHeight(a, b);
+  return Math.abs(getCenterY(a.box) - getCenterY(b.box)) / getLineHeight([a, b]);
 }
 
 function canJoin(rowA: Segment[], rowB: Segment[]): boolean {
   const isStacked = (a: Segment, b: Segment) =>
-    getHorizontalOverlap(a.box, b.box) > MAX_HORIZONTAL_OVERLAP * getLineHeight(a, b) &&
+    getHorizontalOverlap(a.box, b.box) > MAX_HORIZONTAL_OVERLAP * getLineHeight([a, b]) &&
     getOffset(a, b) > MAX_ROW_OFFSET / 2;
   return (
     getMean(rowA.flatMap(a => rowB.map(b => getOffset(a, b)))) < MAX_ROW_OFFSET &&
     !rowA.some(a => rowB.some(b => isStacked(a, b)))
   );
-}
-
-function getRowY(row: Segment[]): number {
-  return getMean(row.map(({ box }) => getCenterY(box)));
 }

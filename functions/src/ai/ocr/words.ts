@@ -34,12 +34,12 @@ export function getBounds(words: Words): Box {
   };
 }
 
-export function getRowY(words: Words): number {
-  return getMean(words.map(({ box }) => getCenterY(box)));
+export function getRowY(row: { box: Box }[]): number {
+  return getMean(row.map(({ box }) => getCenterY(box)));
 }
 
-export function getLineHeight(words: Words): number {
-  return getMean(words.map(({ box }) => getHeight(box)));
+export function getLineHeight(row: { box: Box }[]): number {
+  return getMean(row.map(({ box }) => getHeight(box)));
 }
 
 /** Returns true if more than a space separates word from the next one. */

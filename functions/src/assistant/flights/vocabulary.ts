@@ -1,6 +1,4 @@
-function createWordSet(text: string): ReadonlySet<string> {
-  return new Set(text.trim().split(/\s+/));
-}
+import { createWordSet } from '../../text/createWordSet';
 
 export type PlaceRole = 'origin' | 'destination';
 

@@ -8,11 +8,11 @@ import {
 } from '../../../../contracts/pocket/models';
 import { toQuantityMilli } from '../../../../contracts/quantity';
 import { MAX_ITEM_NAME_LENGTH, MAX_SKU_LENGTH } from '../../../../contracts/shop/stock';
+import { readBusiness } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
 import type { LineItem } from '../../ai/lineItems/lineItem';
 import { parseLineItems } from '../../ai/lineItems/parseLineItems';
-import { truncateText } from '../../database/truncateText';
-import { readBusiness } from '../../shop/readBusiness';
+import { truncateText } from '../../text/truncateText';
 import { recognizePage } from '../recognizePage';
 import { matchLine } from './findStockMatch';
 

@@ -1,5 +1,5 @@
 import { joinTranscripts } from '../../../../contracts/pocket/minutes/models';
-import { getBusinesses, getMembersQuery } from '../../account/collections';
+import { getBusinessRef, getMembersQuery } from '../../account/collections';
 import { listData } from '../../database/documents';
 import type { Job } from '../../jobs/job';
 import { notifyUsers } from '../../notifications/notifyUsers';
@@ -11,7 +11,7 @@ export const draftMinutesJob: Job<{ minutesId: string }> = {
   async run({ minutesId }, context) {
     // Imported on first use, because every function shares this bundle and few need chrono-node.
     const { draftMinutes } = await import('../../ai/minutes/draftMinutes');
-    const business = (await getBusinesses(context).doc(context.businessId).get()).data();
+    const business = (await getBusinessRef(context).get()).data();
     const members = listData(await getMembersQuery(context).get());
 
     await context.firestore.runTransaction(async transaction => {

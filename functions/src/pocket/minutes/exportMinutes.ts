@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../../../contracts/durations';
 import { DOCX_CONTENT_TYPE } from '../../../../contracts/media';
 import type { ActionPoint } from '../../../../contracts/pocket/minutes/models';
-import { getBusinesses, getMembersQuery, type StoredUser } from '../../account/collections';
+import { getMembersQuery, readBusiness, type StoredUser } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { listData, requireData } from '../../database/documents';
+import { listData } from '../../database/documents';
 import { createDocx, type DocxBlock } from '../createDocx';
 import { getMediaPrefix, readOwnMinutes } from './collections';
 
@@ -27,7 +27,7 @@ function formatActionPoint(action: ActionPoint, members: StoredUser[], locale: s
 export const exportMinutes: ActionHandler<'exportMinutes'> = async ({ minutesId }, context) => {
   const [minutes, { locale, timeZone }, members] = await Promise.all([
     readOwnMinutes(context, minutesId),
-    getBusinesses(context).doc(context.businessId).get().then(requireData),
+    readBusiness(context),
     getMembersQuery(context).get().then(listData),
   ]);
   const date = minutes.startedAt

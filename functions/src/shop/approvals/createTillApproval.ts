@@ -1,14 +1,14 @@
 import { z } from 'zod';
 import { idSchema } from '../../../../contracts/ids';
-import { getCurrencyDecimals } from '../../../../contracts/money';
+import { createMoneyFormatter } from '../../../../contracts/money';
 import { APPROVAL_LIFETIME_MS } from '../../../../contracts/shop/approvals';
-import { getUsers } from '../../account/collections';
+import { assertTillExists } from '../../account/assertTillExists';
+import { getUsers, readBusiness } from '../../account/collections';
 import { getTimestamp } from '../../database/documents';
 import { enqueueJob } from '../../jobs/job';
 import { notifyUsers } from '../../notifications/notifyUsers';
 import { PlatformError } from '../../platform/platformError';
 import { definePlatformRoute } from '../../platform/platformRoute';
-import { readBusiness } from '../readBusiness';
 import { amountSchema } from '../schemas';
 import { describeApproval, getTillApprovals, type StoredApproval } from './approvals';
 import { expireTillApprovalJob } from './expireTillApproval';
@@ -25,14 +25,8 @@ function getNotificationTitle({ amountMinor, currency }: StoredApproval, locale:
   if (amountMinor === null) {
     return 'Open the cash drawer?';
   }
-  const decimals = getCurrencyDecimals(currency);
-  const amount = (amountMinor / 10 ** decimals).toLocaleString(locale, {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  });
-  return `Refund ${amount}?`;
+  const formatMoney = createMoneyFormatter(locale, currency);
+  return `Refund ${formatMoney(amountMinor)}?`;
 }
 
 export const createTillApprovalRoute = definePlatformRoute({
@@ -46,9 +40,7 @@ export const createTillApprovalRoute = definePlatformRoute({
       readBusiness(context),
       getUsers(context).doc(request.requestedBy).get(),
     ]);
-    if (!business.tillIds.includes(request.tillId)) {
-      throw new PlatformError(404, 'unknown_till', `No till has id "${request.tillId}"`);
-    }
+    assertTillExists(business, request.tillId);
     const requester = requesterSnapshot.data();
     if (requester?.businessId !== context.businessId) {
       throw new PlatformError(404, 'unknown_member', `No member has id "${request.requestedBy}"`);

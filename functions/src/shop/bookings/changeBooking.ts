@@ -8,10 +8,10 @@ import {
   type Booking,
 } from '../../../../contracts/shop/bookings';
 import type { StoredBusiness } from '../../account/collections';
+import { readBusiness } from '../../account/collections';
 import { getCollection, listData } from '../../database/documents';
 import type { BusinessContext } from '../../dependencies';
 import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
-import { readBusiness } from '../readBusiness';
 import { findClash, getEndMs } from './findClash';
 
 type BookingContent = Omit<Booking, 'id' | 'version' | 'updatedBy'>;

@@ -1,6 +1,6 @@
 import { addDays } from '../../../../contracts/wallClock';
+import { readBusiness } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { readBusiness } from '../readBusiness';
 import { getWallClock } from '../timeZone';
 import { getDailyTotalsRef } from './collections';
 import { createEmptyTotals, summarizeDay, sumMinutes } from './dailyTotals';

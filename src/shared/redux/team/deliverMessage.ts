@@ -1,16 +1,13 @@
-import { AppError, type ErrorDetails } from '../../../../contracts/errors';
+import { AppError, hasErrorCode } from '../../../../contracts/errors';
 import { parseInput } from '../../../../contracts/parseInput';
 import { teamMediaSchema } from '../../../../contracts/team/actions';
 import type { NewTeamMessage } from '../../../../contracts/team/models';
 import { getTeamMessageSource } from '../../../services/backend/team';
 import type { TransferProgressListener } from '../../../services/device/files';
+import { ignoreAlreadyAttached } from '../../errors/ignoreAlreadyAttached';
 import { getMediaPath } from '../media/mediaCache';
 import type { SessionContext } from '../session/sessionTask';
 import { getTeamMedia, type MediaMessage } from './teamMedia';
-
-function hasErrorCode(error: unknown, code: ErrorDetails['code']): boolean {
-  return error instanceof AppError && error.details.code === code;
-}
 
 /** Safe to repeat. */
 export async function uploadAttachment(
@@ -30,10 +27,7 @@ export async function uploadAttachment(
     });
     await device.files.uploadFile(uri, target, onProgress);
   } catch (error) {
-    // already_attached means that an earlier attempt created the message and its response was lost.
-    if (!hasErrorCode(error, 'already_attached')) {
-      throw error;
-    }
+    ignoreAlreadyAttached(error);
   }
 }
 

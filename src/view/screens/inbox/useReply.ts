@@ -11,6 +11,7 @@ import type { AppServices } from '../../../services/appServices';
 import type { ImageSource } from '../../../services/device/imagePicker';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { useSession } from '../../../shared/context/SessionContext';
+import { ignoreAlreadyAttached } from '../../../shared/errors/ignoreAlreadyAttached';
 import { getUserDirectory } from '../../../shared/storage/keys';
 import {
   createDraft,
@@ -40,10 +41,7 @@ async function uploadPhoto(
       await backend.callAction('createAttachmentUpload', { ...ids, ...metadata }),
     );
   } catch (error) {
-    // already_attached means that an earlier attempt succeeded and its response was lost.
-    if (!(error instanceof AppError && error.details.code === 'already_attached')) {
-      throw error;
-    }
+    ignoreAlreadyAttached(error);
   }
 }
 

@@ -1,4 +1,4 @@
-import { getCurrencyDecimals } from '../../../../../contracts/money';
+import { createMoneyFormatter, getCurrencyDecimals } from '../../../../../contracts/money';
 import type { PaymentType } from '../../../../../contracts/shop/takings';
 import { sumLines } from '../../../../seed/data/menu';
 import { callPlatform, type RouteInput } from '../../../client';
@@ -18,12 +18,8 @@ export function getMinorUnitsPerMajor({ currency }: Till): number {
   return 10 ** getCurrencyDecimals(currency);
 }
 
-export function formatAmount(till: Till, amountMinor: number): string {
-  const { currency, locale } = till;
-  return (amountMinor / getMinorUnitsPerMajor(till)).toLocaleString(locale, {
-    style: 'currency',
-    currency,
-  });
+export function formatAmount({ currency, locale }: Till, amountMinor: number): string {
+  return createMoneyFormatter(locale, currency)(amountMinor);
 }
 
 export function sendReceipt(

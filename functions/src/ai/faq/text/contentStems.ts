@@ -1,15 +1,15 @@
-const STOP_WORDS = new Set(
-  `a about after all also am an and any anything anywhere are around as at available be been
+import { createWordSet } from '../../../text/createWordSet';
+
+const STOP_WORDS = createWordSet(`
+  a about after all also am an and any anything anywhere are around as at available be been
   before being both but by can could did do does doing else for from get gets getting give go going
   got guys had has have having he her here him his how i if in into is it just know let like looking
   may me might mine much my need no not of off offer ok okay on one ones only or our out over
   possible provide really she should sir so some someone something somewhere still such than that the
   their them then there these they thing things this those to too up us very want was way we were
   what when which who why will with would yes you your yours
-  new roughly usually please shop store cafe salon bakery restaurant studio place business`.split(
-    /\s+/,
-  ),
-);
+  new roughly usually please shop store cafe salon bakery restaurant studio place business
+`);
 
 /** Days and times qualify a question without changing its subject. */
 const TIME_WORD =

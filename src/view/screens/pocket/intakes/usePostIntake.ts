@@ -1,4 +1,4 @@
-import { AppError } from '../../../../../contracts/errors';
+import { hasErrorCode } from '../../../../../contracts/errors';
 import { parseInput } from '../../../../../contracts/parseInput';
 import { pocketActions } from '../../../../../contracts/pocket/actions';
 import { useConfirm, useToast } from '../../../../design-system';
@@ -53,7 +53,7 @@ export function usePostIntake(draft: IntakeDraft, onPosted: () => void) {
 
   /** Rethrows any error but `duplicate_intake`. */
   function confirmDuplicate(error: unknown): Promise<boolean> {
-    if (!(error instanceof AppError && error.details.code === 'duplicate_intake')) {
+    if (!hasErrorCode(error, 'duplicate_intake')) {
       throw error;
     }
     const { postedBy, postedAtMs } = error.details;
