@@ -2,7 +2,7 @@ export type DecimalFailure = 'not_a_number' | 'negative' | 'ambiguous' | 'too_pr
 
 export type ParsedDecimal = { scaledValue: number } | { failure: DecimalFailure };
 
-export function getDecimalSeparator(locale: string): ',' | '.' {
+function getDecimalSeparator(locale: string): ',' | '.' {
   return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
 }
 

@@ -4,7 +4,7 @@ import { getBusinessPath } from '../paths';
 export const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 480;
 export const MAX_PARTY_SIZE = 50;
-export const MAX_NOTES_LENGTH = 1000;
+const MAX_NOTES_LENGTH = 1000;
 const MAX_NAME_LENGTH = 120;
 export const BOOKING_STATES = ['confirmed', 'cancelled'] as const;
 

@@ -4,7 +4,7 @@ import { createPrefixTokens, splitSearchWords } from '../search';
 
 export const MAX_ITEM_NAME_LENGTH = 120;
 export const MAX_SKU_LENGTH = 64;
-export const MAX_UNIT_LENGTH = 20;
+const MAX_UNIT_LENGTH = 20;
 export const DEFAULT_UNIT = 'each';
 
 export const itemNameSchema = z

@@ -42,7 +42,7 @@ function applyEntry(shop: Shop, thread: Thread, entry: SeedEntry): void {
 }
 
 /** Writes a past conversation directly to Firestore. It causes no AI reply and no notification. */
-export async function seedConversation(shop: Shop, conversation: SeedConversation): Promise<void> {
+async function seedConversation(shop: Shop, conversation: SeedConversation): Promise<void> {
   const nowMs = Date.now();
   const getTimeMs = (entry?: SeedEntry) => nowMs - (entry?.minutesAgo ?? 0) * MINUTE_MS;
   await localDependencies.firestore.runTransaction(async transaction => {

@@ -59,7 +59,7 @@ export async function answerCall(phone: Page): Promise<void> {
   await expect(phone.getByRole('timer')).toBeVisible();
 }
 
-export function getReceivedByteCount(page: Page): Promise<number> {
+function getReceivedByteCount(page: Page): Promise<number> {
   return page.evaluate(async () => {
     const report = await window.webRtcSpy?.connection.getStats();
     const entries: RTCInboundRtpStreamStats[] = [...(report?.values() ?? [])];

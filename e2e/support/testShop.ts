@@ -14,7 +14,7 @@ import { getConversations } from '../../functions/src/inbox/collections';
 
 type CustomerMessage = RouteInput<'customer_message.create'>;
 
-export const DEFAULT_CUSTOMER = {
+const DEFAULT_CUSTOMER = {
   conversationId: 'hannah-webb',
   channel: 'messaging',
   customerName: 'Hannah Webb',

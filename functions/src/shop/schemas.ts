@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** The sum of 90,000 such amounts is still a safe integer. */
-export const MAX_AMOUNT_MINOR = 100_000_000_000;
+const MAX_AMOUNT_MINOR = 100_000_000_000;
 
 export const amountSchema = z.int().min(-MAX_AMOUNT_MINOR).max(MAX_AMOUNT_MINOR);
 

@@ -1,5 +1,5 @@
 /** PostScript names of assets/fonts, which Android and iOS both resolve. Never add fontWeight. */
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'DMSans-Regular',
   medium: 'DMSans-Medium',
   bold: 'DMSans-Bold',

@@ -16,7 +16,7 @@ function isSameCity(a: Airport, b: Airport): boolean {
   return a.city === b.city && distance < MAX_CITY_SPAN_DEGREES;
 }
 
-export function groupByCity(airports: Airport[]): City[] {
+function groupByCity(airports: Airport[]): City[] {
   const cities: City[] = [];
   for (const airport of airports) {
     const city = cities.find(item => item.airports.some(other => isSameCity(airport, other)));

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { MEGABYTE } from '../../../../contracts/media';
 
 export const MAX_CACHE_BYTES = 200 * MEGABYTE;
-export const MAX_CACHE_FILE_COUNT = 1000;
+const MAX_CACHE_FILE_COUNT = 1000;
 
 export interface CachedFile {
   relativePath: string;

@@ -10,8 +10,6 @@ import { createFakeDocumentPicker, createFakeImagePicker, FakeDateTimePicker } f
 import { createFakeStorage } from './storage';
 import { createFakeAppState, createFakeConnectivity } from './systemState';
 
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
-
 /** Creates an in-memory phone. Rendering the app again with the same device simulates a restart. */
 export function createFakeDevice() {
   const appInfo: AppInfo = { version: '1.0.0', platform: 'android' };
