@@ -22,6 +22,7 @@ export type CommonErrorDetails =
   | { code: 'forbidden' }
   | { code: 'not_found' }
   | { code: 'invalid_input'; issues: InputIssue[] }
+  | { code: 'already_attached' }
   | { code: 'upload_refused' }
   | { code: 'upload_failed' };
 

@@ -19,6 +19,7 @@ const errorMessages: ErrorMessages<ErrorDetails> = {
   forbidden: "Your role doesn't have access to this.",
   not_found: "That's no longer there.",
   invalid_input: ({ issues }) => issues[0]?.message ?? 'Check what you entered.',
+  already_attached: 'That has already been sent.',
   upload_refused: 'The upload was refused. Try again, or choose another file.',
   upload_failed: "The upload didn't finish. Try again.",
   ...accountErrorMessages,

@@ -7,5 +7,4 @@ export const inboxErrorMessages: ErrorMessages<InboxErrorDetails> = {
   reply_window_closed:
     "Not sent: it's over 24 hours since the customer last wrote. Your draft is kept.",
   colleague_not_found: 'That colleague has left the shop.',
-  already_attached: 'That has already been sent.',
 };

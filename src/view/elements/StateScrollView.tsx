@@ -10,14 +10,20 @@ export function useContentBottomInset(): number {
   return use(BottomTabBarHeightContext) === undefined ? bottomInset : tabBarInset;
 }
 
-/** Holds a skeleton, an empty state or an error state, and scrolls it at large text sizes. */
-export function StateScrollView({ children }: { children: ReactNode }) {
+interface StateScrollViewProps {
+  /** The space between children. */
+  gap?: number;
+  children: ReactNode;
+}
+
+/** Scrolls any state of a screen that is not a list, within the screen's margins. */
+export function StateScrollView({ gap, children }: StateScrollViewProps) {
   const paddingBottom = useContentBottomInset();
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+      contentContainerStyle={[styles.content, { gap, paddingBottom }]}
     >
       {children}
     </ScrollView>

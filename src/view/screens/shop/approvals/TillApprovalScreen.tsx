@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../../../../../contracts/durations';
 import type { TillApproval } from '../../../../../contracts/shop/approvals';
-import { DetailRow, ListGroup } from '../../../../design-system';
+import { DetailRow, ListGroup, spacing } from '../../../../design-system';
 import { PAGE_SIZE } from '../../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMembers } from '../../../../hooks/useMembers';
@@ -10,8 +10,8 @@ import { getTillApprovalsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
+import { StateScrollView } from '../../../elements/StateScrollView';
 import { DetailHeader } from '../DetailHeader';
-import { DetailScrollView } from '../DetailScrollView';
 import { useListedDocument } from '../useListedDocument';
 import { ApprovalBadges } from './ApprovalBadges';
 import { DecisionBar } from './DecisionBar';
@@ -26,7 +26,7 @@ function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone()
 
   return (
     <>
-      <DetailScrollView>
+      <StateScrollView gap={spacing.lg}>
         <DetailHeader {...TYPE_APPEARANCES[approval.type]} headline={headline}>
           <ApprovalBadges approval={approval} nowMs={nowMs} />
         </DetailHeader>
@@ -38,7 +38,7 @@ function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone()
           {decidedBy !== null && <DetailRow label="Decided by" value={getName(decidedBy)} />}
           {decidedAt !== null && <DetailRow label="Decided" value={formatDateTime(decidedAt)} />}
         </ListGroup>
-      </DetailScrollView>
+      </StateScrollView>
       <DecisionBar approval={approval} nowMs={nowMs} onDone={onDone} />
     </>
   );

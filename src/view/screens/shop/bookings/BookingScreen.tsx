@@ -1,6 +1,6 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { Booking } from '../../../../../contracts/shop/bookings';
-import { Banner, DetailRow, ListGroup } from '../../../../design-system';
+import { Banner, DetailRow, ListGroup, spacing } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMembers } from '../../../../hooks/useMembers';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -8,8 +8,8 @@ import { getBookingsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
+import { StateScrollView } from '../../../elements/StateScrollView';
 import { LONG_DATE } from '../dateOptions';
-import { DetailScrollView } from '../DetailScrollView';
 import { useListedDocument } from '../useListedDocument';
 import { BookingForm } from './BookingForm';
 import { formatPartySize } from './bookingText';
@@ -20,7 +20,7 @@ function CancelledBooking({ booking }: { booking: Booking }) {
   const { customerName, date, time, durationMin, partySize, notes, updatedBy } = booking;
   const title = updatedBy ? `Cancelled by ${getName(updatedBy)}` : 'Cancelled';
   return (
-    <DetailScrollView>
+    <StateScrollView gap={spacing.lg}>
       <Banner tone="warning" icon={CalendarX} title={title} />
       <ListGroup>
         <DetailRow label="Customer" value={customerName} />
@@ -30,7 +30,7 @@ function CancelledBooking({ booking }: { booking: Booking }) {
         <DetailRow label="Party size" value={formatPartySize(partySize)} />
         {notes !== '' && <DetailRow label="Notes" value={notes} />}
       </ListGroup>
-    </DetailScrollView>
+    </StateScrollView>
   );
 }
 

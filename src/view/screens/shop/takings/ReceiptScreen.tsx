@@ -1,5 +1,5 @@
 import type { Receipt } from '../../../../../contracts/shop/takings';
-import { AppText, DetailRow, ListGroup, ListRow } from '../../../../design-system';
+import { AppText, DetailRow, ListGroup, ListRow, spacing } from '../../../../design-system';
 import { PAGE_SIZE } from '../../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -7,9 +7,9 @@ import { getReceiptsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
+import { StateScrollView } from '../../../elements/StateScrollView';
 import { LONG_DATE } from '../dateOptions';
 import { DetailHeader } from '../DetailHeader';
-import { DetailScrollView } from '../DetailScrollView';
 import { useListedDocument } from '../useListedDocument';
 import { getReceiptAppearance, PAYMENT_APPEARANCES } from './paymentTypes';
 
@@ -21,7 +21,7 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
   const total = formatMoney(totalMinor, currency);
 
   return (
-    <DetailScrollView>
+    <StateScrollView gap={spacing.lg}>
       <DetailHeader icon={icon} tone={tone} label={isRefund ? 'Refund' : 'Sale'} headline={total} />
       <ListGroup>
         {lines.map(({ name, quantityMilli, priceMinor }, index) => (
@@ -39,7 +39,7 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
         <DetailRow label="Time" value={formatTime(createdAt)} />
         <DetailRow label="Payment" value={PAYMENT_APPEARANCES[paymentType].label} />
       </ListGroup>
-    </DetailScrollView>
+    </StateScrollView>
   );
 }
 
