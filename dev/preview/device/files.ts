@@ -31,7 +31,7 @@ async function storeBlob(blob: Blob, relativePath: string): Promise<string> {
   return URL.createObjectURL(blob);
 }
 
-async function transfer({ url, headers = {}, body, onProgress }: Transfer): Promise<Blob> {
+async function transferBlob({ url, headers = {}, body, onProgress }: Transfer): Promise<Blob> {
   const request = new XMLHttpRequest();
   request.open(body ? 'PUT' : 'GET', url);
   request.responseType = 'blob';
@@ -83,10 +83,10 @@ export const browserFiles: Files = {
     });
   },
   async uploadFile(uri, target, onProgress) {
-    await transfer({ ...target, body: await readBlob(uri), onProgress });
+    await transferBlob({ ...target, body: await readBlob(uri), onProgress });
   },
   downloadFile: async (url, relativePath, onProgress) =>
-    storeBlob(await transfer({ url, onProgress }), relativePath),
+    storeBlob(await transferBlob({ url, onProgress }), relativePath),
   openFile: saveToDownloads,
   shareFile: saveToDownloads,
 };

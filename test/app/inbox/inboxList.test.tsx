@@ -59,7 +59,7 @@ it.each([
 });
 
 it('finds a customer beyond the first page of matches for the longest word', async () => {
-  const namesakes = Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
+  const sameNameConversations = Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
     createConversation({
       id: `namesake-${index}`,
       customerName: 'Hannah Jones',

@@ -34,14 +34,14 @@ let app: TestApp;
 let running: ReturnType<typeof startApp>;
 
 /** Starts the store and the session tasks without rendering a screen. */
-async function start() {
+async function launchApp() {
   running = startApp(app);
   await waitFor(() => expect(selectUserId(running.store.getState())).toBe(staff.id));
 }
 
-async function restart() {
+async function restartApp() {
   running.stop();
-  await start();
+  await launchApp();
 }
 
 function setOnline(isOnline: boolean) {
@@ -73,7 +73,7 @@ beforeEach(async () => {
   app = createTeamApp();
   app.backend.auth.setUserId(staff.id);
   await writeJson(app.device.storage, SESSION_KEY, { user: staff, business });
-  await start();
+  await launchApp();
 });
 
 afterEach(() => running.stop());
@@ -84,7 +84,7 @@ it('delivers 200 offline messages once each and in order, across a restart and a
   for (const id of ids) {
     await queueText(id);
   }
-  await restart();
+  await restartApp();
   const { createDocument } = app.backend;
   app.backend.createDocument = async (path, ...parameters) => {
     await createDocument(path, ...parameters);
@@ -96,7 +96,7 @@ it('delivers 200 offline messages once each and in order, across a restart and a
 
   setOnline(true);
   await waitForStoredIds(ids.slice(0, 100));
-  await restart();
+  await restartApp();
   setOnline(true);
 
   await waitForStoredIds(ids);
@@ -115,7 +115,7 @@ it('retries by itself when the server is unreachable but the phone is online', a
 it('uploads its copy of a file after a restart', async () => {
   setOnline(false);
   await queueFile();
-  await restart();
+  await restartApp();
   setOnline(true);
   await waitForStoredIds(['rota']);
   expect(app.device.files.uploadFile).toHaveBeenCalledTimes(1);
@@ -150,7 +150,7 @@ it('keeps a message that the rules refuse as failed, also after a restart', asyn
     .mockRejectedValueOnce(new AppError({ code: 'forbidden' }));
   await queueText('refused');
   await waitFor(() => expect(listEntries()).toMatchObject([{ state: 'failed' }]));
-  await restart();
+  await restartApp();
   await waitFor(() => expect(listEntries()).toMatchObject([{ state: 'failed' }]));
 });
 
@@ -161,7 +161,7 @@ it('sends its entries when every other stored value of the user is unreadable', 
   for (const name of ['mirror/index', 'drafts', 'outbox/damaged']) {
     await app.device.storage.setItem(`users/${staff.id}/${name}`, '{"truncated');
   }
-  await restart();
+  await restartApp();
   setOnline(true);
   await waitForStoredIds(['kept']);
 });

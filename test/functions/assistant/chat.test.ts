@@ -9,7 +9,7 @@ beforeEach(async () => {
   shop = await createTestShop();
 });
 
-function ask(messageId: string, text: string, member = shop.staff) {
+function askAssistant(messageId: string, text: string, member = shop.staff) {
   return shop.callAction(member, 'askAssistant', { messageId, text });
 }
 
@@ -18,8 +18,8 @@ async function listMessages(member = shop.staff) {
 }
 
 it('reads a follow-up in the context of the stored chat', async () => {
-  await ask('b', 'fly to Rome tomorrow');
-  await ask('a', 'from Leeds');
+  await askAssistant('b', 'fly to Rome tomorrow');
+  await askAssistant('a', 'from Leeds');
 
   expect(await listMessages()).toMatchObject([
     { reply: { text: 'Where are you flying from?' } },
@@ -28,8 +28,8 @@ it('reads a follow-up in the context of the stored chat', async () => {
 });
 
 it("does not use one user's request as the context of another's", async () => {
-  await ask('a', 'fly to Rome tomorrow');
-  await ask('b', 'from Leeds', shop.owner);
+  await askAssistant('a', 'fly to Rome tomorrow');
+  await askAssistant('b', 'from Leeds', shop.owner);
 
   expect(await listMessages(shop.owner)).toMatchObject([
     { reply: { text: 'Where would you like to fly to?' } },
@@ -37,24 +37,24 @@ it("does not use one user's request as the context of another's", async () => {
 });
 
 it('stores a repeated message once', async () => {
-  await ask('a', 'fly to Rome tomorrow');
+  await askAssistant('a', 'fly to Rome tomorrow');
 
-  await shop.expectNoWrites(() => ask('a', 'fly to Rome tomorrow'));
+  await shop.expectNoWrites(() => askAssistant('a', 'fly to Rome tomorrow'));
 });
 
 it('refuses a message over the length limit', () =>
-  expectRefusal(ask('a', 'x'.repeat(501)), { code: 'invalid_input' }));
+  expectRefusal(askAssistant('a', 'x'.repeat(501)), { code: 'invalid_input' }));
 
 it("clears the caller's chat only", async () => {
-  await ask('a', 'hello');
-  await ask('b', 'hello', shop.owner);
+  await askAssistant('a', 'hello');
+  await askAssistant('b', 'hello', shop.owner);
   await shop.callAction(shop.owner, 'clearAssistantChat', {});
 
   expect([await listMessages(), await listMessages(shop.owner)]).toMatchObject([[{ id: 'a' }], []]);
 });
 
 it('deletes the chat of a member who is removed', async () => {
-  await ask('a', 'hello');
+  await askAssistant('a', 'hello');
   await shop.callPlatformOrThrow('member.remove', { memberId: shop.staff.id });
 
   expect(await listMessages()).toEqual([]);

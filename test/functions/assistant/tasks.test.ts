@@ -8,11 +8,11 @@ const CONTENT = { computerName: 'Laptop', description: 'Print the rota', action:
 let shop: TestShop;
 let taskKey: { memberId: string; taskId: string };
 
-function propose(fields: Partial<RouteInput<'assistant_task.propose'>> = {}) {
+function proposeTask(fields: Partial<RouteInput<'assistant_task.propose'>> = {}) {
   return shop.callPlatform('assistant_task.propose', { ...taskKey, ...CONTENT, ...fields });
 }
 
-function decide(decision: 'approved' | 'rejected', member = shop.staff) {
+function decideTask(decision: 'approved' | 'rejected', member = shop.staff) {
   return shop.callAction(member, 'decideAssistantTask', { taskId, decision });
 }
 
@@ -27,11 +27,11 @@ function createErrorResponse(status: number, code: string) {
 beforeEach(async () => {
   shop = await createTestShop();
   taskKey = { memberId: shop.staff.id, taskId };
-  await propose();
+  await proposeTask();
 });
 
 it('notifies only the user of the task, once, if the proposal is repeated', async () => {
-  await propose();
+  await proposeTask();
   await shop.runDueJobs();
 
   expect(shop.pushGateway.sentPushes).toMatchObject([
@@ -40,13 +40,13 @@ it('notifies only the user of the task, once, if the proposal is repeated', asyn
 });
 
 it('refuses a proposal that changes the action of an existing task', async () => {
-  expect(await propose({ action: 'Delete rota.pdf' })).toMatchObject(
+  expect(await proposeTask({ action: 'Delete rota.pdf' })).toMatchObject(
     createErrorResponse(409, 'task_conflict'),
   );
 });
 
 it('refuses an action that contains a bidirectional override', async () => {
-  expect(await propose({ taskId: 'task-2', action: 'Open \u202efdp.exe' })).toMatchObject(
+  expect(await proposeTask({ taskId: 'task-2', action: 'Open \u202efdp.exe' })).toMatchObject(
     createErrorResponse(400, 'invalid_input'),
   );
 });
@@ -66,7 +66,7 @@ it('refuses assistant_task.get for an unknown task', async () => {
 });
 
 it('returns the decision to the computer', async () => {
-  await decide('rejected');
+  await decideTask('rejected');
 
   expect(await shop.callPlatformOrThrow('assistant_task.get', taskKey)).toEqual({
     state: 'rejected',
@@ -75,8 +75,8 @@ it('returns the decision to the computer', async () => {
 });
 
 it('sends one event if a decision is repeated', async () => {
-  await decide('approved');
-  await decide('approved');
+  await decideTask('approved');
+  await decideTask('approved');
   await shop.runDueJobs();
 
   expect(shop.platformGateway.sentEvents).toMatchObject([
@@ -85,7 +85,7 @@ it('sends one event if a decision is repeated', async () => {
 });
 
 it('accepts one of two opposite decisions that arrive at once', async () => {
-  const results = await Promise.allSettled([decide('approved'), decide('rejected')]);
+  const results = await Promise.allSettled([decideTask('approved'), decideTask('rejected')]);
 
   expect(results.filter(result => result.status === 'rejected')).toMatchObject([
     { reason: { details: { code: 'task_already_decided' } } },
@@ -93,10 +93,12 @@ it('accepts one of two opposite decisions that arrive at once', async () => {
 });
 
 it("refuses the owner's decision on another user's task", () =>
-  shop.expectNoWrites(() => expectRefusal(decide('approved', shop.owner), { code: 'not_found' })));
+  shop.expectNoWrites(() =>
+    expectRefusal(decideTask('approved', shop.owner), { code: 'not_found' }),
+  ));
 
 it('marks an approved task as done when the computer reports back', async () => {
-  await decide('approved');
+  await decideTask('approved');
   await shop.callPlatformOrThrow('assistant_task.complete', { ...taskKey, result: 'Printed.' });
 
   expect(await readTask()).toMatchObject({ state: 'done', result: 'Printed.' });
@@ -109,7 +111,7 @@ it('refuses to complete a pending task', async () => {
 });
 
 it('refuses to complete a rejected task', async () => {
-  await decide('rejected');
+  await decideTask('rejected');
 
   expect(await shop.callPlatform('assistant_task.complete', taskKey)).toMatchObject(
     createErrorResponse(409, 'task_not_approved'),

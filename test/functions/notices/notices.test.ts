@@ -22,13 +22,13 @@ function postNotice(fields: Partial<ActionInput<'createNotice'>> = {}, author = 
   return shop.callAction(author, 'createNotice', { noticeId, ...CONTENT, ...fields });
 }
 
-async function acknowledge(...members: TestMember[]) {
+async function acknowledgeNotice(...members: TestMember[]) {
   for (const member of members) {
     await shop.callAction(member, 'acknowledgeNotice', { noticeId });
   }
 }
 
-function withdraw(member = shop.owner) {
+function withdrawNotice(member = shop.owner) {
   return shop.callAction(member, 'withdrawNotice', { noticeId });
 }
 
@@ -109,7 +109,7 @@ describe('a posted notice', () => {
   beforeEach(() => postNotice());
 
   it('stays on the tills while a recipient is outstanding', async () => {
-    await acknowledge(shop.staff, shop.secondStaff);
+    await acknowledgeNotice(shop.staff, shop.secondStaff);
 
     expect(await listTillNotices()).toMatchObject([
       { noticeId, ...CONTENT, acknowledgedCount: 2, recipientCount: 3 },
@@ -117,20 +117,20 @@ describe('a posted notice', () => {
   });
 
   it('leaves the tills after the last acknowledgement', async () => {
-    await acknowledge(...allStaff);
+    await acknowledgeNotice(...allStaff);
 
     expect(await listTillNotices()).toEqual([]);
   });
 
   it('completes if its last two recipients acknowledge at once', async () => {
-    await acknowledge(shop.staff);
-    await Promise.all([acknowledge(shop.secondStaff), acknowledge(shop.thirdStaff)]);
+    await acknowledgeNotice(shop.staff);
+    await Promise.all([acknowledgeNotice(shop.secondStaff), acknowledgeNotice(shop.thirdStaff)]);
 
     expect((await readNotice()).state).toBe('completed');
   });
 
   it('counts a repeated acknowledgement once', async () => {
-    await acknowledge(shop.staff, shop.staff);
+    await acknowledgeNotice(shop.staff, shop.staff);
 
     expect((await readNotice()).ackUserIds).toEqual([shop.staff.id]);
   });
@@ -143,45 +143,45 @@ describe('a posted notice', () => {
   });
 
   it('refuses an acknowledgement from the owner', () =>
-    expectRefusal(acknowledge(shop.owner), { code: 'not_notice_recipient' }));
+    expectRefusal(acknowledgeNotice(shop.owner), { code: 'not_notice_recipient' }));
 
   it('cannot be withdrawn from another business', async () => {
     const otherShop = await createTestShop();
 
-    await expectRefusal(withdraw(otherShop.owner), { code: 'not_found' });
+    await expectRefusal(withdrawNotice(otherShop.owner), { code: 'not_found' });
   });
 
   it('cannot be withdrawn by staff', () =>
-    expectRefusal(withdraw(shop.staff), { code: 'forbidden' }));
+    expectRefusal(withdrawNotice(shop.staff), { code: 'forbidden' }));
 
   it('leaves the tills when it is withdrawn', async () => {
-    await withdraw();
+    await withdrawNotice();
 
     expect(await listTillNotices()).toEqual([]);
   });
 
   it('refuses an acknowledgement once it is withdrawn', async () => {
-    await withdraw();
+    await withdrawNotice();
 
-    await expectRefusal(acknowledge(shop.staff), { code: 'notice_withdrawn' });
+    await expectRefusal(acknowledgeNotice(shop.staff), { code: 'notice_withdrawn' });
   });
 
   it('stays completed if it is withdrawn afterwards', async () => {
-    await acknowledge(...allStaff);
-    await withdraw();
+    await acknowledgeNotice(...allStaff);
+    await withdrawNotice();
 
     expect((await readNotice()).state).toBe('completed');
   });
 
   it('stops counting the acknowledgement of a member who leaves', async () => {
-    await acknowledge(shop.staff);
+    await acknowledgeNotice(shop.staff);
     await removeMember(shop.staff);
 
     expect(await listTillNotices()).toMatchObject([{ acknowledgedCount: 0, recipientCount: 2 }]);
   });
 
   it('completes when its last outstanding recipient leaves', async () => {
-    await acknowledge(shop.staff, shop.secondStaff);
+    await acknowledgeNotice(shop.staff, shop.secondStaff);
     await removeMember(shop.thirdStaff);
 
     expect((await readNotice()).state).toBe('completed');

@@ -49,7 +49,12 @@ it.each(['saveDocument', 'getDocumentUrl', 'deleteDocument'] as const)(
     ),
 );
 
-it('deletes the record and the file, and accepts a repeat', async () => {
+it('deletes the record with its file', async () => {
+  await shop.callAction(shop.staff, 'deleteDocument', { documentId });
+  expect(await listStoredPaths()).toEqual([]);
+});
+
+it('accepts a repeated deleteDocument', async () => {
   await shop.callAction(shop.staff, 'deleteDocument', { documentId });
   await shop.callAction(shop.staff, 'deleteDocument', { documentId });
   expect(await listStoredPaths()).toEqual([]);

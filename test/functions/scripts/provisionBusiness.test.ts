@@ -45,7 +45,7 @@ function createFile(): ProvisioningFile {
   return parseProvisioningFile(JSON.stringify({ ...example, businessId, members }));
 }
 
-function provision(
+function runProvisioning(
   file: ProvisioningFile,
   { path = '/platformApi', secret = PLATFORM_API_SECRET } = {},
 ) {
@@ -63,7 +63,7 @@ async function readBusiness({ businessId }: ProvisioningFile) {
 it('creates the business, its members and its FAQs', async () => {
   const file = createFile();
 
-  await provision(file);
+  await runProvisioning(file);
 
   const { business, members, faqs } = await readBusiness(file);
   expect(business).toMatchObject(example.business);
@@ -73,19 +73,19 @@ it('creates the business, its members and its FAQs', async () => {
 
 it('changes nothing on a second run', async () => {
   const file = createFile();
-  await provision(file);
+  await runProvisioning(file);
   const dataBefore = await readBusiness(file);
 
-  await provision(file);
+  await runProvisioning(file);
 
   expect(await readBusiness(file)).toEqual(dataBefore);
 });
 
 it('keeps the stored FAQs when the file has no faqs field', async () => {
   const file = createFile();
-  await provision(file);
+  await runProvisioning(file);
 
-  await provision({ ...file, faqs: undefined });
+  await runProvisioning({ ...file, faqs: undefined });
 
   expect((await readBusiness(file)).faqs).toHaveLength(example.faqs.length);
 });
@@ -94,17 +94,17 @@ it('names the member that the API refuses, and the cause', async () => {
   const file = createFile();
   await auth.createUser({ email: file.members[1]?.email });
 
-  await expect(provision(file)).rejects.toThrow(/member .*-manager failed.*email_in_use/);
+  await expect(runProvisioning(file)).rejects.toThrow(/member .*-manager failed.*email_in_use/);
 });
 
 it('reports a wrong secret', async () => {
-  await expect(provision(createFile(), { secret: PLATFORM_WEBHOOK_SECRET })).rejects.toThrow(
+  await expect(runProvisioning(createFile(), { secret: PLATFORM_WEBHOOK_SECRET })).rejects.toThrow(
     'verification_failed',
   );
 });
 
 it('reports a URL that is not the platform API', async () => {
-  await expect(provision(createFile(), { path: '/other' })).rejects.toThrow(
+  await expect(runProvisioning(createFile(), { path: '/other' })).rejects.toThrow(
     /PLATFORM_API_URL .* status 404/,
   );
 });

@@ -21,7 +21,7 @@ function requestRefund(
   });
 }
 
-function decide(member: TestMember, decision: Decision) {
+function decideApproval(member: TestMember, decision: Decision) {
   return shop.callAction(member, 'decideTillApproval', { approvalId, decision });
 }
 
@@ -62,7 +62,7 @@ it('accepts a drawer request without an amount or a reason', async () => {
 });
 
 it('does not reopen a decided request when the till repeats it', async () => {
-  await decide(shop.manager, 'denied');
+  await decideApproval(shop.manager, 'denied');
 
   expect((await requestRefund()).body).toMatchObject({ state: 'denied' });
 });
@@ -81,7 +81,7 @@ it.each(['approved', 'denied'] as const)(
   'tells the till that it was %s, by whom and when',
   async state => {
     shop.clock.advanceTime(APPROVAL_LIFETIME_MS - 1);
-    await decide(shop.manager, state);
+    await decideApproval(shop.manager, state);
 
     expect(await listOutcomes()).toMatchObject([
       { state, decidedBy: shop.manager.id, decidedAt: '2026-03-10T12:04:59.999Z' },
@@ -90,15 +90,15 @@ it.each(['approved', 'denied'] as const)(
 );
 
 it('refuses a second decision', async () => {
-  await decide(shop.manager, 'approved');
+  await decideApproval(shop.manager, 'approved');
 
-  await expectRefusal(decide(shop.owner, 'denied'), { code: 'approval_not_pending' });
+  await expectRefusal(decideApproval(shop.owner, 'denied'), { code: 'approval_not_pending' });
 });
 
 it('records one decision when two managers decide at once', async () => {
   const results = await Promise.allSettled([
-    decide(shop.manager, 'approved'),
-    decide(shop.owner, 'denied'),
+    decideApproval(shop.manager, 'approved'),
+    decideApproval(shop.owner, 'denied'),
   ]);
 
   expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
@@ -110,7 +110,7 @@ it('records one decision when two managers decide at once', async () => {
 it('refuses a decision at 5 minutes, before the expiry job has run', async () => {
   shop.clock.advanceTime(APPROVAL_LIFETIME_MS);
 
-  await expectRefusal(decide(shop.manager, 'approved'), { code: 'approval_not_pending' });
+  await expectRefusal(decideApproval(shop.manager, 'approved'), { code: 'approval_not_pending' });
 });
 
 it('tells the till when a request expires', async () => {
@@ -120,7 +120,7 @@ it('tells the till when a request expires', async () => {
 });
 
 it('keeps a decision when the expiry job runs', async () => {
-  await decide(shop.manager, 'approved');
+  await decideApproval(shop.manager, 'approved');
   shop.clock.advanceTime(APPROVAL_LIFETIME_MS);
   await shop.runDueJobs();
 
@@ -130,5 +130,5 @@ it('keeps a decision when the expiry job runs', async () => {
 it("does not find another business's request", async () => {
   shop = await createTestShop();
 
-  await expectRefusal(decide(shop.owner, 'approved'), { code: 'not_found' });
+  await expectRefusal(decideApproval(shop.owner, 'approved'), { code: 'not_found' });
 });

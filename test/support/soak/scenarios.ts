@@ -9,7 +9,7 @@ import type { SoakShop } from './soakShop';
 // Each scenario returns what the server accepted. Both businesses use the same ids on purpose.
 
 const MESSAGES_PER_PHONE = 4;
-const CONTENDER_COUNT = 3;
+const CONCURRENT_CALLER_COUNT = 3;
 
 function createCustomer(conversationId: string, { shop }: SoakShop) {
   return {
@@ -50,7 +50,7 @@ async function createTeamMessage(
 export async function chat(soak: SoakShop): Promise<NewTeamMessage[]> {
   const { random } = soak;
   const messages: NewTeamMessage[] = [];
-  for (const phone of random.shuffle(soak.phones).slice(0, CONTENDER_COUNT)) {
+  for (const phone of random.shuffle(soak.phones).slice(0, CONCURRENT_CALLER_COUNT)) {
     for (let index = 0; index < MESSAGES_PER_PHONE; index++) {
       phone.setOnline(random.hasChance(70));
       const message = await createTeamMessage(soak, phone);
@@ -71,8 +71,10 @@ export async function takeOver(soak: SoakShop, id: string) {
     messageId: 'question',
     text: 'Can I talk to a person?',
   });
-  const contenders = soak.random.shuffle(soak.members).slice(0, CONTENDER_COUNT);
-  const winners = await soak.race(contenders, 'takeOverConversation', () => ({ conversationId }));
+  const concurrentCallers = soak.random.shuffle(soak.members).slice(0, CONCURRENT_CALLER_COUNT);
+  const winners = await soak.race(concurrentCallers, 'takeOverConversation', () => ({
+    conversationId,
+  }));
   for (const winner of winners) {
     await soak.callAction(winner, 'sendReply', {
       conversationId,
@@ -85,8 +87,8 @@ export async function takeOver(soak: SoakShop, id: string) {
 
 export async function answerCall(soak: SoakShop, callId: string) {
   await soak.callPlatform('call.escalate', { ...createCustomer(`call-${callId}`, soak), callId });
-  const contenders = soak.random.shuffle(soak.members).slice(0, CONTENDER_COUNT);
-  const winners = await soak.race(contenders, 'answerCall', member => ({
+  const concurrentCallers = soak.random.shuffle(soak.members).slice(0, CONCURRENT_CALLER_COUNT);
+  const winners = await soak.race(concurrentCallers, 'answerCall', member => ({
     callId,
     peerId: member.id,
   }));

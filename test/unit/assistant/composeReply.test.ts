@@ -14,7 +14,7 @@ const OPTIONS: ReplyOptions = {
 };
 
 /** Sends `texts` in order and resolves to the last reply. */
-async function converse(texts: string[], options: Partial<ReplyOptions> = {}) {
+async function runConversation(texts: string[], options: Partial<ReplyOptions> = {}) {
   let reply: AssistantReply = { text: '', request: {} };
   for (const text of texts) {
     reply = await composeReply(text, { ...OPTIONS, ...options, previousRequest: reply.request });
@@ -24,7 +24,7 @@ async function converse(texts: string[], options: Partial<ReplyOptions> = {}) {
 
 /** Resolves to "MAN LIS 2027-01-22" if a search ran, or else to the text of the reply. */
 async function describeSearch(texts: string[], options?: Partial<ReplyOptions>) {
-  const { searchResult, request, text } = await converse(texts, options);
+  const { searchResult, request, text } = await runConversation(texts, options);
   return searchResult ? [request.origin, request.destination, request.date].join(' ') : text;
 }
 
@@ -111,7 +111,7 @@ describe('a request that cannot be searched', () => {
   });
 
   it('offers each city that an ambiguous name can mean', async () => {
-    const { suggestions } = await converse(['Leeds to Portland tomorrow']);
+    const { suggestions } = await runConversation(['Leeds to Portland tomorrow']);
     expect(suggestions).toEqual(['Portland, Oregon', 'Portland, Maine']);
   });
 
@@ -124,13 +124,13 @@ describe('a request that cannot be searched', () => {
     'Tell me a nice joke',
     '🙂',
   ])('says what it can do in answer to "%s"', async text => {
-    expect((await converse([text])).text).toContain('I can look up flights');
+    expect((await runConversation([text])).text).toContain('I can look up flights');
   });
 });
 
 describe('a search', () => {
   it("gives each flight its airports' time zones and the day of arrival", async () => {
-    expect((await converse(['JFK to LHR 3 March'])).flights).toMatchObject([
+    expect((await runConversation(['JFK to LHR 3 March'])).flights).toMatchObject([
       {
         originTimeZone: 'America/New_York',
         destinationTimeZone: 'Europe/London',
@@ -140,28 +140,28 @@ describe('a search', () => {
   });
 
   it('omits a flight that has departed', async () => {
-    expect((await converse(['MAN to LIS today'])).flights).toMatchObject([
+    expect((await runConversation(['MAN to LIS today'])).flights).toMatchObject([
       { departAtMs: Date.parse('2027-01-12T11:10:00Z') },
     ]);
   });
 
   it('says that options are one way if a return date was given', async () => {
-    expect((await converse(['MAN to LIS 3 to 10 March'])).text).toContain('one way');
+    expect((await runConversation(['MAN to LIS 3 to 10 March'])).text).toContain('one way');
   });
 
   it('reports a route without flights', async () => {
-    expect((await converse(['Leeds to Lisbon tomorrow'])).searchResult).toBe('empty');
+    expect((await runConversation(['Leeds to Lisbon tomorrow'])).searchResult).toBe('empty');
   });
 
   it('offers Retry if the source fails', async () => {
-    expect(await converse(['Leeds to Reykjavik tomorrow'])).toMatchObject({
+    expect(await runConversation(['Leeds to Reykjavik tomorrow'])).toMatchObject({
       searchResult: 'failed',
       suggestions: ['Retry'],
     });
   });
 
   it('shows no fare without a source', async () => {
-    expect(await converse(['MAN to LIS tomorrow'], { flightSource: null })).toEqual({
+    expect(await runConversation(['MAN to LIS tomorrow'], { flightSource: null })).toEqual({
       text: expect.stringContaining("Flight search isn't set up"),
       request: {},
     });

@@ -24,14 +24,14 @@ const typingStyle = fc.constantFrom<(text: string) => string>(
   text => `  ${text.replace(/ /g, '  ')} `,
 );
 
-function parse(text: string, today = CALENDAR.today) {
+function parseRequest(text: string, today = CALENDAR.today) {
   return parseFlightRequest(text, { ...CALENDAR, today, previousRequest: {} });
 }
 
 it('reads any two airport codes in any phrasing', () => {
   fc.assert(
     fc.property(anyAirport, anyAirport, phrasing, (origin, destination, createText) => {
-      expect(parse(createText(origin.iata, destination.iata, '3 March'))?.request).toEqual({
+      expect(parseRequest(createText(origin.iata, destination.iata, '3 March'))?.request).toEqual({
         origin: [origin.iata],
         destination: [destination.iata],
         date: '2027-03-03',
@@ -43,7 +43,7 @@ it('reads any two airport codes in any phrasing', () => {
 it("finds a large airport by its city's name, whatever the case, accents and spacing", () => {
   fc.assert(
     fc.property(largeAirport, largeAirport, phrasing, typingStyle, (from, to, createText, type) => {
-      expect(parse(type(createText(from.city, to.city, '3 March')))?.request).toEqual({
+      expect(parseRequest(type(createText(from.city, to.city, '3 March')))?.request).toEqual({
         origin: expect.arrayContaining([from.iata]),
         destination: expect.arrayContaining([to.iata]),
         date: '2027-03-03',
@@ -60,14 +60,14 @@ it('reads a day and month as their next occurrence, on any day of the year', () 
       const date = addDays(today, daysAhead);
       const options = { timeZone: 'UTC', day: 'numeric', month: 'long' } as const;
       const day = new Date(date).toLocaleDateString('en-GB', options);
-      expect(parse(createText('Leeds', 'Rome', day), today)?.request.date).toBe(date);
+      expect(parseRequest(createText('Leeds', 'Rome', day), today)?.request.date).toBe(date);
     }),
   );
 });
 
 it('resolves every ambiguous city name with each choice that it offers', () => {
   const unresolvedChoices = [...new Set(AIRPORTS.map(airport => airport.city))].flatMap(city => {
-    const parsed = parse(`Fly from LBA to ${city} on 3 March`);
+    const parsed = parseRequest(`Fly from LBA to ${city} on 3 March`);
     const completion = parsed && completeFlightRequest(parsed, CALENDAR);
     if (!completion || !('question' in completion)) {
       return [];
@@ -90,7 +90,7 @@ it('yields only known airports and valid dates for arbitrary text', () => {
   );
   fc.assert(
     fc.property(fc.array(fragment, { maxLength: 12 }), fragments => {
-      const request = parse(fragments.join(' '))?.request ?? {};
+      const request = parseRequest(fragments.join(' '))?.request ?? {};
       const { origin = [], destination = [], date = CALENDAR.today } = request;
       const codes = [...origin, ...destination];
       expect(getAirports(codes)).toHaveLength(codes.length);

@@ -5,7 +5,7 @@ import type { FaqMatcher } from '../../../functions/src/ports/faqMatcher';
 /** Matches every message, so any other decision comes from the rules. */
 const alwaysMatcher: FaqMatcher = { findFaqId: async () => 'matched' };
 
-function decide(text: string) {
+function getDecision(text: string) {
   return decideReply(text, [], alwaysMatcher);
 }
 
@@ -21,7 +21,7 @@ describe('decideReply', () => {
     'What time do you open? Actually, get me a real person',
     "I don't need the hours, I need to talk to someone",
   ])('hands off the request for a person %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'handoff', reason: 'requested' });
+    expect(await getDecision(text)).toEqual({ kind: 'handoff', reason: 'requested' });
   });
 
   it.each([
@@ -30,7 +30,7 @@ describe('decideReply', () => {
     'Can someone else use my voucher?',
     'Do your staff speak French?',
   ])('finds no request for a person in %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'faq', faqId: 'matched' });
+    expect(await getDecision(text)).toEqual({ kind: 'faq', faqId: 'matched' });
   });
 
   it.each([
@@ -40,7 +40,7 @@ describe('decideReply', () => {
     'The vase arrived smashed. What is your returns policy?',
     'Thanks for nothing, worst haircut ever',
   ])('hands off the complaint %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'handoff', reason: 'complaint' });
+    expect(await getDecision(text)).toEqual({ kind: 'handoff', reason: 'complaint' });
   });
 
   it.each([
@@ -49,7 +49,7 @@ describe('decideReply', () => {
     'Is your shop open late?',
     'Is the coffee served cold?',
   ])('finds no complaint in %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'faq', faqId: 'matched' });
+    expect(await getDecision(text)).toEqual({ kind: 'faq', faqId: 'matched' });
   });
 
   it.each([
@@ -59,28 +59,31 @@ describe('decideReply', () => {
     'Is my laptop ready?',
     "I can't get on your wifi",
   ])("hands off the customer's own case %j", async text => {
-    expect(await decide(text)).toEqual({ kind: 'handoff', reason: 'unsure' });
+    expect(await getDecision(text)).toEqual({ kind: 'handoff', reason: 'unsure' });
   });
 
   it('passes a general question about orders to the matcher', async () => {
-    expect(await decide('How do I track my order?')).toEqual({ kind: 'faq', faqId: 'matched' });
+    expect(await getDecision('How do I track my order?')).toEqual({
+      kind: 'faq',
+      faqId: 'matched',
+    });
   });
 
   it.each(['Hi', 'heyyy there 👋', 'Good morning! How are you?'])('greets %j', async text => {
-    expect(await decide(text)).toEqual({ kind: 'greeting' });
+    expect(await getDecision(text)).toEqual({ kind: 'greeting' });
   });
 
   it.each(['Thanks!', 'ok great, thank you so much', 'thx bye', 'Ok 👍'])(
     'thanks %j',
     async text => {
-      expect(await decide(text)).toEqual({ kind: 'thanks' });
+      expect(await getDecision(text)).toEqual({ kind: 'thanks' });
     },
   );
 
   it.each(['Hi! Are you open Sunday?', 'Thanks. Is there parking?'])(
     'treats %j as a question',
     async text => {
-      expect(await decide(text)).toEqual({ kind: 'faq', faqId: 'matched' });
+      expect(await getDecision(text)).toEqual({ kind: 'faq', faqId: 'matched' });
     },
   );
 
@@ -92,14 +95,14 @@ describe('decideReply', () => {
   });
 
   it('hands off a message longer than the rules read', async () => {
-    const decision = await decide(`Hello${' '.repeat(5000)}I want a refund`);
+    const decision = await getDecision(`Hello${' '.repeat(5000)}I want a refund`);
     expect(decision).toEqual({ kind: 'handoff', reason: 'unsure' });
   });
 
   it('hands off any text that ends in a request for a person', async () => {
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: 'binary' }), async text => {
-        const decision = await decide(`${text}. Let me talk to a human`);
+        const decision = await getDecision(`${text}. Let me talk to a human`);
         expect(decision).toEqual({ kind: 'handoff', reason: 'requested' });
       }),
       { seed: 1, numRuns: 300 },

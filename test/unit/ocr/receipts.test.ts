@@ -3,10 +3,19 @@ import { listLines } from './listLines';
 import { toPage } from './toPage';
 
 describe('parseLineItems on a shop receipt', () => {
-  it('counts one unit when no quantity is printed, and stops at the total', () => {
+  it('counts one unit when no quantity is printed', () => {
     expect(
       listLines(`
       Tel 01632 960111
+      EGGS 12              £2.40 A
+      MILK 2 L             £1.65 A
+      BALANCE DUE          £4.05`),
+    ).toEqual(['1 × EGGS 12 @ 2.40', '1 × MILK 2 L @ 1.65']);
+  });
+
+  it('ignores the rows after the total', () => {
+    expect(
+      listLines(`
       EGGS 12              £2.40 A
       MILK 2 L             £1.65 A
       BALANCE DUE          £4.05

@@ -7,7 +7,7 @@ import { getMembersQuery } from '../collections';
 import { removeMember } from '../removeMember';
 import { syncPushTokenJob } from '../syncPushToken';
 
-/** Returns true for a job that tells the platform what to forget. It holds only ids. */
+/** Returns true for a job that tells the platform which records to erase. It holds only ids. */
 function isErasureJob(job: DocumentSnapshot): boolean {
   return job.get('name') === syncPushTokenJob.name || job.get('payload.type') === 'member.erased';
 }

@@ -31,19 +31,27 @@ export function completeFlightRequest(
   { request, unknownPlace }: ParsedFlightRequest,
   calendar: BusinessCalendar,
 ): { journey: Journey } | { question: AssistantReply } {
-  function ask(awaitedField: FlightRequest['awaitedField'], text: string, suggestions?: string[]) {
+  function askForField(
+    awaitedField: FlightRequest['awaitedField'],
+    text: string,
+    suggestions?: string[],
+  ) {
     return { question: { text, suggestions, request: { ...request, awaitedField } } };
   }
 
   function askForPlace(role: PlaceRole, cities: City[]) {
     const choices = cities.map(city => formatCityChoice(city, cities));
     return cities.length === 0
-      ? ask(role, PLACE_QUESTIONS[role])
-      : ask(role, `Which of these are you flying ${role === 'origin' ? 'from' : 'to'}?`, choices);
+      ? askForField(role, PLACE_QUESTIONS[role])
+      : askForField(
+          role,
+          `Which of these are you flying ${role === 'origin' ? 'from' : 'to'}?`,
+          choices,
+        );
   }
 
   if (unknownPlace) {
-    return ask(
+    return askForField(
       unknownPlace.role,
       `I couldn't find an airport for “${unknownPlace.text}”. Try a city, or a code such as LHR.`,
     );
@@ -59,7 +67,7 @@ export function completeFlightRequest(
     return askForPlace('origin', listCities('origin'));
   }
   if (origin.airports.some(airport => destination.airports.includes(airport))) {
-    return ask(
+    return askForField(
       'destination',
       `You'd be leaving from ${origin.name}. ${PLACE_QUESTIONS.destination}`,
     );
@@ -67,14 +75,18 @@ export function completeFlightRequest(
 
   const { date } = request;
   if (!date) {
-    return ask('date', 'Which day would you like to fly?', DATE_SUGGESTIONS);
+    return askForField('date', 'Which day would you like to fly?', DATE_SUGGESTIONS);
   }
   if (date < calendar.today) {
     const text = `${formatTravelDate(date, calendar)} has passed. Which day would you like to fly?`;
-    return ask('date', text, DATE_SUGGESTIONS);
+    return askForField('date', text, DATE_SUGGESTIONS);
   }
   if (date > addDays(calendar.today, MAX_DAYS_AHEAD)) {
-    return ask('date', 'I can look up to a year ahead. Which day should I try?', DATE_SUGGESTIONS);
+    return askForField(
+      'date',
+      'I can look up to a year ahead. Which day should I try?',
+      DATE_SUGGESTIONS,
+    );
   }
   return { journey: { origin, destination, date } };
 }

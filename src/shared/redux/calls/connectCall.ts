@@ -26,7 +26,7 @@ function runMedia(context: CallContext): Unsubscribe {
   peer.setMuted(isMuted);
   device.callAudio.setSpeakerOn(isSpeakerOn);
 
-  const stoppers = [
+  const cleanupFunctions = [
     watchState(store, state => selectCall(state).isMuted, peer.setMuted),
     watchState(store, state => selectCall(state).isSpeakerOn, device.callAudio.setSpeakerOn),
     runInPhases(store, ['connecting', 'reconnecting'], () => negotiateAudio(context)),
@@ -34,7 +34,7 @@ function runMedia(context: CallContext): Unsubscribe {
     peer.close,
     device.callAudio.stopCall,
   ];
-  return () => stoppers.forEach(stop => stop());
+  return () => cleanupFunctions.forEach(cleanUp => cleanUp());
 }
 
 /** Answers the call and keeps it connected. Every way in which a call ends runs the returned function. */

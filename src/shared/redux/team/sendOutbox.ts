@@ -28,7 +28,7 @@ export const sendOutbox: SessionTask = context => {
   const uploadedMessageIds = new Set<string>();
   let isStopped = false;
 
-  async function deliver({ message }: OutboxEntry): Promise<void> {
+  async function deliverEntry({ message }: OutboxEntry): Promise<void> {
     if (message.kind !== 'text' && !uploadedMessageIds.has(message.id)) {
       await uploadAttachment(context, message, fraction =>
         store.dispatch(uploadProgressed({ messageId: message.id, fraction })),
@@ -74,7 +74,7 @@ export const sendOutbox: SessionTask = context => {
   async function sendEntry(entry: OutboxEntry): Promise<void> {
     const { channelId } = entry.message;
     sendingChannelIds.add(channelId);
-    const error = await deliver(entry).then(() => undefined, toErrorDetails);
+    const error = await deliverEntry(entry).then(() => undefined, toErrorDetails);
     if (isStopped) {
       return;
     }

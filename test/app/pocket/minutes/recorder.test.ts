@@ -34,7 +34,7 @@ const getStoredMinutes = () => getMeeting()?.segments.map(file => file.durationM
 const getStoredFileCount = () => phone.device.files.sourcesByPath.size;
 
 /** Reports that the open file has reached each of `durationsMin` in turn. */
-async function record(...durationsMin: number[]) {
+async function recordMeeting(...durationsMin: number[]) {
   for (const durationMin of durationsMin) {
     phone.device.audioRecorder.emitProgress(durationMin * MINUTE_MS);
     await advanceTime();
@@ -57,7 +57,7 @@ beforeEach(async () => {
 
 describe('recording', () => {
   it('closes a file every 10 minutes and continues', async () => {
-    await record(10, 10, 3);
+    await recordMeeting(10, 10, 3);
     expect([getStoredMinutes(), selectElapsedMs(app.getState())]).toEqual([
       [10, 10],
       23 * MINUTE_MS,
@@ -65,7 +65,7 @@ describe('recording', () => {
   });
 
   it('closes the file on a pause', async () => {
-    await record(3);
+    await recordMeeting(3);
     await app.dispatch(meetingPaused('user'));
     expect([getStoredMinutes(), phone.device.audioRecorder.isBusy()]).toEqual([[3], false]);
   });
@@ -78,34 +78,34 @@ describe('recording', () => {
   });
 
   it('marks an action at its position in the whole meeting', async () => {
-    await record(10, 2);
+    await recordMeeting(10, 2);
     await app.dispatch(actionMarked());
     expect(getMeeting()?.bookmarksMs).toEqual([12 * MINUTE_MS]);
   });
 
   it('stops by itself at 2 hours', async () => {
-    await record(...Array(12).fill(10));
+    await recordMeeting(...Array(12).fill(10));
     expect(phone.backend.getActionInputs('createMinutes')[0]?.segments).toHaveLength(12);
   });
 
   it('notifies a locked phone that the limit has stopped the recording', async () => {
     phone.device.appState.setForeground(false);
-    await record(...Array(12).fill(10));
+    await recordMeeting(...Array(12).fill(10));
     expect(phone.device.notifier.getDisplayed()).toMatchObject([{ title: 'Recording stopped.' }]);
   });
 
   it('loses no audio to a call at minute 40', async () => {
-    await record(10, 10, 10, 9.5);
+    await recordMeeting(10, 10, 10, 9.5);
     await answerCustomerCall();
     await app.dispatch(callEnded('hung_up'));
     await app.dispatch(meetingResumed());
-    await record(5);
+    await recordMeeting(5);
     await app.dispatch(meetingPaused('user'));
     expect(getStoredMinutes()).toEqual([10, 10, 10, 9.5, 5]);
   });
 
   it('leaves the microphone to a call, even after Resume', async () => {
-    await record(1);
+    await recordMeeting(1);
     await answerCustomerCall();
     await app.dispatch(meetingResumed());
     expect([getMeeting()?.pauseReason, phone.device.audioRecorder.isBusy()]).toEqual([
@@ -115,7 +115,7 @@ describe('recording', () => {
   });
 
   it('keeps the audio when the system takes the microphone', async () => {
-    await record(4);
+    await recordMeeting(4);
     phone.device.audioRecorder.emitInterruption();
     await advanceTime();
     expect([getMeeting()?.pauseReason, getStoredMinutes()]).toEqual(['interrupted', [4]]);
@@ -123,34 +123,34 @@ describe('recording', () => {
 
   it('keeps the closed file when the next one fails to start', async () => {
     phone.device.audioRecorder.start.mockRejectedValueOnce(new Error('Audio session setup failed'));
-    await record(10);
+    await recordMeeting(10);
     expect([getMeeting()?.pauseReason, getStoredMinutes()]).toEqual(['start_failed', [10]]);
   });
 
   it('notifies a locked phone when the next file fails to start', async () => {
     phone.device.appState.setForeground(false);
     phone.device.audioRecorder.start.mockRejectedValueOnce(new Error('Audio session setup failed'));
-    await record(10);
+    await recordMeeting(10);
     expect(phone.device.notifier.getDisplayed()).toMatchObject([{ title: 'Recording paused.' }]);
   });
 
   it('keeps one file open on a locked iPhone until it is unlocked', async () => {
     phone.device.appInfo.platform = 'ios';
     phone.device.appState.setForeground(false);
-    await record(10, 34);
+    await recordMeeting(10, 34);
     phone.device.appState.setForeground(true);
-    await record(35);
+    await recordMeeting(35);
     expect(getStoredMinutes()).toEqual([35]);
   });
 
   it('pauses when a file cannot be stored', async () => {
     phone.device.files.moveFile.mockRejectedValueOnce(new Error('No space left'));
-    await record(10);
+    await recordMeeting(10);
     expect(getMeeting()?.pauseReason).toBe('save_failed');
   });
 
   it('restores the closed files as a paused meeting after a restart', async () => {
-    await record(10, 4);
+    await recordMeeting(10, 4);
     app = await phone.launch();
     expect([getMeeting()?.pauseReason, getStoredMinutes()]).toEqual(['restart', [10]]);
   });
@@ -161,7 +161,7 @@ describe('recording', () => {
   });
 
   it('deletes the audio and releases the microphone on discard', async () => {
-    await record(10, 1);
+    await recordMeeting(10, 1);
     await app.dispatch(removeLocalMeeting(staff.id, MEETING_ID));
     expect([getStoredFileCount(), phone.device.audioRecorder.isBusy()]).toEqual([0, false]);
   });
@@ -173,7 +173,7 @@ describe('recording', () => {
 });
 
 describe('upload', () => {
-  beforeEach(() => record(10, 2));
+  beforeEach(() => recordMeeting(10, 2));
 
   function failNextUpload() {
     phone.device.files.uploadFile.mockRejectedValueOnce(new FileTransferError('failed', 'Reset'));
