@@ -66,7 +66,7 @@ it('finds a customer beyond the first page of matches for the longest word', asy
       lastMessageAt: Date.now(),
     }),
   );
-  await launchWithConversations(waiting, ...namesakes);
+  await launchWithConversations(waiting, ...sameNameConversations);
   await enterText('Search customers', 'hannah w');
   expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
 });
