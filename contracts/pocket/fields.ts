@@ -29,6 +29,7 @@ export type PagePhoto = z.infer<typeof pagePhotoSchema>;
 export const imageBase64Schema = z
   .string()
   .min(1, 'That photo is empty.')
+  .refine(text => !/[^A-Za-z0-9+/=]/.test(text), "That photo couldn't be read.")
   .max(
     Math.ceil(MAX_PHOTO_BYTES / BASE64_GROUP.byteCount) * BASE64_GROUP.length,
     photoTooLargeMessage,

@@ -26,7 +26,6 @@ export const upsertBusinessRoute = definePlatformRoute({
       ),
     currency: z
       .string()
-      .length(3)
       .toUpperCase()
       .refine(
         currency => Intl.supportedValuesOf('currency').includes(currency),

@@ -58,7 +58,8 @@ it('names the invalid field of the input', async () => {
 });
 
 it('ignores fields that the contract does not declare', async () => {
-  const input = { onDuty: false, role: 'owner' };
+  await callAccount(shop.staff.id, validRequest);
+  const input = { ...validRequest.input, role: 'owner' };
 
   await shop.expectNoWrites(() => callAccount(shop.staff.id, { ...validRequest, input }));
 });
