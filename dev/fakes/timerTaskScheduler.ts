@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout } from 'node:timers/promises';
 import type { TaskScheduler } from '../../functions/src/ports/taskScheduler';
 
 /** The longest delay that setTimeout accepts. A job that runs too early schedules itself again. */
@@ -9,9 +9,9 @@ export function createTimerTaskScheduler(runJob: (jobId: string) => Promise<void
   return {
     async scheduleJob(jobId, runAtMs) {
       const delayMs = Math.min(MAX_DELAY_MS, Math.max(0, runAtMs - Date.now()));
-      setTimeout(() => {
-        runJob(jobId).catch(error => console.error(`Scheduled job "${jobId}" failed`, error));
-      }, delayMs).unref();
+      setTimeout(delayMs, jobId, { ref: false })
+        .then(runJob)
+        .catch(error => console.error(`Scheduled job "${jobId}" failed`, error));
     },
   };
 }
