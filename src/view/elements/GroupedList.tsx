@@ -5,6 +5,7 @@ import { GroupedRow, spacing, Spinner } from '../../design-system';
 import { selectIsOnline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { useContentBottomInset } from './StateScrollView';
+import { ListCell } from './ListCell';
 
 interface GroupedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -31,6 +32,7 @@ export function GroupedList<Item extends { id: string }>({
   const paddingBottom = useContentBottomInset();
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...listProps}
       data={items}
       keyExtractor={item => item.id}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, spacing, Spinner } from '../../../design-system';
 import { buildMessageRows, type MessageRow, type MessageRowSource } from './buildMessageRows';
 import { ThreadEvent } from './ThreadEvent';
+import { ListCell } from '../ListCell';
 
 const bottomAnchor = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
@@ -49,6 +50,7 @@ export function MessageList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       tabIndex={0}
       data={rows}

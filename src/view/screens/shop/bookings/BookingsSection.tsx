@@ -15,6 +15,7 @@ import { BookingsSkeleton } from './BookingsSkeleton';
 import { summarizeBookings } from './bookingText';
 import { useBookingDate } from './useBookingDate';
 import { WeekStrip } from './WeekStrip';
+import { ListCell } from '../../../elements/ListCell';
 
 export function BookingsSection() {
   const navigation = useNavigation();
@@ -48,6 +49,7 @@ export function BookingsSection() {
       <LoadableView loadable={bookings} empty={empty} skeleton={<BookingsSkeleton />}>
         {items => (
           <FlashList
+            CellRendererComponent={ListCell}
             key={date}
             data={items}
             keyExtractor={booking => booking.id}
