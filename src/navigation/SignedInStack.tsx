@@ -10,12 +10,14 @@ import { renderShopScreens } from '../view/screens/shop/routes';
 import { renderTeamScreens } from '../view/screens/team/routes';
 import { MainTabs } from './MainTabs';
 import { Stack } from './stack';
+import { useClearOpenedNotifications } from './useClearOpenedNotifications';
 import { useOpenPressedNotification } from './useOpenPressedNotification';
 import { useStackOptions } from './useStackOptions';
 
 export function SignedInStack() {
   const isManager = isManagerRole(useSession().user.role);
   useOpenPressedNotification();
+  useClearOpenedNotifications();
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={MainTabs} />

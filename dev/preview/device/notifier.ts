@@ -19,10 +19,10 @@ const BUTTON_STYLE =
  */
 export function createBrowserNotifier(): Notifier {
   const presses = createBufferedEmitter<NotificationPress>();
-  const bannersById = new Map<string, HTMLElement>();
+  const bannersById = new Map<string, { banner: HTMLElement; content: NotificationContent }>();
 
   function removeBanner(notificationId: string): void {
-    bannersById.get(notificationId)?.remove();
+    bannersById.get(notificationId)?.banner.remove();
     bannersById.delete(notificationId);
   }
 
@@ -55,7 +55,7 @@ export function createBrowserNotifier(): Notifier {
       ...actionButtons,
     );
     document.body.append(banner);
-    bannersById.set(content.id, banner);
+    bannersById.set(content.id, { banner, content });
     setTimeout(() => banner.remove(), timeoutMs);
   }
 
@@ -71,6 +71,7 @@ export function createBrowserNotifier(): Notifier {
         createButton(notification, 'answer', 'Answer'),
       ]);
     },
+    listDisplayed: async () => [...bannersById.values()].map(({ content }) => content),
     cancel: async notificationId => removeBanner(notificationId),
     cancelAll: async () => [...bannersById.keys()].forEach(removeBanner),
     watchPresses: presses.subscribe,

@@ -30,6 +30,8 @@ export interface Notifier {
    * the app full screen over the lock screen for as long as this notification is displayed.
    */
   displayIncomingCall(notification: IncomingCallNotification): Promise<void>;
+  /** Returns the notifications that are in the tray, including those of an earlier launch. */
+  listDisplayed(): Promise<Pick<NotificationContent, 'id' | 'data'>[]>;
   cancel(notificationId: string): Promise<void>;
   cancelAll(): Promise<void>;
   /**

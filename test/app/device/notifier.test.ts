@@ -97,3 +97,10 @@ describe('watchPresses', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+it('lists the id and data of each displayed notification', async () => {
+  nativeNotifee.getDisplayedNotifications.mockResolvedValueOnce([{ id: 'n1', notification }]);
+  expect(await createNativeNotifier().listDisplayed()).toEqual([
+    { id: 'n1', data: notification.data },
+  ]);
+});

@@ -121,6 +121,28 @@ describe('display', () => {
   });
 });
 
+describe('the tray', () => {
+  const listTrayIds = ({ device }: TestApp) => device.notifier.getDisplayed().map(({ id }) => id);
+
+  it('loses only the notifications of the thread that the user opens', async () => {
+    const app = await launchApp();
+    await applyChange(() => app.backend.putDocuments(CONVERSATIONS_PATH, createConversation()));
+    await notifyStaff(app);
+    await notifyStaff(app, { id: 'event-2', target: { type: 'conversation', id: 'omar' } });
+    await press(/Hannah Webb/);
+    expect(listTrayIds(app)).toEqual(['event-2']);
+  });
+
+  it("loses the open thread's notification when the app returns to the foreground", async () => {
+    const app = await openConversation();
+    await applyChange(() => app.device.appState.setForeground(false));
+    await notifyStaff(app);
+    expect(listTrayIds(app)).toEqual(['event-1']);
+    await applyChange(() => app.device.appState.setForeground(true));
+    expect(listTrayIds(app)).toEqual([]);
+  });
+});
+
 describe('a press', () => {
   it('opens the target', async () => {
     const app = await launchApp();

@@ -121,6 +121,13 @@ export function createNativeNotifier(): Notifier {
       });
     },
 
+    async listDisplayed() {
+      const displayed = await notifee.getDisplayedNotifications();
+      return displayed.flatMap(({ notification: { id, data = {} } }) =>
+        id ? [{ id, data: data as NotificationData }] : [],
+      );
+    },
+
     cancel: notificationId => notifee.cancelNotification(notificationId),
     cancelAll: () => notifee.cancelAllNotifications(),
     watchPresses: presses.subscribe,

@@ -8,6 +8,7 @@ export const nativeNotifee = {
   displayNotification: jest.fn(async (_notification: Notification) => {}),
   cancelAllNotificationsWithIds: jest.fn(),
   getInitialNotification: jest.fn(async (): Promise<object | null> => null),
+  getDisplayedNotifications: jest.fn(async (): Promise<object[]> => []),
   stopForegroundService: jest.fn(),
 };
 

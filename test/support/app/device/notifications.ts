@@ -18,6 +18,7 @@ export function createFakeNotifier() {
   return {
     display: jest.fn(addNotification),
     displayIncomingCall: jest.fn(addNotification),
+    listDisplayed: async () => [...notificationsById.values()],
     cancel: async (notificationId: string) => {
       notificationsById.delete(notificationId);
     },
