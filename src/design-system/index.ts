@@ -1,4 +1,6 @@
 export * from './tokens';
+export * from './accessibility/announcements';
+export * from './accessibility/textScale';
 export * from './components/AppText';
 export * from './components/Avatar';
 export * from './components/Badge';

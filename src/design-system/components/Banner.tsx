@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../accessibility/announcements';
 import { useTheme } from '../theme/ThemeProvider';
 import { radius, spacing, type Tone } from '../tokens';
 import { AppText } from './AppText';
@@ -18,6 +19,7 @@ interface BannerProps {
 /** title and text share one paragraph; with an action they stack above its button. */
 export function Banner({ tone = 'info', icon, title, text, action, style }: BannerProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'info' ? undefined : [title, text].filter(Boolean).join(' '));
   const message = action ? (
     <>
       {Boolean(title) && <AppText variant="rowTitle">{title}</AppText>}
@@ -50,7 +52,7 @@ export function Banner({ tone = 'info', icon, title, text, action, style }: Bann
       <View
         accessible
         role={tone === 'error' ? 'alert' : 'status'}
-        aria-live="polite"
+
         style={styles.row}
       >
         {icon && <Icon icon={icon} color={tone} />}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../accessibility/textScale';
 import { spacing, type TextColor } from '../tokens';
 import { AppText } from './AppText';
 
@@ -10,16 +11,17 @@ interface DetailRowProps {
 }
 
 export function DetailRow({ label, value, color, isStrong = false }: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="subtitle" color="secondary" style={styles.label}>
+    <View accessible style={[styles.container, !isLargeText && styles.row]}>
+      <AppText variant="subtitle" color="secondary" style={!isLargeText && styles.label}>
         {label}
       </AppText>
       <AppText
         variant={isStrong ? 'rowTitle' : 'body'}
         color={color}
-        align="right"
-        style={styles.value}
+
+        style={!isLargeText && styles.value}
       >
         {value}
       </AppText>
@@ -28,13 +30,8 @@ export function DetailRow({ label, value, color, isStrong = false }: DetailRowPr
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 14,
-  },
+  container: { paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xl },
   label: { maxWidth: '55%' },
-  value: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../accessibility/announcements';
 import { spacing } from '../tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -16,6 +17,7 @@ interface FieldFrameProps {
 
 /** The label above a form control, and the error or hint below it. */
 export function FieldFrame({ label, error, hint, style, children }: FieldFrameProps) {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, style]}>
       <AppText variant="detailStrong" color="tertiary" style={styles.inset}>
@@ -23,7 +25,7 @@ export function FieldFrame({ label, error, hint, style, children }: FieldFramePr
       </AppText>
       {children}
       {error ? (
-        <View accessible role="alert" aria-live="polite" style={[styles.error, styles.inset]}>
+        <View accessible role="alert" style={[styles.error, styles.inset]}>
           <Icon icon={CircleAlert} size={16} color="error" />
           <AppText variant="detail" color="error" style={styles.errorText}>
             {error}

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../accessibility/textScale';
 import { sizes, spacing } from '../tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -39,6 +40,15 @@ export function ListRow({
   'aria-label': accessibleName,
 }: ListRowProps) {
   const color = isDestructive ? 'error' : 'primary';
+  const isLargeText = useIsLargeText();
+  const trailingContent =
+    typeof trailing === 'string' ? (
+      <AppText variant="detail" color="tertiary" style={!isLargeText && styles.value}>
+        {trailing}
+      </AppText>
+    ) : (
+      trailing
+    );
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
@@ -53,14 +63,11 @@ export function ListRow({
           </AppText>
         )}
         {children}
+        {isLargeText && trailingContent && (
+          <View style={styles.stackedTrailing}>{trailingContent}</View>
+        )}
       </View>
-      {typeof trailing === 'string' ? (
-        <AppText variant="detail" color="tertiary" align="right" style={styles.value}>
-          {trailing}
-        </AppText>
-      ) : (
-        trailing
-      )}
+      {!isLargeText && trailingContent}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="tertiary" />}
     </>
   );
@@ -85,5 +92,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 1 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  stackedTrailing: { flexDirection: 'row', marginTop: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion, radius, sizes, spacing } from '../tokens';
 import { AppText } from './AppText';
 import { PressableScale } from './PressableScale';
+import { Spinner } from './Spinner';
 
 const THUMB_TRAVEL = 16;
 
@@ -14,10 +15,11 @@ interface ToggleProps {
   onChange: (isOn: boolean) => void;
   /** Draws the switch in a tinted pill beside this text. */
   caption?: string;
-  isDisabled?: boolean;
+  /** Replaces the thumb with a spinner and ignores presses. */
+  isLoading?: boolean;
 }
 
-export function Toggle({ label, isOn, onChange, caption, isDisabled = false }: ToggleProps) {
+export function Toggle({ label, isOn, onChange, caption, isLoading = false }: ToggleProps) {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: motion.fastMs }) }],
@@ -29,17 +31,22 @@ export function Toggle({ label, isOn, onChange, caption, isDisabled = false }: T
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={() => onChange(!isOn)}
-      style={[styles.target, caption !== undefined && pillStyle, isDisabled && styles.disabled]}
+      style={[styles.target, caption !== undefined && pillStyle]}
     >
       {caption !== undefined && (
         <AppText variant="label" color={isOn ? 'success' : 'secondary'} maxFontSizeMultiplier={1.4}>
           {caption}
         </AppText>
       )}
-      <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, thumbPosition]} />
+      <View aria-hidden style={[styles.track, isOn && styles.trackOn]}>
+        {isLoading ? (
+          <Spinner color="onHero" />
+        ) : (
+          <Animated.View style={[styles.thumb, thumbPosition]} />
+        )}
       </View>
     </PressableScale>
   );
@@ -61,8 +68,14 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.fill.neutral,
   },
   pillOn: { backgroundColor: colors.fill.success },
-  track: { width: 40, padding: 3, borderRadius: radius.pill, backgroundColor: colors.controlTrack },
+  track: {
+    justifyContent: 'center',
+    width: 40,
+    height: 24,
+    paddingHorizontal: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.controlTrack,
+  },
   trackOn: { backgroundColor: colors.solidSuccess },
   thumb: { width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colors.white },
-  disabled: { opacity: 0.6 },
 }));

@@ -5,6 +5,9 @@ import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { headerStyles } from './headerStyles';
 
+/** The header does not scroll, so larger text would leave little height for the content. */
+const MAX_FONT_SCALE = 1.5;
+
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
@@ -23,11 +26,21 @@ export function StackHeader({ title, subtitle, onBack, children }: StackHeaderPr
         style={headerStyles.backButton}
       />
       <View style={headerStyles.titles}>
-        <AppText role="heading" variant="headline" numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="detail" color="tertiary" numberOfLines={2}>
+          <AppText
+            variant="detail"
+            color="tertiary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            numberOfLines={2}
+          >
             {subtitle}
           </AppText>
         )}

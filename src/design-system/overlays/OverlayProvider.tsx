@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { ConfirmProvider } from './ConfirmProvider';
+import { SheetProvider } from './SheetProvider';
 import { ToastProvider } from './ToastProvider';
 
 interface OverlayProviderProps {
@@ -17,7 +17,7 @@ export function OverlayProvider({ resetKey, children }: OverlayProviderProps) {
   return (
     <ToastProvider>
       <ConfirmProvider key={resetKey}>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ConfirmProvider>
     </ToastProvider>
   );

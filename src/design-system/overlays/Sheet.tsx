@@ -9,6 +9,7 @@ import { useBottomInset } from '../layout/insets';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion, radius, spacing } from '../tokens';
 import { ClosingBackdrop, Handle, ModalContainer, StaticBackdrop } from './sheetParts';
+import { useRegisterOpenSheet } from './SheetProvider';
 
 const animationConfig = { duration: motion.standardMs };
 
@@ -46,6 +47,7 @@ function PresentedSheet({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
+  useRegisterOpenSheet();
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useAnnouncement } from '../accessibility/announcements';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 
 interface ErrorStateProps extends Partial<Omit<EmptyStateProps, 'action'>> {
@@ -11,6 +12,7 @@ export function ErrorState({
   onRetry,
   ...stateProps
 }: ErrorStateProps) {
+  useAnnouncement(title);
   return (
     <EmptyState
       {...stateProps}

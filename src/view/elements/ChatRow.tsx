@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CountBadge, PressableScale, spacing } from '../../design-system';
+import { AppText, CountBadge, PressableScale, spacing, useIsLargeText } from '../../design-system';
+import { formatCount } from '../../shared/utils/formatText';
 
 interface ChatRowProps {
   avatar: ReactNode;
@@ -24,12 +25,17 @@ export function ChatRow({
   children,
 }: ChatRowProps) {
   const isUnread = unreadCount > 0;
+  const isLargeText = useIsLargeText();
   return (
-    <PressableScale role="button" onPress={onPress} style={styles.row}>
+    <PressableScale
+      accessibilityHint={isUnread ? formatCount(unreadCount, 'unread message') : undefined}
+      onPress={onPress}
+      style={styles.row}
+    >
       {avatar}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <AppText variant="rowTitle" numberOfLines={1} style={styles.text}>
+        <View style={!isLargeText && styles.line}>
+          <AppText variant="rowTitle" numberOfLines={1} style={!isLargeText && styles.text}>
             {title}
           </AppText>
           <AppText variant="detail" color="tertiary">

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { listAnnouncements } from '../../support/app/announcements';
 import { createFakeCallServer, type FakeCallServer } from '../../support/app/calls';
 import { colleague, staff } from '../../support/app/members';
 import { applyChange, createTestApp, press, type TestApp } from '../../support/app/testApp';
@@ -109,4 +110,13 @@ it('tells the server about a hang-up', async () => {
   await press('Hang up');
 
   expect(app.backend.getActionInputs('endCall')).toMatchObject([{ reason: 'staff_hung_up' }]);
+});
+
+it('announces each state of a call to screen readers', async () => {
+  await answerCall();
+  await press('Hang up');
+
+  expect(listAnnouncements()).toEqual(
+    expect.arrayContaining(['Incoming call from Omar Diallo', 'Call connected', 'Call ended']),
+  );
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { listAnnouncements } from '../../support/app/announcements';
 import {
   ASSIGNED_TO_STAFF,
   CONVERSATIONS_PATH,
@@ -97,4 +98,24 @@ it('retries a failed delivery with the same message id', async () => {
   expect(backend.getActionInputs('retryReplyDelivery')).toEqual([
     { ...conversationInput, messageId: message.id },
   ]);
+});
+
+it("announces a customer's new message to screen readers", async () => {
+  const { backend } = await openConversation();
+  await applyChange(() => backend.putDocuments(MESSAGES_PATH, createMessage()));
+  expect(listAnnouncements()).toEqual(['Hannah Webb: Are you open?']);
+});
+
+it("does not announce the user's own message", async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  await applyChange(() =>
+    backend.putDocuments(MESSAGES_PATH, createMessage({ sender: 'staff', staffId: staff.id })),
+  );
+  expect(listAnnouncements()).toEqual([]);
+});
+
+it('announces the offline banner of the focused screen only', async () => {
+  const app = await openConversation();
+  await app.setOnline(false);
+  expect(listAnnouncements()).toEqual([expect.stringContaining("You're offline.")]);
 });

@@ -10,6 +10,7 @@ import {
   inputTypography,
   sizes,
   spacing,
+  useAnnouncement,
   useIsKeyboardVisible,
   useTabBarInset,
   useTheme,
@@ -64,6 +65,8 @@ export function Composer({
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasContent = canSendEmpty || text.trim() !== '';
   const excessLength = text.trim().length - maxLength;
+  const limitText = `A message can have up to ${maxLength} characters.`;
+  useAnnouncement(excessLength > 0 ? limitText : undefined);
   // An explicit height collapses the input after a send and keeps the placeholder on one line.
   const emptyHeight = Math.max(sizes.touchTarget, LINE_HEIGHT * fontScale + 2 * INPUT_PADDING);
 
@@ -72,7 +75,7 @@ export function Composer({
       {header}
       {excessLength > 0 && (
         <AppText role="alert" variant="detail" color="error">
-          {`A message can have up to ${maxLength} characters. Remove ${excessLength} to send it.`}
+          {`${limitText} Remove ${excessLength} to send it.`}
         </AppText>
       )}
       <View style={styles.row}>

@@ -14,6 +14,7 @@ import {
   IconButton,
   radius,
   spacing,
+  useChangeAnnouncement,
   type TextColor,
 } from '../../../design-system';
 
@@ -48,6 +49,7 @@ export function MessageBubble({
   const styles = useStyles();
   const isOwn = variant === 'own';
   const isUnsent = deliveryState === 'pending' || deliveryState === 'failed';
+  useChangeAnnouncement(deliveryState === 'failed' ? failureText : undefined);
 
   return (
     <View style={variant === 'incoming' ? styles.alignStart : styles.alignEnd}>

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, spacing, Spinner } from '../../../design-system';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText, spacing, Spinner, useChangeAnnouncement } from '../../../design-system';
 import { buildMessageRows, type MessageRow, type MessageRowSource } from './buildMessageRows';
 import { ThreadEvent } from './ThreadEvent';
 import { ListCell } from '../ListCell';
@@ -17,6 +18,8 @@ interface MessageListProps<Item> extends MessageRowSource<Item> {
   unreadMarkerKey?: string;
   /** A new last item for which this returns true scrolls into view from any position. */
   isOwnItem?: (item: Item) => boolean;
+  /** Returns the screen reader announcement for a new last item, or undefined for none. */
+  getAnnouncement?: (item: Item) => string | undefined;
 }
 
 /** A chat list that starts at the bottom and follows new items while it is scrolled there. */
@@ -30,6 +33,7 @@ export function MessageList<Item>({
   onLoadOlder,
   unreadMarkerKey,
   isOwnItem,
+  getAnnouncement,
 }: MessageListProps<Item>) {
   const listRef = useRef<FlashListRef<MessageRow<Item>>>(null);
   const rows = useMemo(
@@ -41,12 +45,15 @@ export function MessageList<Item>({
   const lastRow = rows[rows.length - 1];
   const ownLastKey = lastRow && isOwnItem?.(lastRow.item) ? lastRow.key : undefined;
   const initialOwnLastKey = useRef(ownLastKey).current;
+  const isMotionReduced = useReducedMotion();
+  const announcement = lastRow && getAnnouncement?.(lastRow.item);
+  useChangeAnnouncement(announcement, announcement && lastRow?.key);
 
   useEffect(() => {
     if (ownLastKey !== undefined && ownLastKey !== initialOwnLastKey) {
-      listRef.current?.scrollToEnd();
+      listRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
-  }, [ownLastKey, initialOwnLastKey]);
+  }, [ownLastKey, initialOwnLastKey, isMotionReduced]);
 
   return (
     <FlashList

@@ -5,7 +5,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { isOnlyOwner } from '../../../../contracts/account/deletion';
 import { Button, FormScrollView, IconTile, ListGroup, ListRow } from '../../../design-system';
@@ -43,7 +42,16 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
 
   return (
     <StackScreen title={scope === 'account' ? 'Delete account' : 'Delete business'}>
-      <FormScrollView>
+      <FormScrollView
+        footer={
+          <Button
+            variant="danger"
+            label={includesBusiness ? 'Delete everything' : 'Delete my account'}
+            isLoading={isSubmitting}
+            onPress={() => handleSubmit(({ password }) => submit(password))()}
+          />
+        }
+      >
         <ListGroup>
           {scope === 'account' && (
             <ListRow
@@ -85,16 +93,7 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
           autoCapitalize="none"
           autoComplete="current-password"
         />
-        <Button
-          variant="danger"
-          label={includesBusiness ? 'Delete everything' : 'Delete my account'}
-          isLoading={isSubmitting}
-          onPress={() => handleSubmit(({ password }) => submit(password))()}
-          style={styles.submit}
-        />
       </FormScrollView>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ submit: { marginTop: 'auto' } });

@@ -29,7 +29,7 @@ function PreferenceRow({ kind }: { kind: NotificationKind }) {
         <Toggle
           label={title}
           isOn={isNotificationEnabled(user.notificationPreferences, kind)}
-          isDisabled={save.isSubmitting}
+          isLoading={save.isSubmitting}
           onChange={save.submit}
         />
       }

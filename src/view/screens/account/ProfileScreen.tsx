@@ -41,7 +41,9 @@ export function ProfileScreen() {
 
   return (
     <StackScreen title="Profile">
-      <FormScrollView>
+      <FormScrollView
+        footer={<Button label="Save" isLoading={save.isSubmitting} onPress={submitForm} />}
+      >
         <View style={styles.avatar}>
           <Avatar name={user.displayName} size={88} />
         </View>
@@ -59,12 +61,6 @@ export function ProfileScreen() {
           <DetailRow label="Business" value={business.name} />
           <DetailRow label="Role" value={ROLE_LABELS[user.role]} />
         </ListGroup>
-        <Button
-          label="Save"
-          isLoading={save.isSubmitting}
-          onPress={submitForm}
-          style={styles.save}
-        />
       </FormScrollView>
     </StackScreen>
   );
@@ -72,5 +68,4 @@ export function ProfileScreen() {
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', paddingVertical: spacing.sm },
-  save: { marginTop: 'auto' },
 });

@@ -64,6 +64,7 @@ export function AssistantScreen() {
                 hasOlder={messages.hasMore}
                 onLoadOlder={messages.loadMore}
                 isOwnItem={() => true}
+                getAnnouncement={message => message.reply?.text}
                 renderItem={message => (
                   <ChatExchange
                     message={message}

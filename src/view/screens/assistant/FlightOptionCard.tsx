@@ -33,7 +33,9 @@ export function FlightOptionCard({ flight, distinctions }: FlightOptionCardProps
     <Card accessible role="group" aria-label={summary.join(', ')} style={styles.card}>
       <View style={styles.row}>
         <View style={styles.endpoint}>
-          <AppText variant="section">{departure}</AppText>
+          <AppText variant="section" maxFontSizeMultiplier={1.5}>
+            {departure}
+          </AppText>
           <AppText variant="detail" color="tertiary">
             {flight.origin}
           </AppText>
@@ -52,7 +54,7 @@ export function FlightOptionCard({ flight, distinctions }: FlightOptionCardProps
           </AppText>
         </View>
         <View style={styles.endpoint}>
-          <AppText variant="section" align="right">
+          <AppText variant="section" align="right" maxFontSizeMultiplier={1.5}>
             {arrival}
           </AppText>
           <AppText variant="detail" color="tertiary" align="right">

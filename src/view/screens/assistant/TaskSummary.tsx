@@ -36,7 +36,7 @@ function DecisionButtons({ taskId }: { taskId: string }) {
   function getButtonProps(decision: Decision) {
     return {
       size: 'small' as const,
-      style: styles.grow,
+      style: styles.button,
       isLoading: isSubmitting && chosenDecision === decision,
       isDisabled: isSubmitting && chosenDecision !== decision,
       async onPress() {
@@ -49,7 +49,7 @@ function DecisionButtons({ taskId }: { taskId: string }) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.buttons]}>
       <Button label="Reject" variant="dangerOutline" {...getButtonProps('rejected')} />
       <Button label="Approve" {...getButtonProps('approved')} />
     </View>
@@ -98,5 +98,7 @@ const useStyles = createThemedStyles(colors => ({
   summary: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1 },
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, minWidth: '45%' },
   action: { gap: 2, padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.muted },
 }));

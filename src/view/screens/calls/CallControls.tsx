@@ -28,7 +28,7 @@ export function CallControl({ label, icon, variant, isOn, onPress }: CallControl
           onPress={onPress}
         />
       </View>
-      <AppText aria-hidden color="onHero" align="center">
+      <AppText aria-hidden maxFontSizeMultiplier={1.4} color="onHero" align="center">
         {label}
       </AppText>
     </View>

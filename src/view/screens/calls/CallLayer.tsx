@@ -1,19 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../../design-system';
 import { callDismissed, minimizedChanged, selectCall } from '../../../shared/redux/calls/callSlice';
 import { useAppDispatch, useAppSelector } from '../../../shared/redux/hooks';
 import { CallBar } from './CallBar';
 import { CallEndedScreen } from './CallEndedScreen';
 import { CallScreen } from './CallScreen';
 import { FullScreenOverlay } from './FullScreenOverlay';
+import { getCallAnnouncement } from './getCallAnnouncement';
 import { IncomingCallScreen } from './IncomingCallScreen';
 
 /** Shows the current call over `children`, or as a bar above them. No navigation state changes. */
 export function CallLayer({ children }: { children: ReactNode }) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
-  const { phase, session, outcome, isMinimized } = useAppSelector(selectCall);
+  const call = useAppSelector(selectCall);
+  const { phase, session, outcome, isMinimized } = call;
+  useAnnouncement(getCallAnnouncement(call));
 
   return (
     <View style={styles.fill}>

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, brandColors, radius, spacing } from '../../../design-system';
 
 interface StatusPillProps {
@@ -9,7 +9,6 @@ interface StatusPillProps {
 }
 
 export function StatusPill({ icon, label, text }: StatusPillProps) {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
     <>
       <View style={styles.pill}>

@@ -32,6 +32,14 @@ export function ConversationThread({ conversation, messages, nowMs }: Conversati
     return outgoingMessage && !isOutgoingStored ? [...stored, outgoingMessage] : stored;
   }, [messages.data, outgoingMessage]);
 
+  function getAnnouncement({ event, sender, staffId, text }: Message): string | undefined {
+    if (event || staffId === user.id) {
+      return undefined;
+    }
+    const names = { customer: conversation.customerName, ai: 'AI', staff: getName(staffId ?? '') };
+    return `${names[sender]}: ${text || 'Photo'}`;
+  }
+
   return (
     <ThreadLayout>
       <LoadableView loadable={messages} skeleton={<ThreadSkeleton />} hasBanner={false}>
@@ -44,6 +52,7 @@ export function ConversationThread({ conversation, messages, nowMs }: Conversati
             hasOlder={messages.hasMore}
             onLoadOlder={messages.loadMore}
             isOwnItem={message => message.staffId === user.id}
+            getAnnouncement={getAnnouncement}
             renderItem={message =>
               message.event ? (
                 <ConversationEventRow event={message.event} message={message} getName={getName} />

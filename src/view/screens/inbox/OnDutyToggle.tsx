@@ -50,7 +50,7 @@ export function OnDutyToggle() {
       label="On duty"
       caption={user.onDuty ? 'On duty' : 'Off duty'}
       isOn={user.onDuty}
-      isDisabled={isSubmitting}
+      isLoading={isSubmitting}
       onChange={submit}
     />
   );

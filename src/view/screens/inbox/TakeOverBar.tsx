@@ -5,7 +5,14 @@ import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '../../../../contracts/inbox/models';
 import { canManageConversation } from '../../../../contracts/inbox/permissions';
-import { AppText, BottomBar, Button, IconTile, spacing } from '../../../design-system';
+import {
+  AppText,
+  BottomBar,
+  Button,
+  IconTile,
+  spacing,
+  useChangeAnnouncement,
+} from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
 import { useSession } from '../../../shared/context/SessionContext';
 import { getWaitingTime } from './labels';
@@ -50,12 +57,13 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
     },
   } as const;
   const { icon, tone, title, text } = summaries[conversation.status];
+  useChangeAnnouncement(title, `${conversation.status}/${conversation.assigneeId}`);
 
   return (
     <BottomBar>
       <View style={styles.row}>
         <IconTile icon={icon} tone={tone} />
-        <View aria-live="polite" style={styles.wide}>
+        <View style={styles.wide}>
           <AppText variant="rowTitle">{title}</AppText>
           <AppText variant="detail" color="tertiary">
             {text}

@@ -7,7 +7,7 @@ import {
   MAX_NOTICE_BODY_LENGTH,
   MAX_NOTICE_TITLE_LENGTH,
 } from '../../../../contracts/notices/models';
-import { Banner, BottomBar, Button, FormScrollView, useToast } from '../../../design-system';
+import { Banner, Button, FormScrollView, useToast } from '../../../design-system';
 import { useConfirmLeave } from '../../../hooks/useConfirmLeave';
 import { useMembers } from '../../../hooks/useMembers';
 import { useRequestId } from '../../../hooks/useRequestId';
@@ -52,7 +52,16 @@ export function NewNoticeScreen() {
 
   return (
     <StackScreen title="New notice">
-      <FormScrollView>
+      <FormScrollView
+        footer={
+          <Button
+            label="Post notice"
+            isDisabled={staffCount === 0}
+            isLoading={isSubmitting}
+            onPress={() => handleSubmit(content => submit(content))()}
+          />
+        }
+      >
         {staffCount !== undefined && <RecipientsBanner staffCount={staffCount} />}
         <FormField
           control={control}
@@ -71,14 +80,6 @@ export function NewNoticeScreen() {
           multiline
         />
       </FormScrollView>
-      <BottomBar>
-        <Button
-          label="Post notice"
-          isDisabled={staffCount === 0}
-          isLoading={isSubmitting}
-          onPress={() => handleSubmit(content => submit(content))()}
-        />
-      </BottomBar>
     </StackScreen>
   );
 }

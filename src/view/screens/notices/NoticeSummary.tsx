@@ -63,6 +63,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.lg },
   content: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  progress: { flexGrow: 1, flexBasis: 100 },
 });

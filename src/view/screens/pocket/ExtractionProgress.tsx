@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, spacing, Spinner } from '../../../design-system';
+import { AppText, spacing, Spinner, useAnnouncement } from '../../../design-system';
 
 export function ExtractionProgress({ label }: { label: string }) {
+  useAnnouncement(label);
   return (
-    <View role="status" aria-live="polite" style={styles.row}>
+    <View role="status" style={styles.row}>
       <Spinner />
       <AppText variant="bodyMedium" color="secondary" style={styles.label}>
         {label}

@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconButton, spacing } from '../../../design-system';
+import { AppText, IconButton, spacing, useIsLargeText } from '../../../design-system';
 import { ThemedDateTimePicker } from '../../elements/ThemedDateTimePicker';
 
 interface DayHeaderProps {
@@ -24,6 +24,7 @@ export function DayHeader({
   children,
 }: DayHeaderProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const isLargeText = useIsLargeText();
 
   function handleChange(nextDate: string) {
     setIsPickerOpen(false);
@@ -33,7 +34,7 @@ export function DayHeader({
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View style={isLargeText ? styles.fullWidthTexts : styles.texts}>
           <AppText role="heading" variant="headline">
             {title}
           </AppText>
@@ -65,6 +66,7 @@ export function DayHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
+  fullWidthTexts: { width: '100%' },
 });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { SHOP_CHANNEL_ID } from '../../../../contracts/team/channelIds';
+import { getMessagePreview } from '../../../../contracts/team/messagePreview';
 import { AppText, BottomBar, ThreadSkeleton } from '../../../design-system';
 import { usePagedQuery } from '../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../hooks/useFormatter';
@@ -76,6 +77,11 @@ export function TeamThread({ channelId, getName, hasColleagueLeft }: TeamThreadP
               onLoadOlder={messages.loadMore}
               unreadMarkerKey={firstUnreadId}
               isOwnItem={({ outboxEntry }) => outboxEntry !== undefined}
+              getAnnouncement={({ message }) =>
+                message.authorId === user.id
+                  ? undefined
+                  : `${getName(message.authorId)}: ${message.text || getMessagePreview(message)}`
+              }
               renderItem={({ message, timeMs, outboxEntry }) => (
                 <TeamMessageBubble
                   key={message.id}

@@ -9,6 +9,7 @@ import {
   sizes,
   spacing,
   typography,
+  useAnnouncement,
 } from '../../../../design-system';
 import { formatCount } from '../../../../shared/utils/formatText';
 import { listRemainingWords } from './handwritingText';
@@ -20,6 +21,7 @@ interface DocumentEditorProps {
 }
 
 function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
     <AppText role="alert" variant="detail" color="error">
       {message}

@@ -129,6 +129,6 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.md },
   text: { ...inputTypography, lineHeight: 26 },
-  actions: { flexDirection: 'row' },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

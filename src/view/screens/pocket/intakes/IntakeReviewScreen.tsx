@@ -74,7 +74,10 @@ function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewP
         />
       }
     >
-      <FormScrollView contentContainerStyle={[styles.content, post.isSubmitting && styles.locked]}>
+      <FormScrollView
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={[styles.content, post.isSubmitting && styles.locked]}
+      >
         {unresolvedCount > 1 && (
           <SectionHeader
             title={`${unresolvedCount} not in your stock list`}
@@ -153,7 +156,7 @@ export function IntakeReviewScreen({ navigation, route }: ScreenProps<'IntakeRev
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm },
+  content: { gap: spacing.sm, paddingBottom: spacing.xl },
   /** An edit made while the request is in flight would not be posted. */
   locked: { pointerEvents: 'none' },
   bulkAction: { marginTop: 0, marginBottom: -spacing.xs },

@@ -112,7 +112,7 @@ function LineForm({
           />
         </ListGroup>
       )}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.buttons]}>
         {line && (
           <Button label="Delete line" variant="dangerOutline" onPress={() => deleteLine(line)} />
         )}
@@ -121,7 +121,7 @@ function LineForm({
           onPress={createSubmitHandler(values =>
             line ? edits.saveLine(line, values) : edits.addLine(values),
           )}
-          style={styles.column}
+          style={styles.mainButton}
         />
       </View>
     </>
@@ -154,4 +154,6 @@ export function LineSheet(props: LineSheetProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
+  buttons: { flexWrap: 'wrap' },
+  mainButton: { flexGrow: 1 },
 });

@@ -2,7 +2,13 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { MAX_QUANTITY, toQuantityMilli } from '../../../../../contracts/quantity';
-import { AppText, createThemedStyles, IconButton, radius } from '../../../../design-system';
+import {
+  AppText,
+  createThemedStyles,
+  IconButton,
+  radius,
+  useChangeAnnouncement,
+} from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 
 const STEP_MILLI = toQuantityMilli(1);
@@ -22,6 +28,7 @@ export function QuantityStepper({
 }: QuantityStepperProps) {
   const styles = useStyles();
   const { formatQuantity } = useFormatter();
+  useChangeAnnouncement(formatQuantity(quantityMilli));
   return (
     <View style={[styles.stepper, isUncertain && styles.uncertain]}>
       <IconButton
@@ -31,7 +38,7 @@ export function QuantityStepper({
         isDisabled={quantityMilli <= STEP_MILLI}
         onPress={() => onChange(quantityMilli - STEP_MILLI)}
       />
-      <AppText variant="rowTitle" align="center" aria-live="polite" style={styles.quantity}>
+      <AppText variant="rowTitle" align="center" style={styles.quantity}>
         {formatQuantity(quantityMilli)}
       </AppText>
       <IconButton

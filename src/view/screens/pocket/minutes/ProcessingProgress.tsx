@@ -4,7 +4,14 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Minutes } from '../../../../../contracts/pocket/minutes/models';
-import { Banner, Button, EmptyState, ListGroup, spacing } from '../../../../design-system';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  ListGroup,
+  spacing,
+  useAnnouncement,
+} from '../../../../design-system';
 import type { Submission } from '../../../../hooks/useSubmit';
 import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
@@ -29,6 +36,7 @@ interface StepsProps {
 }
 
 function Steps({ title, text, stepIndex, fraction, banner }: StepsProps) {
+  useAnnouncement(title);
   return (
     <StateScrollView>
       {banner}

@@ -7,6 +7,7 @@ import {
   HeroGradient,
   radius,
   spacing,
+  useAnnouncement,
 } from '../../../../design-system';
 import { useAppSelector } from '../../../../shared/redux/hooks';
 import {
@@ -56,11 +57,12 @@ export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) 
   const styles = useStyles();
   const elapsedMs = useAppSelector(selectElapsedMs);
   const isRecording = status === 'recording';
+  useAnnouncement(STATUS_LABELS[status]);
   return (
     <HeroGradient style={styles.hero}>
       <View style={styles.status}>
         <View style={[styles.dot, isRecording && styles.liveDot]} />
-        <AppText variant="label" color="onHero" aria-live="polite">
+        <AppText variant="label" color="onHero">
           {STATUS_LABELS[status]}
         </AppText>
       </View>

@@ -13,6 +13,7 @@ import {
   Button,
   Card,
   spacing,
+  useChangeAnnouncement,
 } from '../../../../design-system';
 import { useEnsurePermission } from '../../../../hooks/useEnsurePermission';
 import { selectIsInCall } from '../../../../shared/redux/calls/callSlice';
@@ -31,13 +32,14 @@ import { RecorderDisplay } from './RecorderDisplay';
 const VISIBLE_BOOKMARK_COUNT = 8;
 
 function BookmarksCard({ bookmarksMs }: { bookmarksMs: number[] }) {
+  const title =
+    bookmarksMs.length === 0
+      ? 'No actions marked yet'
+      : `${formatCount(bookmarksMs.length, 'action')} marked`;
+  useChangeAnnouncement(title);
   return (
     <Card style={styles.card}>
-      <AppText variant="rowTitle" aria-live="polite">
-        {bookmarksMs.length === 0
-          ? 'No actions marked yet'
-          : `${formatCount(bookmarksMs.length, 'action')} marked`}
-      </AppText>
+      <AppText variant="rowTitle">{title}</AppText>
       {bookmarksMs.length === 0 ? (
         <AppText variant="subtitle" color="secondary">
           Tap Mark action when someone takes on a job.
@@ -114,6 +116,6 @@ const styles = StyleSheet.create({
   },
   card: { gap: spacing.xs },
   bookmarks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

@@ -6,7 +6,7 @@ import {
   MIN_DURATION_MIN,
   type Booking,
 } from '../../../../../contracts/shop/bookings';
-import { BottomBar, Button, FormScrollView, spacing } from '../../../../design-system';
+import { Button, FormScrollView, spacing } from '../../../../design-system';
 import { DateTimeField } from '../../../elements/DateTimeField';
 import { FormField } from '../../../elements/FormField';
 import { ConflictSheet } from './ConflictSheet';
@@ -21,7 +21,12 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
 
   return (
     <>
-      <FormScrollView keyboardDismissMode="on-drag">
+      <FormScrollView
+        keyboardDismissMode="on-drag"
+        footer={
+          <Button label="Save booking" isLoading={editor.isSaving} onPress={editor.saveBooking} />
+        }
+      >
         <FormField control={control} name="customerName" label="Customer" autoCapitalize="words" />
         {START_FIELDS.map(name => (
           <Controller
@@ -78,9 +83,6 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
           />
         )}
       </FormScrollView>
-      <BottomBar>
-        <Button label="Save booking" isLoading={editor.isSaving} onPress={editor.saveBooking} />
-      </BottomBar>
       {editor.conflict && (
         <ConflictSheet
           conflict={editor.conflict}

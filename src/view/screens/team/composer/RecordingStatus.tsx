@@ -35,7 +35,7 @@ export function RecordingStatus({ recording, isHeld, onCancel }: RecordingStatus
         {isHeld && (
           <View style={styles.hint}>
             <Icon icon={ChevronLeft} size={16} color="secondary" />
-            <AppText variant="detail" color="secondary">
+            <AppText variant="detail" color="secondary" style={styles.hintText}>
               Slide to cancel
             </AppText>
           </View>
@@ -63,5 +63,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.solidDanger,
   },
   timer: { minWidth: 36 },
-  hint: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  hintText: { flexShrink: 1 },
+  hint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 }));
