@@ -1,6 +1,7 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
@@ -47,6 +48,7 @@ function PresentedSheet({
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext);
   useRegisterOpenSheet();
 
   useEffect(() => {
@@ -64,6 +66,12 @@ function PresentedSheet({
     });
     return () => subscription.remove();
   }, [onClose]);
+
+  // A sheet renders above the navigator, so it would cover the screen that a notification opens.
+  useEffect(
+    () => (hasUnsavedChanges ? undefined : navigation?.addListener('blur', onClose)),
+    [hasUnsavedChanges, navigation, onClose],
+  );
 
   function handleDismiss() {
     // onDismiss also follows an unmount, when onClose could close a sheet that has opened since.

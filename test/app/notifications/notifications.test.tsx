@@ -160,6 +160,15 @@ describe('a press', () => {
     expect(await screen.findByRole('heading', { name: 'Hannah Webb' })).toBeOnTheScreen();
   });
 
+  it('closes the sheet of the screen that it leaves', async () => {
+    const app = await launchApp();
+    await press('Settings');
+    await press(/^Appearance/);
+    await screen.findByText('Dark');
+    await applyChange(() => emitPress(app));
+    expect(screen.queryByText('Dark', { includeHiddenElements: true })).toBeNull();
+  });
+
   it("ignores another user's notification", async () => {
     const app = await launchApp();
     await applyChange(() => emitPress(app, colleague.id));

@@ -32,8 +32,8 @@ export function ConversationThread({ conversation, messages, nowMs }: Conversati
     return outgoingMessage && !isOutgoingStored ? [...stored, outgoingMessage] : stored;
   }, [messages.data, outgoingMessage]);
 
-  function getAnnouncement({ event, sender, staffId, text }: Message): string | undefined {
-    if (event || staffId === user.id) {
+  function getAnnouncement({ sender, staffId, text }: Message): string | undefined {
+    if (sender === 'system' || staffId === user.id) {
       return undefined;
     }
     const names = { customer: conversation.customerName, ai: 'AI', staff: getName(staffId ?? '') };
