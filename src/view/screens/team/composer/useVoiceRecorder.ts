@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { SECOND_MS } from '../../../../../contracts/durations';
 import {
@@ -50,6 +51,7 @@ export function useVoiceRecorder({ onSend, onKeep }: VoiceRecorderOptions) {
   const stopPlayback = useVoicePlayback().stop;
   const isInCall = useAppSelector(selectIsInCall);
   const isForeground = useAppSelector(selectIsForeground);
+  const isFocused = useIsFocused();
   const sessionRef = useRef<RecordingSession>(undefined);
   const [recording, setRecording] = useState<VoiceRecording>();
 
@@ -138,13 +140,13 @@ export function useVoiceRecorder({ onSend, onKeep }: VoiceRecorderOptions) {
     }
   }
 
-  // The cleanup runs when a call starts, when the app leaves the foreground, and on unmount.
+  // The cleanup runs when a call starts, when the screen or the app loses focus, and on unmount.
   const keepRecording = useEffectEvent(() => finish(onKeep));
   useEffect(
     () => () => {
       void keepRecording();
     },
-    [isForeground, isInCall],
+    [isFocused, isForeground, isInCall],
   );
 
   return { recording, start, send: () => finish(onSend), cancel };
