@@ -34,3 +34,10 @@ it('links to the system settings when the permission is blocked', async () => {
   await press('Enable in Settings');
   expect(device.permissions.openSettings).toHaveBeenCalled();
 });
+
+it('links to the system settings after a first refusal on Android', async () => {
+  const device = await requestCamera('undetermined');
+  device.permissions.setResponse('camera', 'undetermined');
+  await press('Continue');
+  expect(await screen.findByRole('button', { name: 'Enable in Settings' })).toBeOnTheScreen();
+});

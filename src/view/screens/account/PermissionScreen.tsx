@@ -31,9 +31,15 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   const { permissions } = useServices().device;
   const isForeground = useAppSelector(selectIsForeground);
   const [status, setStatus] = useState<PermissionStatus>();
-  const request = useSubmit(async () => setStatus(await permissions.request(permission)), {
-    isLocal: true,
-  });
+  const [isRefused, setIsRefused] = useState(false);
+  const request = useSubmit(
+    async () => {
+      const nextStatus = await permissions.request(permission);
+      setStatus(nextStatus);
+      setIsRefused(nextStatus !== 'granted');
+    },
+    { isLocal: true },
+  );
 
   // The status is read again when the user returns from the system settings.
   useEffect(() => {
@@ -49,7 +55,8 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   }, [navigation, status]);
 
   const { title, blockedTitle, text } = EXPLANATIONS[permission];
-  const isBlocked = status === 'blocked';
+  // Android's status stays `undetermined` after a first refusal.
+  const isBlocked = status === 'blocked' || isRefused;
   return (
     <Screen>
       <StateScrollView>
