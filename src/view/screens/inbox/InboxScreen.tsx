@@ -1,6 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup, SearchField, spacing, type EmptyStateProps } from '../../../design-system';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ChipGroup,
+  SearchField,
+  spacing,
+  useIsLargeText,
+  type EmptyStateProps,
+} from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useMembers } from '../../../hooks/useMembers';
 import { useNow } from '../../../hooks/useNow';
@@ -47,12 +53,18 @@ export function InboxScreen() {
   const waitingCount = useWaitingCount();
   const { getName } = useMembers();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const isLargeText = useIsLargeText();
 
   return (
     <TabScreen title="Inbox" actions={<OnDutyToggle />}>
-      <DeletionBanner />
-      <OfflineBanner loadable={conversations} />
-      <NotificationPrompt />
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={[styles.banners, isLargeText && styles.largeBanners]}
+      >
+        <DeletionBanner />
+        <OfflineBanner loadable={conversations} />
+        <NotificationPrompt />
+      </ScrollView>
       <View style={styles.controls}>
         <SearchField
           placeholder="Search customers"
@@ -95,6 +107,9 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
+  banners: { flexGrow: 0, flexShrink: 0 },
+  // Without a limit, large banners would leave no height for the list.
+  largeBanners: { maxHeight: '25%' },
   controls: { gap: spacing.sm, paddingBottom: spacing.sm },
   search: { marginHorizontal: spacing.screen },
 });
