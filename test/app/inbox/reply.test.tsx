@@ -4,7 +4,7 @@ import { getFaqsPath } from '../../../contracts/inbox/models';
 import { FileTransferError } from '../../../src/services/device/files';
 import { ASSIGNED_TO_STAFF, openConversation } from '../../support/app/inbox';
 import { business } from '../../support/app/members';
-import { applyChange, enterText, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, enterText, press, sendText, type TestApp } from '../../support/app/testApp';
 
 const uploadTarget = { url: 'https://media.example/upload', headers: {} };
 const photo = {
@@ -15,11 +15,6 @@ const photo = {
   width: 2048,
   height: 1536,
 };
-
-async function sendText(text: string) {
-  await enterText('Message', text);
-  await press('Send');
-}
 
 async function attachPhoto({ backend, device }: TestApp, image = photo) {
   backend.handleAction('createAttachmentUpload', () => uploadTarget);

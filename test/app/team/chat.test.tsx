@@ -17,10 +17,9 @@ import {
   launchInShopChat,
   listStoredMessages,
   openShopChat,
-  sendText,
   SHOP_MESSAGES_PATH,
 } from '../../support/app/team';
-import { applyChange, enterText, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, enterText, press, sendText, type TestApp } from '../../support/app/testApp';
 import { createChannel, createTextMessage } from '../../support/teamMessages';
 
 const MARKERS_PATH = getReadMarkersPath(staff.id);

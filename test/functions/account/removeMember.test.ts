@@ -4,7 +4,8 @@ import {
   sendCustomerMessage,
   startAssignedConversation,
 } from '../../support/backend/inbox';
-import { createTestShop, type TestMember, type TestShop } from '../../support/backend/testShop';
+import { removeMember } from '../../support/backend/removeMember';
+import { createTestShop, type TestShop } from '../../support/backend/testShop';
 
 let shop: TestShop;
 
@@ -12,13 +13,8 @@ beforeEach(async () => {
   shop = await createTestShop();
 });
 
-async function removeMember(member: TestMember) {
-  await shop.callPlatformOrThrow('member.remove', { memberId: member.id });
-  await shop.runDueJobs();
-}
-
 it("refuses the member's next action", async () => {
-  await removeMember(shop.staff);
+  await removeMember(shop, shop.staff);
 
   await expectRefusal(shop.callAction(shop.staff, 'setOnDuty', { onDuty: true }), {
     code: 'not_member',
@@ -26,7 +22,7 @@ it("refuses the member's next action", async () => {
 });
 
 it('deletes the Auth user', async () => {
-  await removeMember(shop.staff);
+  await removeMember(shop, shop.staff);
 
   await expect(shop.context.auth.getUser(shop.staff.id)).rejects.toMatchObject({
     code: 'auth/user-not-found',
@@ -38,7 +34,7 @@ it("unregisters the member's push tokens", async () => {
   await shop.callAction(shop.staff, 'registerPushToken', { token, platform: 'ios' });
   await shop.runDueJobs();
 
-  await removeMember(shop.staff);
+  await removeMember(shop, shop.staff);
 
   expect(shop.pushGateway.registrationsByToken.size).toBe(0);
 });
@@ -46,7 +42,7 @@ it("unregisters the member's push tokens", async () => {
 it("returns the member's conversations to the team", async () => {
   await startAssignedConversation(shop, shop.staff);
 
-  await removeMember(shop.staff);
+  await removeMember(shop, shop.staff);
 
   expect(await readConversation(shop)).toMatchObject({ status: 'needs_person', assigneeId: null });
 });
@@ -56,7 +52,7 @@ it('deletes the notifications, which a later membership with that id could read'
   await sendCustomerMessage(shop);
   await shop.runDueJobs();
 
-  await removeMember(shop.staff);
+  await removeMember(shop, shop.staff);
 
   expect(await shop.listNotifications(shop.staff)).toEqual([]);
 });
@@ -64,5 +60,5 @@ it('deletes the notifications, which a later membership with that id could read'
 it('ignores a member of another business', async () => {
   const otherShop = await createTestShop();
 
-  await otherShop.expectNoWrites(() => removeMember(otherShop.staff));
+  await otherShop.expectNoWrites(() => removeMember(shop, otherShop.staff));
 });

@@ -5,6 +5,7 @@ import { requireData } from '../../../functions/src/database/documents';
 import { getNotices } from '../../../functions/src/notices/collections';
 import type { TillNotice } from '../../../functions/src/notices/listTillNotices';
 import { expectRefusal } from '../../support/backend/expectRefusal';
+import { removeMember } from '../../support/backend/removeMember';
 import { createTestShop, type TestMember, type TestShop } from '../../support/backend/testShop';
 
 const noticeId = 'card-reader';
@@ -43,11 +44,6 @@ async function listTillNotices() {
 
 function changeRole({ id, ...member }: TestMember, role: Role) {
   return shop.callPlatformOrThrow('member.upsert', { memberId: id, ...member, role });
-}
-
-async function removeMember(member: TestMember) {
-  await shop.callPlatformOrThrow('member.remove', { memberId: member.id });
-  await shop.runDueJobs();
 }
 
 describe('createNotice', () => {
@@ -175,14 +171,14 @@ describe('a posted notice', () => {
 
   it('stops counting the acknowledgement of a member who leaves', async () => {
     await acknowledgeNotice(shop.staff);
-    await removeMember(shop.staff);
+    await removeMember(shop, shop.staff);
 
     expect(await listTillNotices()).toMatchObject([{ acknowledgedCount: 0, recipientCount: 2 }]);
   });
 
   it('completes when its last outstanding recipient leaves', async () => {
     await acknowledgeNotice(shop.staff, shop.secondStaff);
-    await removeMember(shop.thirdStaff);
+    await removeMember(shop, shop.thirdStaff);
 
     expect((await readNotice()).state).toBe('completed');
   });

@@ -1,7 +1,7 @@
 import { SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { getTeamMessagesPath, type TeamMessage } from '../../../contracts/team/models';
 import { business, staff } from './members';
-import { createTestApp, enterText, press, type TestApp } from './testApp';
+import { createTestApp, press, type TestApp } from './testApp';
 
 export const SHOP_MESSAGES_PATH = getTeamMessagesPath(business.id, SHOP_CHANNEL_ID);
 
@@ -27,11 +27,6 @@ export async function launchInShopChat(...messages: TeamMessage[]): Promise<Test
   await app.launchAs(staff);
   await openShopChat();
   return app;
-}
-
-export async function sendText(text: string): Promise<void> {
-  await enterText('Message', text);
-  await press('Send');
 }
 
 export async function attachFile(): Promise<void> {

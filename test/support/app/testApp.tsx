@@ -76,6 +76,12 @@ export async function enterText(label: string, text: string): Promise<void> {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Types `text` into a thread's composer and presses Send. */
+export async function sendText(text: string): Promise<void> {
+  await enterText('Message', text);
+  await press('Send');
+}
+
 /** Applies a change from outside the app, such as a server write, and lets the app react to it. */
 export function applyChange(change: () => unknown): Promise<void> {
   return act(async () => {

@@ -23,17 +23,17 @@ export function runInPhases(
     return isWatching && phases.includes(phase) ? session : null;
   }
 
-  function restart() {
+  function restartTask() {
     stop?.();
     const session = selectSessionInPhases(store.getState());
     stop = session ? start(session) : undefined;
   }
 
-  const stopWatching = watchState(store, state => selectSessionInPhases(state)?.id, restart);
-  restart();
+  const stopWatching = watchState(store, state => selectSessionInPhases(state)?.id, restartTask);
+  restartTask();
   return () => {
     isWatching = false;
     stopWatching();
-    restart();
+    restartTask();
   };
 }

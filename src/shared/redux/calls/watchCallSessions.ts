@@ -84,7 +84,7 @@ export function watchCallSessions(context: SessionContext, peerId: string): Unsu
     }
   }
 
-  function synchronize() {
+  function synchronizeCall() {
     updateCurrentCall();
     ringOldestCall();
     applyPendingPress();
@@ -94,10 +94,10 @@ export function watchCallSessions(context: SessionContext, peerId: string): Unsu
     backend.watchQuery(getRecentCallsSource(businessId, userId), {
       onValue(value) {
         sessions = value;
-        synchronize();
+        synchronizeCall();
       },
     }),
-    store.dispatch(addListener({ actionCreator: sessionUpdated, effect: synchronize })),
+    store.dispatch(addListener({ actionCreator: sessionUpdated, effect: synchronizeCall })),
     store.dispatch(
       addListener({ matcher: isAnyOf(callEnded, callDismissed), effect: ringOldestCall }),
     ),

@@ -36,7 +36,7 @@ export const watchNotifications: SessionTask = ({ backend, device, store, userId
   /** Newest first. Undefined until the first snapshot after a sign-in. */
   let handledIds: string[] | undefined;
 
-  function display({ id, title, body, target, isSilent }: UserNotification) {
+  function showNotification({ id, title, body, target, isSilent }: UserNotification) {
     const data = createNotificationData(userId, target);
     device.notifier
       .display({ id, title, body, data, isSilent })
@@ -52,7 +52,7 @@ export const watchNotifications: SessionTask = ({ backend, device, store, userId
     void writeJson(device.storage, storageKey, handledIds);
 
     const displayable = unhandled.filter(item => isDisplayable(item, store.getState()));
-    limitBacklog(displayable, backend.getServerTimeMs()).reverse().forEach(display);
+    limitBacklog(displayable, backend.getServerTimeMs()).reverse().forEach(showNotification);
   }
 
   let isStopped = false;

@@ -7,7 +7,7 @@ import type { SessionTask } from './sessionTask';
 export const registerPushToken: SessionTask = ({ backend, device, store }) => {
   let isRegistered = false;
 
-  async function register() {
+  async function registerToken() {
     if (isRegistered) {
       return;
     }
@@ -20,6 +20,6 @@ export const registerPushToken: SessionTask = ({ backend, device, store }) => {
       );
   }
 
-  void register();
-  return watchState(store, selectResumeCount, register);
+  void registerToken();
+  return watchState(store, selectResumeCount, registerToken);
 };

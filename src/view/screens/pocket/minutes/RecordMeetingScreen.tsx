@@ -38,7 +38,7 @@ export function RecordMeetingScreen({ navigation }: ScreenProps<'RecordMeeting'>
     }
   }, [activeId, meetingId, navigation, showToast, status]);
 
-  async function discard({ id }: LocalMeeting) {
+  async function confirmDiscard({ id }: LocalMeeting) {
     const isConfirmed = await confirm({
       title: 'Discard this recording?',
       text: "The audio is deleted and can't be brought back.",
@@ -57,7 +57,11 @@ export function RecordMeetingScreen({ navigation }: ScreenProps<'RecordMeeting'>
       title={meeting.title}
       subtitle={`Started at ${formatTime(meeting.startedAtMs)}`}
       actions={
-        <IconButton icon={Trash} label="Discard recording" onPress={() => discard(meeting)} />
+        <IconButton
+          icon={Trash}
+          label="Discard recording"
+          onPress={() => confirmDiscard(meeting)}
+        />
       }
     >
       <RecorderPanel meeting={meeting} />

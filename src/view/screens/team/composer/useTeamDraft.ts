@@ -55,7 +55,10 @@ export function useTeamDraft(channelId: string) {
     }
   }
 
-  async function queue(text: string, attachment: DraftAttachment | undefined): Promise<void> {
+  async function queueContent(
+    text: string,
+    attachment: DraftAttachment | undefined,
+  ): Promise<void> {
     if (attachment) {
       await keepAttachment(attachment);
     }
@@ -66,7 +69,7 @@ export function useTeamDraft(channelId: string) {
   const send = useSubmit(
     async () => {
       const { text = '', attachment } = draft ?? {};
-      await queue(text, attachment);
+      await queueContent(text, attachment);
       // Whatever has been typed meanwhile stays.
       updateDraft(current => {
         const currentText = current?.text ?? '';
@@ -103,7 +106,7 @@ export function useTeamDraft(channelId: string) {
   async function sendFile(file: LocalFile, details: AttachmentDetails): Promise<void> {
     const attachment = createAttachment(file, details);
     try {
-      await queue('', attachment);
+      await queueContent('', attachment);
     } catch (error) {
       replaceAttachment(attachment);
       throw error;
