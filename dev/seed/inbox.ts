@@ -53,6 +53,10 @@ async function seedConversation(shop: Shop, conversation: SeedConversation): Pro
       clock.setTimeMs(getTimeMs(entry));
       applyEntry(shop, thread, entry);
     }
+    const lastCustomerEntry = conversation.entries.findLast(entry => entry.sender === 'customer');
+    if (thread.conversation.status === 'needs_person' && lastCustomerEntry?.sender === 'customer') {
+      thread.conversation.lastMessagePreview = lastCustomerEntry.text;
+    }
     thread.conversation.unreadCount = conversation.unreadCount;
     thread.save();
   });

@@ -33,6 +33,7 @@ export function GroupedList<Item extends { id: string }>({
   return (
     <FlashList
       CellRendererComponent={ListCell}
+      tabIndex={0}
       {...listProps}
       data={items}
       keyExtractor={item => item.id}
