@@ -1,4 +1,4 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { copyWithStructuralSharing, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { ActionInput, ActionName } from '../../../contracts/actions';
 import type { ErrorDetails } from '../../../contracts/errors';
 import type { Observer, QuerySource } from '../../services/backend/backend';
@@ -61,7 +61,7 @@ export const serverApi = createApi({
       }),
       async onCacheEntryAdded(
         request,
-        { extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData },
+        { extra, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
       ) {
         // cacheDataLoaded rejects if the entry is removed before the mirror has been read.
         if (!(await cacheDataLoaded.catch(() => undefined))) {
@@ -76,8 +76,17 @@ export const serverApi = createApi({
         const observer: Observer<unknown> = {
           onValue(value) {
             clearTimeout(timeout);
-            const entry = recordValue(request, extra, value);
-            updateCachedData(() => ({ ...entry, isLive: true }));
+            const { updatedAtMs } = recordValue(request, extra, value);
+            const cachedValue = getCacheEntry().data?.value;
+            // A value that only confirms the mirror keeps its identity, so that nothing renders again.
+            const isUnchanged = copyWithStructuralSharing(cachedValue, value) === cachedValue;
+            updateCachedData(result => {
+              Object.assign(
+                result,
+                { updatedAtMs, isLive: true, error: undefined },
+                !isUnchanged && { value },
+              );
+            });
           },
           onError(error) {
             clearTimeout(timeout);

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Business, User } from '../../../../contracts/account/models';
 import type { ErrorDetails } from '../../../../contracts/errors';
 
@@ -31,7 +32,12 @@ export const sessionSlice = createSlice({
     }),
     sessionUpdated(state, action: PayloadAction<Partial<Session>>) {
       if (state.current) {
-        Object.assign(state.current, action.payload);
+        // An unchanged user or business keeps its identity, because every screen reads them.
+        const session = current(state.current);
+        const next = copyWithStructuralSharing(session, { ...session, ...action.payload });
+        if (next !== session) {
+          state.current = next;
+        }
       }
     },
   },

@@ -12,6 +12,7 @@ import type { ConversationEvent, Message } from '../../../../contracts/inbox/mod
 import { AppText, spacing, type BadgeProps } from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ThreadEvent } from '../../elements/messages';
+import { memoizeRow } from '../../elements/memoizeRow';
 
 const EVENT_DISPLAY: Record<ConversationEvent, (name: string) => BadgeProps> = {
   person_requested: () => ({ label: 'Asked for a person', tone: 'warning', icon: Hand }),
@@ -33,7 +34,11 @@ interface ConversationEventRowProps {
   getName(userId: string): string;
 }
 
-export function ConversationEventRow({ event, message, getName }: ConversationEventRowProps) {
+export const ConversationEventRow = memoizeRow(function ConversationEventRowContent({
+  event,
+  message,
+  getName,
+}: ConversationEventRowProps) {
   const { formatTime } = useFormatter();
   const { label, ...badgeProps } = EVENT_DISPLAY[event](getName(message.staffId ?? ''));
   return (
@@ -46,7 +51,7 @@ export function ConversationEventRow({ event, message, getName }: ConversationEv
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },

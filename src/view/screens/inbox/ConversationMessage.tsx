@@ -5,6 +5,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useSession } from '../../../shared/context/SessionContext';
 import type { StoredMedia } from '../../../shared/redux/media/mediaCache';
 import { MessageBubble, StoredPhoto, type MessageBubbleProps } from '../../elements/messages';
+import { memoizeRow } from '../../elements/memoizeRow';
 
 /** A message does not record the size or the type of its photo. Decoders detect the type. */
 function getPhotoMedia({ conversationId, id: messageId }: Message, key: string): StoredMedia {
@@ -23,7 +24,7 @@ function getVariant({ sender, staffId }: Message, userId: string): MessageBubble
   return sender === 'ai' ? 'ai' : 'incoming';
 }
 
-export function ConversationMessage({
+export const ConversationMessage = memoizeRow(function ConversationMessageContent({
   message,
   getName,
 }: {
@@ -54,4 +55,4 @@ export function ConversationMessage({
       ) : null}
     </MessageBubble>
   );
-}
+});

@@ -6,22 +6,28 @@ import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '../../../../contracts/inbox/models';
 import { Avatar, Badge, spacing, type BadgeProps } from '../../../design-system';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useSession } from '../../../shared/context/SessionContext';
 import { getFirstName } from '../../../shared/utils/formatText';
 import { ChatRow } from '../../elements/ChatRow';
-import { CHANNEL_DISPLAY, getWaitingTime } from './labels';
+import { memoizeRow } from '../../elements/memoizeRow';
+import { CHANNEL_DISPLAY } from './labels';
 
 interface ConversationRowProps {
   conversation: Conversation;
   getName(userId: string): string;
-  nowMs: number;
+  timeLabel: string;
+  /** Set while the customer waits for a person. */
+  waitingTime?: string;
 }
 
-export function ConversationRow({ conversation, getName, nowMs }: ConversationRowProps) {
+export const ConversationRow = memoizeRow(function ConversationRowContent({
+  conversation,
+  getName,
+  timeLabel,
+  waitingTime,
+}: ConversationRowProps) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const { formatRecentTime } = useFormatter();
   const { id, assigneeId, customerName, lastMessagePreview, lastMessageStaffId } = conversation;
   const channel = CHANNEL_DISPLAY[conversation.channel];
   const getShortName = (userId: string) =>
@@ -30,7 +36,7 @@ export function ConversationRow({ conversation, getName, nowMs }: ConversationRo
   const badges: Record<Conversation['status'], BadgeProps> = {
     ai: { label: 'AI', tone: 'ai', icon: Sparkles },
     needs_person: {
-      label: `Needs person · ${getWaitingTime(conversation, nowMs)}`,
+      label: `Needs person · ${waitingTime}`,
       tone: 'warning',
       icon: Hand,
     },
@@ -55,13 +61,13 @@ export function ConversationRow({ conversation, getName, nowMs }: ConversationRo
           ? `${getShortName(lastMessageStaffId)}: ${lastMessagePreview}`
           : lastMessagePreview
       }
-      timeLabel={formatRecentTime(conversation.lastMessageAt)}
+      timeLabel={timeLabel}
       unreadCount={conversation.unreadCount}
       onPress={() => navigation.navigate('Conversation', { conversationId: id })}
     >
       <Badge {...badges[conversation.status]} style={styles.badge} />
     </ChatRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: spacing.xs } });

@@ -8,6 +8,7 @@ import {
   type EmptyStateProps,
 } from '../../../design-system';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useFormatter } from '../../../hooks/useFormatter';
 import { useMembers } from '../../../hooks/useMembers';
 import { useNow } from '../../../hooks/useNow';
 import { GroupedList } from '../../elements/GroupedList';
@@ -16,7 +17,7 @@ import { OfflineBanner } from '../../elements/OfflineBanner';
 import { TabScreen } from '../../elements/TabScreen';
 import { DeletionBanner } from '../account/DeletionBanner';
 import { ConversationRow } from './ConversationRow';
-import { CLOCK_INTERVAL_MS } from './labels';
+import { CLOCK_INTERVAL_MS, getWaitingTime } from './labels';
 import { NotificationPrompt } from './NotificationPrompt';
 import { OnDutyToggle } from './OnDutyToggle';
 import { useConversations, type InboxFilter } from './useConversations';
@@ -52,6 +53,7 @@ export function InboxScreen() {
   const conversations = useConversations(filter, activeSearch);
   const waitingCount = useWaitingCount();
   const { getName } = useMembers();
+  const { formatRecentTime } = useFormatter();
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const isLargeText = useIsLargeText();
 
@@ -97,7 +99,16 @@ export function InboxScreen() {
             hasMore={conversations.hasMore}
             onLoadMore={conversations.loadMore}
             renderRow={conversation => (
-              <ConversationRow conversation={conversation} getName={getName} nowMs={nowMs} />
+              <ConversationRow
+                conversation={conversation}
+                getName={getName}
+                timeLabel={formatRecentTime(conversation.lastMessageAt)}
+                waitingTime={
+                  conversation.status === 'needs_person'
+                    ? getWaitingTime(conversation, nowMs)
+                    : undefined
+                }
+              />
             )}
           />
         )}

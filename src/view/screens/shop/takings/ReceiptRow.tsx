@@ -3,9 +3,10 @@ import type { Receipt } from '../../../../../contracts/shop/takings';
 import { AppText, IconTile, ListRow } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { formatCount } from '../../../../shared/utils/formatText';
+import { memoizeRow } from '../../../elements/memoizeRow';
 import { getReceiptAppearance } from './paymentTypes';
 
-export function ReceiptRow({ receipt }: { receipt: Receipt }) {
+export const ReceiptRow = memoizeRow(function ReceiptRowContent({ receipt }: { receipt: Receipt }) {
   const navigation = useNavigation();
   const { formatMoney, formatTime } = useFormatter();
   const { id, date, number, totalMinor, currency, createdAt, lines } = receipt;
@@ -24,4 +25,4 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
       onPress={() => navigation.navigate('Receipt', { receiptId: id, date })}
     />
   );
-}
+});

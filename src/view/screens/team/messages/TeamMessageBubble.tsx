@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { ErrorDetails } from '../../../../../contracts/errors';
 import { ProgressBar, useConfirm } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -8,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
 import { selectUploadProgress } from '../../../../shared/redux/team/outboxSlice';
 import { discardMessage, queueMessage } from '../../../../shared/redux/team/outboxThunks';
 import { getTeamMedia } from '../../../../shared/redux/team/teamMedia';
+import { memoizeRow } from '../../../elements/memoizeRow';
 import { MessageBubble, StoredPhoto } from '../../../elements/messages';
 import type { ThreadItem } from '../threadItems';
 import { FileAttachment } from './FileAttachment';
@@ -24,7 +24,7 @@ interface TeamMessageBubbleProps extends ThreadItem {
   authorName?: string;
 }
 
-export const TeamMessageBubble = memo(function TeamMessageBubbleContent({
+export const TeamMessageBubble = memoizeRow(function TeamMessageBubbleContent({
   message,
   timeMs,
   outboxEntry,
