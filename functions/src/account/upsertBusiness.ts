@@ -3,6 +3,8 @@ import { idSchema } from '../../../contracts/ids';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getBusinessRef } from './collections';
 
+const CURRENCY_MESSAGE = 'Expected an ISO 4217 code such as "GBP"';
+
 /** Returns false if `construct` throws, as an Intl constructor does for an unknown identifier. */
 function isAcceptedByIntl(construct: () => unknown): boolean {
   try {
@@ -26,11 +28,9 @@ export const upsertBusinessRoute = definePlatformRoute({
       ),
     currency: z
       .string()
+      .length(3, { abort: true, error: CURRENCY_MESSAGE })
       .toUpperCase()
-      .refine(
-        currency => Intl.supportedValuesOf('currency').includes(currency),
-        'Expected an ISO 4217 code such as "GBP"',
-      ),
+      .refine(currency => Intl.supportedValuesOf('currency').includes(currency), CURRENCY_MESSAGE),
     locale: z
       .string()
       .max(35)

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { radius, sizes } from '../tokens';
+import { radius, sizes, spacing } from '../tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -41,7 +41,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     minHeight: 36,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
