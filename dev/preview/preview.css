@@ -36,3 +36,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* On a phone an icon does not shrink. */
+svg {
+  flex-shrink: 0;
+}
