@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { User } from '../../../contracts/account/models';
 import { App } from '../../../src/App';
 import { serverApi } from '../../../src/shared/redux/serverApi';
@@ -8,6 +8,9 @@ import { startApp } from '../../../src/startApp';
 import { createFakeBackend } from './backend';
 import { createFakeDevice } from './device';
 import { business, colleague, manager, owner, staff } from './members';
+
+// A first render also loads the screen's modules, which can exceed the default of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
 
 let quitRunningApp: (() => Promise<void>) | undefined;
 
