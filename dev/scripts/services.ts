@@ -4,6 +4,7 @@ import { PLATFORM_API_URL, PROJECT_ID, SIMULATOR_URL } from '../environment';
 import { DEV_FUNCTIONS } from './devFunctions';
 
 const START_TIMEOUT_MS = 180_000;
+const STOP_TIMEOUT_MS = 4000;
 
 /** The environment of every local process. */
 const LOCAL_ENVIRONMENT = {
@@ -50,7 +51,12 @@ export async function runServices(
   options: Parameters<typeof concurrently>[1],
 ): Promise<void> {
   const commands = services.map(service => ({ ...service, env: LOCAL_ENVIRONMENT }));
-  await concurrently(commands, { prefixColors: ['auto'], ...options }).result.catch(() => {
+  const run = concurrently(commands, { prefixColors: ['auto'], ...options });
+  // The Firebase CLI can stall in its clean shutdown, and the emulators hold nothing to save.
+  process.once('SIGINT', () => {
+    setTimeout(() => run.commands.forEach(command => command.kill('SIGKILL')), STOP_TIMEOUT_MS);
+  });
+  await run.result.catch(() => {
     throw new Error('A command failed. Its output is above.');
   });
 }
