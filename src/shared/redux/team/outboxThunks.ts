@@ -9,7 +9,7 @@ import {
   selectOutboxEntries,
   type OutboxEntry,
 } from './outboxSlice';
-import { deleteOutboxEntry, writeOutboxEntry } from './outboxStorage';
+import { deleteOutboxEntry, readOutboxEntries, writeOutboxEntry } from './outboxStorage';
 import { getTeamMedia } from './teamMedia';
 
 /**
@@ -18,7 +18,11 @@ import { getTeamMedia } from './teamMedia';
  */
 export function queueMessage(message: NewTeamMessage): AppThunk {
   return async (dispatch, getState, { backend, device }) => {
-    const queuedAtMs = selectOutboxEntries(getState()).reduce(
+    // Until the stored entries are restored, the state does not know where the outbox ends.
+    const entries = getState().outbox.isRestored
+      ? selectOutboxEntries(getState())
+      : await readOutboxEntries(device.storage, message.authorId);
+    const queuedAtMs = entries.reduce(
       (timeMs, entry) => Math.max(timeMs, entry.queuedAtMs + 1),
       backend.getServerTimeMs(),
     );
