@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GroupedRow, spacing, Spinner } from '../../design-system';
 import { selectIsOnline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
-import { useContentBottomInset } from './StateScrollView';
+import { useContentBottomInset } from '../../hooks/useContentBottomInset';
 import { ListCell } from './ListCell';
 
 interface GroupedListProps<Item> extends Pick<

@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../shared/errors/getErrorMessage';
 import { selectIsOnline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { OfflineBanner } from './OfflineBanner';
-import { StateScrollView } from './StateScrollView';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface LoadableViewProps<Value> {
   loadable: Loadable<Value>;
@@ -72,7 +72,7 @@ export function LoadableView<Value>({
     <>
       {hasBanner && <OfflineBanner loadable={loadable} />}
       {state ? (
-        <StateScrollView>{state}</StateScrollView>
+        <ScreenScrollView>{state}</ScreenScrollView>
       ) : (
         data !== undefined && data !== null && children(data)
       )}

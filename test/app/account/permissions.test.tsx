@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import type { PermissionStatus } from '../../../src/services/device/permissions';
 import { ASSIGNED_TO_STAFF, openConversation } from '../../support/app/inbox';
-import { press } from '../../support/app/testApp';
+import { pressControl } from '../../support/app/testApp';
 
 async function requestCamera(status: PermissionStatus) {
   const { device } = await openConversation(ASSIGNED_TO_STAFF);
   device.permissions.setStatus('camera', status);
-  await press('Attach');
-  await press('Take a photo');
+  await pressControl('Attach');
+  await pressControl('Take a photo');
   return device;
 }
 
@@ -19,25 +19,25 @@ it('explains the camera before the system prompt', async () => {
 
 it('opens the camera once the permission is granted', async () => {
   const device = await requestCamera('undetermined');
-  await press('Continue');
+  await pressControl('Continue');
   expect(device.imagePicker.pickImage).toHaveBeenCalledWith('camera');
 });
 
 it('leaves the camera closed after "Not now"', async () => {
   const device = await requestCamera('undetermined');
-  await press('Not now');
+  await pressControl('Not now');
   expect(device.imagePicker.pickImage).not.toHaveBeenCalled();
 });
 
 it('links to the system settings when the permission is blocked', async () => {
   const device = await requestCamera('blocked');
-  await press('Enable in Settings');
+  await pressControl('Enable in Settings');
   expect(device.permissions.openSettings).toHaveBeenCalled();
 });
 
 it('links to the system settings after a first refusal on Android', async () => {
   const device = await requestCamera('undetermined');
   device.permissions.setResponse('camera', 'undetermined');
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByRole('button', { name: 'Enable in Settings' })).toBeOnTheScreen();
 });

@@ -14,20 +14,20 @@ import {
   applyChange,
   createTestApp,
   enterText,
-  press,
+  pressControl,
   type TestApp,
 } from '../../support/app/testApp';
 
 async function launchWithDraft(): Promise<TestApp> {
   const app = await openConversation(ASSIGNED_TO_STAFF);
   await enterText('Message', 'Half a sentence');
-  await press('Back');
+  await pressControl('Back');
   return app;
 }
 
 it('signs out a removed member at once', async () => {
   const app = createTestApp();
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await applyChange(() => app.backend.removeDocument(getUserPath(staff.id)));
   expect(await screen.findByText('This app needs a business account')).toBeOnTheScreen();
 });
@@ -35,13 +35,13 @@ it('signs out a removed member at once', async () => {
 it('stays signed in when it launches offline', async () => {
   const app = createTestApp();
   await app.setOnline(false);
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
 });
 
 it('clears the mirror when the role changes', async () => {
   const app = createTestApp();
-  await app.launchAs(manager);
+  await app.launchAppAs(manager);
   const mirrorKey = `${getUserDirectory(manager.id)}/mirror/takings`;
   await app.device.storage.setItem(mirrorKey, '{}');
   await applyChange(() =>
@@ -52,7 +52,7 @@ it('clears the mirror when the role changes', async () => {
 
 it('loads the open list again after the role changes', async () => {
   const app = createTestApp();
-  await app.launchAs(manager);
+  await app.launchAppAs(manager);
   await applyChange(() =>
     app.backend.putDocuments('users', { ...manager, role: 'staff' } as typeof manager),
   );
@@ -62,8 +62,8 @@ it('loads the open list again after the role changes', async () => {
 
 it('names unsent drafts before sign-out', async () => {
   await launchWithDraft();
-  await press('Settings');
-  await press('Sign out');
+  await pressControl('Settings');
+  await pressControl('Sign out');
   expect(await screen.findByText(/haven't sent from this phone: 1 draft/)).toBeOnTheScreen();
 });
 
@@ -93,6 +93,6 @@ it('keeps drafts for the same user when the sign-in expires', async () => {
   const { backend } = await launchWithDraft();
   await applyChange(() => backend.auth.setUserId(null));
   await submitSignIn(getEmail(staff.id));
-  await press(/Hannah Webb/);
+  await pressControl(/Hannah Webb/);
   expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
   applyChange,
   createTestApp,
   enterText,
-  press,
+  pressControl,
   type TestApp,
 } from '../../support/app/testApp';
 
@@ -15,22 +15,22 @@ const requestedAtMs = Date.parse('2027-01-12T09:00:00Z');
 
 async function openSettings(user: User): Promise<TestApp> {
   const app = createTestApp();
-  await app.launchAs(user);
-  await press('Settings');
+  await app.launchAppAs(user);
+  await pressControl('Settings');
   return app;
 }
 
 describe('profile', () => {
   async function editName(displayName: string): Promise<TestApp> {
     const app = await openSettings(staff);
-    await press('Profile');
+    await pressControl('Profile');
     await enterText('Name', displayName);
     return app;
   }
 
   it('saves a trimmed name', async () => {
     const { backend } = await editName(' Benjamin Okafor ');
-    await press('Save');
+    await pressControl('Save');
     expect(await backend.getDocument(getUserSource(staff.id))).toMatchObject({
       displayName: 'Benjamin Okafor',
     });
@@ -38,13 +38,13 @@ describe('profile', () => {
 
   it('refuses a blank name', async () => {
     await editName('  ');
-    await press('Save');
+    await pressControl('Save');
     expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   });
 
   it('asks before it discards an edit', async () => {
     await editName('Benjamin');
-    await press('Back');
+    await pressControl('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
@@ -52,8 +52,8 @@ describe('profile', () => {
 describe('preferences', () => {
   it('stores a disabled kind of notification', async () => {
     const { backend } = await openSettings(staff);
-    await press(/^Notifications/);
-    await press('Team messages', 'switch');
+    await pressControl(/^Notifications/);
+    await pressControl('Team messages', 'switch');
     expect(await backend.getDocument(getUserSource(staff.id))).toMatchObject({
       notificationPreferences: { team_message: false },
     });
@@ -61,10 +61,10 @@ describe('preferences', () => {
 
   it('restores the appearance after a restart', async () => {
     const app = await openSettings(staff);
-    await press(/^Appearance/);
-    await press('Dark');
-    await app.launch();
-    await press('Settings');
+    await pressControl(/^Appearance/);
+    await pressControl('Dark');
+    await app.launchApp();
+    await pressControl('Settings');
     expect(await screen.findByText('Dark')).toBeOnTheScreen();
   });
 });
@@ -72,9 +72,9 @@ describe('preferences', () => {
 describe('deletion', () => {
   async function submitDeletion(password: string): Promise<TestApp> {
     const app = await openSettings(staff);
-    await press('Delete account');
+    await pressControl('Delete account');
     await enterText('Your password', password);
-    await press('Delete my account');
+    await pressControl('Delete my account');
     return app;
   }
 
@@ -96,12 +96,12 @@ describe('deletion', () => {
 
   it('tells the only owner that the business goes too', async () => {
     await openSettings(owner);
-    await press('Delete account');
+    await pressControl('Delete account');
     expect(await screen.findByText(/only owner, so Harbour Lane Cafe goes too/)).toBeOnTheScreen();
   });
 
   it('shows a banner with the end date at sign-in', async () => {
-    await createTestApp().launchAs({ ...staff, deletionRequestedAt: requestedAtMs });
+    await createTestApp().launchAppAs({ ...staff, deletionRequestedAt: requestedAtMs });
     expect(
       await screen.findByText('Your account will be deleted on 26 January.'),
     ).toBeOnTheScreen();

@@ -3,13 +3,13 @@ import { AppError } from '../../../contracts/errors';
 import { getEmail, PASSWORD } from '../../support/app/backend/fakeAuth';
 import { staff } from '../../support/app/members';
 import { submitSignIn } from '../../support/app/signIn';
-import { createTestApp, enterText, press, type TestApp } from '../../support/app/testApp';
+import { createTestApp, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
 let app: TestApp;
 
 beforeEach(async () => {
   app = createTestApp();
-  await app.launch();
+  await app.launchApp();
 });
 
 it('opens the Inbox for a member', async () => {
@@ -50,20 +50,20 @@ it('names an invalid e-mail beside its field', async () => {
 it('ignores a second tap while sign-in is in progress', async () => {
   app.backend.auth.signIn.mockReturnValue(new Promise(() => {}));
   await submitSignIn(getEmail(staff.id));
-  await press('Sign in');
+  await pressControl('Sign in');
   expect(app.backend.auth.signIn).toHaveBeenCalledTimes(1);
 });
 
 it('restores the session after a restart', async () => {
   await submitSignIn(getEmail(staff.id));
-  await app.launch();
+  await app.launchApp();
   expect(await screen.findByRole('heading', { name: 'Inbox' })).toBeOnTheScreen();
 });
 
 it('sends a password reset to the address typed on the sign-in form', async () => {
   await enterText('E-mail', 'Ben@example.com');
-  await press('Forgot password?');
-  await press('Send link');
+  await pressControl('Forgot password?');
+  await pressControl('Send link');
   await screen.findByText('Check your e-mail');
   expect(app.backend.auth.sendPasswordReset).toHaveBeenCalledWith('ben@example.com');
 });

@@ -11,7 +11,7 @@ import {
   applyChange,
   createTestApp,
   enterText,
-  press,
+  pressControl,
   type TestApp,
 } from '../../support/app/testApp';
 
@@ -33,8 +33,8 @@ let app: TestApp;
 
 beforeEach(async () => {
   app = createTestApp();
-  await app.launchAs(staff);
-  await press(/^Assistant/, 'tab');
+  await app.launchAppAs(staff);
+  await pressControl(/^Assistant/, 'tab');
 });
 
 function putMessage(reply: Omit<AssistantReply, 'request'>, id = 'message-1', text = 'Hello') {
@@ -55,12 +55,12 @@ function putTask(fields: Partial<AssistantTask> = {}) {
 
 async function sendText(text: string) {
   await enterText(COMPOSER_LABEL, text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 describe('the chat', () => {
   it('sends a suggested prompt with one tap', async () => {
-    await press('Fly to Rome tomorrow');
+    await pressControl('Fly to Rome tomorrow');
     expect(app.backend.getActionInputs('askAssistant')).toMatchObject([
       { text: 'Fly to Rome tomorrow' },
     ]);
@@ -114,8 +114,8 @@ describe('the chat', () => {
 
   it('is cleared after a confirmation', async () => {
     await applyChange(() => putMessage({ text: 'Where from?' }));
-    await press('Clear chat');
-    await press('Yes, clear it');
+    await pressControl('Clear chat');
+    await pressControl('Yes, clear it');
     expect(app.backend.getActionInputs('clearAssistantChat')).toEqual([{}]);
   });
 });
@@ -128,7 +128,7 @@ describe('task approvals', () => {
 
   it("shows the computer's name and the exact action", async () => {
     await putTask();
-    await press(/Task approvals/);
+    await pressControl(/Task approvals/);
     expect(await screen.findByText(TASK.action)).toBeOnTheScreen();
     expect(screen.getByText(/^Back office laptop/)).toBeOnTheScreen();
   });
@@ -138,8 +138,8 @@ describe('task approvals', () => {
     ['Reject', 'rejected'],
   ])('sends the decision of %s', async (label, decision) => {
     await putTask();
-    await press(/Task approvals/);
-    await press(label);
+    await pressControl(/Task approvals/);
+    await pressControl(label);
     expect(app.backend.getActionInputs('decideAssistantTask')).toEqual([
       { taskId: TASK.id, decision },
     ]);
@@ -147,8 +147,8 @@ describe('task approvals', () => {
 
   it("shows the computer's report in the history", async () => {
     await putTask({ state: 'done', decidedAt: Date.now(), result: 'Printed 2 pages.' });
-    await press(/Task approvals/);
-    await press('History', 'radio');
+    await pressControl(/Task approvals/);
+    await pressControl('History', 'radio');
     expect(await screen.findByText('Printed 2 pages.')).toBeOnTheScreen();
   });
 });

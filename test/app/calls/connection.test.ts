@@ -32,7 +32,7 @@ async function rejectHeartbeat() {
 beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   phone = createHeadlessPhone();
-  app = await phone.launch();
+  app = await phone.launchApp();
   phone.server.ring();
 });
 

@@ -27,7 +27,7 @@ beforeEach(() => {
 
 describe('at launch', () => {
   it('starts the foreground service on duty', async () => {
-    await phone.launch();
+    await phone.launchApp();
 
     expect([...phone.device.foregroundService.activeReasons]).toEqual(['onDuty']);
   });
@@ -35,7 +35,7 @@ describe('at launch', () => {
   it('does not start the foreground service from the background', async () => {
     phone.device.appState.setForeground(false);
 
-    await phone.launch();
+    await phone.launchApp();
 
     expect(phone.device.foregroundService.activeReasons.size).toBe(0);
   });
@@ -44,7 +44,7 @@ describe('at launch', () => {
     phone.server.ring();
     pressNotification('answer');
 
-    await phone.launch();
+    await phone.launchApp();
 
     expect(phone.backend.getActionInputs('answerCall')).toMatchObject([{ callId: CALL_ID }]);
   });
@@ -53,19 +53,19 @@ describe('at launch', () => {
     phone.server.ring({ state: 'missed', endReason: 'no_answer' });
     pressNotification('answer');
 
-    expect((await phone.launch()).getCall().outcome).toBe('missed');
+    expect((await phone.launchApp()).getCall().outcome).toBe('missed');
   });
 
   it('does not ring for an expired call', async () => {
     phone.server.ring({ expiresAt: Date.now() });
 
-    expect((await phone.launch()).getCall().phase).toBe('idle');
+    expect((await phone.launchApp()).getCall().phase).toBe('idle');
   });
 });
 
 describe('in the foreground', () => {
   beforeEach(async () => {
-    app = await phone.launch();
+    app = await phone.launchApp();
     phone.server.ring();
     await advanceTime();
   });
@@ -137,7 +137,7 @@ describe('in the foreground', () => {
 
 describe('in the background', () => {
   beforeEach(async () => {
-    app = await phone.launch();
+    app = await phone.launchApp();
     phone.device.appState.setForeground(false);
     phone.server.ring();
     await advanceTime();

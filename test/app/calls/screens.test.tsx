@@ -2,20 +2,20 @@ import { screen } from '@testing-library/react-native';
 import { listAnnouncements } from '../../support/app/announcements';
 import { createFakeCallServer, type FakeCallServer } from '../../support/app/calls';
 import { colleague, staff } from '../../support/app/members';
-import { applyChange, createTestApp, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 
 let app: TestApp;
 let server: FakeCallServer;
 
 async function answerCall() {
-  await press('Answer');
+  await pressControl('Answer');
   await screen.findByText('0:00');
 }
 
 beforeEach(async () => {
   app = createTestApp();
   server = createFakeCallServer(app.backend);
-  await app.launchAs({ ...staff, onDuty: true });
+  await app.launchAppAs({ ...staff, onDuty: true });
   await applyChange(() => server.ring());
 });
 
@@ -26,7 +26,7 @@ it('shows the caller, the channel and the summary', () => {
 });
 
 it('returns to the app on Decline', async () => {
-  await press('Decline');
+  await pressControl('Decline');
 
   expect(screen.queryByText('Omar Diallo')).toBeNull();
 });
@@ -42,9 +42,9 @@ it('shows "Answered by colleague" with their name', async () => {
 
 it('offers "Enable in Settings" when the microphone is blocked', async () => {
   app.device.permissions.setStatus('microphone', 'blocked');
-  await press('Answer');
+  await pressControl('Answer');
 
-  await press('Enable in Settings');
+  await pressControl('Enable in Settings');
 
   expect(app.device.permissions.openSettings).toHaveBeenCalled();
 });
@@ -52,7 +52,7 @@ it('offers "Enable in Settings" when the microphone is blocked', async () => {
 it('does not answer offline', async () => {
   await app.setOnline(false);
 
-  await press('Answer');
+  await pressControl('Answer');
 
   expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
   expect(app.backend.getActionInputs('answerCall')).toEqual([]);
@@ -62,8 +62,8 @@ it('does not hang up on the second tap of a double tap on Answer', async () => {
   app.device.webRtc.state.canConnect = false;
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
-  await press('Answer');
-  await press('Hang up');
+  await pressControl('Answer');
+  await pressControl('Hang up');
   clock.mockRestore();
 
   expect(screen.getByText('Connecting…')).toBeOnTheScreen();
@@ -72,7 +72,7 @@ it('does not hang up on the second tap of a double tap on Answer', async () => {
 it('mutes the microphone', async () => {
   await answerCall();
 
-  await press('Mute', 'switch');
+  await pressControl('Mute', 'switch');
 
   expect(app.device.webRtc.state.isMuted).toBe(true);
 });
@@ -80,7 +80,7 @@ it('mutes the microphone', async () => {
 it('turns the speaker on', async () => {
   await answerCall();
 
-  await press('Speaker', 'switch');
+  await pressControl('Speaker', 'switch');
 
   expect(app.device.callAudio.state.isSpeakerOn).toBe(true);
 });
@@ -96,10 +96,10 @@ it('shows "Reconnecting…" after a network change', async () => {
 
 it('leads back to a minimised call from the bar', async () => {
   await answerCall();
-  await press('Minimise call');
+  await pressControl('Minimise call');
   expect(screen.queryByRole('button', { name: 'Hang up' })).toBeNull();
 
-  await press(/^Return to call/);
+  await pressControl(/^Return to call/);
 
   expect(screen.getByRole('button', { name: 'Hang up' })).toBeOnTheScreen();
 });
@@ -107,14 +107,14 @@ it('leads back to a minimised call from the bar', async () => {
 it('tells the server about a hang-up', async () => {
   await answerCall();
 
-  await press('Hang up');
+  await pressControl('Hang up');
 
   expect(app.backend.getActionInputs('endCall')).toMatchObject([{ reason: 'staff_hung_up' }]);
 });
 
 it('announces each state of a call to screen readers', async () => {
   await answerCall();
-  await press('Hang up');
+  await pressControl('Hang up');
 
   expect(listAnnouncements()).toEqual(
     expect.arrayContaining(['Incoming call from Omar Diallo', 'Call connected', 'Call ended']),

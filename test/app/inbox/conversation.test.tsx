@@ -9,7 +9,7 @@ import {
   openConversation,
 } from '../../support/app/inbox';
 import { colleague, manager, staff } from '../../support/app/members';
-import { applyChange, press } from '../../support/app/testApp';
+import { applyChange, pressControl } from '../../support/app/testApp';
 
 const conversationInput = { conversationId: 'hannah' };
 const assignedToColleague = { status: 'staff', assigneeId: colleague.id } as const;
@@ -22,7 +22,7 @@ it('marks an AI reply', async () => {
 
 it('takes over with one tap', async () => {
   const { backend } = await openConversation();
-  await press('Take over');
+  await pressControl('Take over');
   expect(backend.getActionInputs('takeOverConversation')).toEqual([conversationInput]);
 });
 
@@ -32,7 +32,7 @@ it('names the assignee when a take-over is refused', async () => {
     code: 'conversation_taken',
     assigneeName: 'Priya Shah',
   });
-  await press('Take over');
+  await pressControl('Take over');
   expect(await screen.findByText('Taken by Priya Shah')).toBeOnTheScreen();
 });
 
@@ -47,7 +47,7 @@ it("updates the open thread after a colleague's take-over", async () => {
 it('refuses a take-over offline and does not send it later', async () => {
   const app = await openConversation();
   await app.setOnline(false);
-  await press('Take over');
+  await pressControl('Take over');
   await screen.findByText("You're offline");
   await app.setOnline(true);
   expect(app.backend.getActionInputs('takeOverConversation')).toEqual([]);
@@ -55,16 +55,16 @@ it('refuses a take-over offline and does not send it later', async () => {
 
 it('hands back to the AI', async () => {
   const { backend } = await openConversation(ASSIGNED_TO_STAFF);
-  await press('More actions');
-  await press('Hand back to AI');
+  await pressControl('More actions');
+  await pressControl('Hand back to AI');
   expect(backend.getActionInputs('handBackConversation')).toEqual([conversationInput]);
 });
 
 it("lets a manager transfer a colleague's conversation", async () => {
   const { backend } = await openConversation(assignedToColleague, manager);
-  await press('More actions');
-  await press('Transfer to a colleague');
-  await press(/Ben Okafor/);
+  await pressControl('More actions');
+  await pressControl('Transfer to a colleague');
+  await pressControl(/Ben Okafor/);
   expect(backend.getActionInputs('transferConversation')).toEqual([
     { ...conversationInput, assigneeId: staff.id },
   ]);
@@ -78,9 +78,9 @@ it("offers staff no Close on a colleague's conversation", async () => {
 
 it('asks before it closes on a waiting customer', async () => {
   const { backend } = await openConversation();
-  await press('Close');
+  await pressControl('Close');
   expect(backend.getActionInputs('closeConversation')).toEqual([]);
-  await press('Close conversation');
+  await pressControl('Close conversation');
   expect(backend.getActionInputs('closeConversation')).toEqual([conversationInput]);
 });
 
@@ -94,7 +94,7 @@ it('retries a failed delivery with the same message id', async () => {
   const { backend } = await openConversation(ASSIGNED_TO_STAFF);
   const message = createMessage({ sender: 'staff', staffId: staff.id, deliveryState: 'failed' });
   await applyChange(() => backend.putDocuments(MESSAGES_PATH, message));
-  await press(/Retry/);
+  await pressControl(/Retry/);
   expect(backend.getActionInputs('retryReplyDelivery')).toEqual([
     { ...conversationInput, messageId: message.id },
   ]);

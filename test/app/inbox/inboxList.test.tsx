@@ -6,7 +6,7 @@ import {
   applyChange,
   createTestApp,
   enterText,
-  press,
+  pressControl,
   type TestApp,
 } from '../../support/app/testApp';
 
@@ -21,7 +21,7 @@ const assigned = createConversation({
 async function launchWithConversations(...conversations: { id: string }[]): Promise<TestApp> {
   const app = createTestApp();
   app.backend.putDocuments(CONVERSATIONS_PATH, ...conversations);
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   return app;
 }
 
@@ -44,7 +44,7 @@ it.each([
   [/Mine/, 'Zoë Müller'],
 ])('filters by %s', async (filter, expectedName) => {
   await launchWithConversations(waiting, assigned);
-  await press(filter, 'radio');
+  await pressControl(filter, 'radio');
   await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
 });
 
@@ -75,7 +75,7 @@ it('shows the mirrored list with a banner after an offline restart', async () =>
   const app = await launchWithConversations(waiting);
   await screen.findByText('Hannah Webb');
   await app.setOnline(false);
-  await app.launch();
+  await app.launchApp();
   expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
   expect(screen.getByText(/You're offline.*Last updated/)).toBeOnTheScreen();
 });
@@ -93,10 +93,10 @@ it('resumes a failed listener when the app returns from the background', async (
 it('loads the list on Retry after an error', async () => {
   const app = createTestApp();
   app.backend.setListenerError(CONVERSATIONS_PATH, { code: 'internal' });
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await screen.findByText("Couldn't load this");
   app.backend.setListenerError(CONVERSATIONS_PATH, undefined);
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
 });
 

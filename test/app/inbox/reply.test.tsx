@@ -4,7 +4,13 @@ import { getFaqsPath } from '../../../contracts/inbox/models';
 import { FileTransferError } from '../../../src/services/device/files';
 import { ASSIGNED_TO_STAFF, openConversation } from '../../support/app/inbox';
 import { business } from '../../support/app/members';
-import { applyChange, enterText, press, sendText, type TestApp } from '../../support/app/testApp';
+import {
+  applyChange,
+  enterText,
+  pressControl,
+  sendText,
+  type TestApp,
+} from '../../support/app/testApp';
 
 const uploadTarget = { url: 'https://media.example/upload', headers: {} };
 const photo = {
@@ -19,8 +25,8 @@ const photo = {
 async function attachPhoto({ backend, device }: TestApp, image = photo) {
   backend.handleAction('createAttachmentUpload', () => uploadTarget);
   device.imagePicker.pickImage.mockResolvedValue(image);
-  await press('Attach');
-  await press('Choose a photo');
+  await pressControl('Attach');
+  await pressControl('Choose a photo');
 }
 
 it('shows the reply in the thread before the server responds', async () => {
@@ -53,7 +59,7 @@ it('reuses the message id when an unchanged draft is sent again', async () => {
   const { backend } = await openConversation(ASSIGNED_TO_STAFF);
   backend.rejectAction('sendReply', { code: 'unavailable' });
   await sendText('Hello');
-  await press('Send');
+  await pressControl('Send');
   const [first, second] = backend.getActionInputs('sendReply');
   expect(second).toEqual(first);
 });
@@ -70,8 +76,8 @@ it('uses a new message id after the draft is edited', async () => {
 it('restores a draft after a restart', async () => {
   const app = await openConversation(ASSIGNED_TO_STAFF);
   await enterText('Message', 'Half a sentence');
-  await app.launch();
-  await press(/Hannah Webb/);
+  await app.launchApp();
+  await pressControl(/Hannah Webb/);
   expect(await screen.findByDisplayValue('Half a sentence')).toBeOnTheScreen();
 });
 
@@ -96,16 +102,16 @@ it('inserts the saved reply that matches a search', async () => {
     { id: 'dogs', question: 'Are dogs allowed?', answer: 'Dogs are welcome.' },
   ];
   await applyChange(() => backend.putDocuments(getFaqsPath(business.id), ...faqs));
-  await press('Saved replies');
+  await pressControl('Saved replies');
   await enterText('Search saved replies', 'dog');
-  await press(/\?/);
+  await pressControl(/\?/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Dogs are welcome.');
 });
 
 it('uploads a photo and sends it', async () => {
   const app = await openConversation(ASSIGNED_TO_STAFF);
   await attachPhoto(app);
-  await press('Send');
+  await pressControl('Send');
   expect(app.device.files.uploadFile).toHaveBeenCalledWith(expect.any(String), uploadTarget);
   expect(app.backend.getActionInputs('sendReply')).toMatchObject([{ hasAttachment: true }]);
 });
@@ -114,7 +120,7 @@ it('keeps the photo in the draft when its upload fails', async () => {
   const app = await openConversation(ASSIGNED_TO_STAFF);
   app.device.files.uploadFile.mockRejectedValue(new FileTransferError('failed', 'HTTP 503'));
   await attachPhoto(app);
-  await press('Send');
+  await pressControl('Send');
   await screen.findByText(/upload didn't finish/);
   expect(screen.getByText('Photo attached')).toBeOnTheScreen();
 });

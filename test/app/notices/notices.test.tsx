@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { User } from '../../../contracts/account/models';
 import { getNoticesPath, type Notice } from '../../../contracts/notices/models';
 import { business, colleague, manager, staff } from '../../support/app/members';
-import { applyChange, createTestApp, enterText, press } from '../../support/app/testApp';
+import { applyChange, createTestApp, enterText, pressControl } from '../../support/app/testApp';
 
 const NOTICE: Notice = {
   id: 'card-reader',
@@ -19,14 +19,14 @@ const NOTICE: Notice = {
 async function openTeam(user: User, notices = [NOTICE]) {
   const app = createTestApp();
   app.backend.putDocuments(getNoticesPath(business.id), ...notices);
-  await app.launchAs(user);
-  await press(/^Team/, 'tab');
+  await app.launchAppAs(user);
+  await pressControl(/^Team/, 'tab');
   return app;
 }
 
 async function openFilledForm() {
   const app = await openTeam(manager, []);
-  await press('New notice');
+  await pressControl('New notice');
   await enterText('Title', ' Fridge ');
   await enterText('Details', 'Keep it shut.');
   return app;
@@ -45,7 +45,7 @@ it('counts an unacknowledged notice on the Team tab', async () => {
 it('acknowledges the notice that awaits the user before showing a newer one', async () => {
   const newer = { ...NOTICE, id: 'newer', ackUserIds: [staff.id], createdAt: Date.now() + 1 };
   const app = await openTeam(staff, [NOTICE, newer]);
-  await press('Got it');
+  await pressControl('Got it');
   expect(app.backend.getActionInputs('acknowledgeNotice')).toEqual([{ noticeId: NOTICE.id }]);
 });
 
@@ -63,23 +63,23 @@ it('offers staff no New notice', async () => {
 
 it('shows a manager who is outstanding', async () => {
   await openTeam(manager, [{ ...NOTICE, recipientIds: [staff.id], ackUserIds: [] }]);
-  await press(/Card reader/);
+  await pressControl(/Card reader/);
   expect(await screen.findByRole('heading', { name: 'Waiting for · 1' })).toBeOnTheScreen();
   expect(screen.getByText(staff.displayName)).toBeOnTheScreen();
 });
 
 it('withdraws a notice after a confirmation', async () => {
   const app = await openTeam(manager);
-  await press(/Card reader/);
-  await press('Withdraw');
-  await press('Yes, withdraw');
+  await pressControl(/Card reader/);
+  await pressControl('Withdraw');
+  await pressControl('Yes, withdraw');
   expect(app.backend.getActionInputs('withdrawNotice')).toEqual([{ noticeId: NOTICE.id }]);
 });
 
 it('keeps a finished notice readable in the history', async () => {
   await openTeam(staff, [{ ...NOTICE, state: 'withdrawn' }]);
-  await press('See all');
-  await press('History', 'radio');
+  await pressControl('See all');
+  await pressControl('History', 'radio');
   expect(await screen.findByText(NOTICE.body)).toBeOnTheScreen();
 });
 
@@ -92,15 +92,15 @@ it('names the limit as soon as a title exceeds it', async () => {
 it('retries a failed post with the same id and text', async () => {
   const app = await openFilledForm();
   app.backend.rejectAction('createNotice', { code: 'unavailable' });
-  await press('Post notice');
-  await press('Post notice');
+  await pressControl('Post notice');
+  await pressControl('Post notice');
   const [first, second] = app.backend.getActionInputs('createNotice');
   expect(second).toEqual({ noticeId: first?.noticeId, title: 'Fridge', body: 'Keep it shut.' });
 });
 
 it('asks before it discards an edited form', async () => {
   await openFilledForm();
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,7 @@ import { createNotificationData } from '../../../src/shared/redux/notifications/
 import { CONVERSATIONS_PATH, createConversation, openConversation } from '../../support/app/inbox';
 import { colleague, staff } from '../../support/app/members';
 import { signOut } from '../../support/app/signIn';
-import { applyChange, createTestApp, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 
 const TARGET = { type: 'conversation', id: 'hannah' } as const;
 
@@ -42,7 +42,7 @@ function emitPress({ device }: TestApp, userId = staff.id) {
 
 async function launchApp(user = staff): Promise<TestApp> {
   const app = createTestApp();
-  await app.launchAs(user);
+  await app.launchAppAs(user);
   return app;
 }
 
@@ -57,7 +57,7 @@ describe('display', () => {
   it('does not display an event again after a restart', async () => {
     const app = await launchApp();
     await notifyStaff(app);
-    await app.launch();
+    await app.launchApp();
     await notifyStaff(app, { id: 'event-2' });
     expect(listDisplayedIds(app)).toEqual(['event-1', 'event-2']);
   });
@@ -79,7 +79,7 @@ describe('display', () => {
     const app = createTestApp();
     const earlier = createNotification({ createdAt: Date.now() - MINUTE_MS });
     app.backend.putDocuments(getNotificationsPath(staff.id), earlier);
-    await app.launchAs(staff);
+    await app.launchAppAs(staff);
     await notifyStaff(app, { id: 'event-2' });
     expect(listDisplayedIds(app)).toEqual(['event-2']);
   });
@@ -129,7 +129,7 @@ describe('the tray', () => {
     await applyChange(() => app.backend.putDocuments(CONVERSATIONS_PATH, createConversation()));
     await notifyStaff(app);
     await notifyStaff(app, { id: 'event-2', target: { type: 'conversation', id: 'omar' } });
-    await press(/Hannah Webb/);
+    await pressControl(/Hannah Webb/);
     expect(listTrayIds(app)).toEqual(['event-2']);
   });
 
@@ -154,16 +154,16 @@ describe('a press', () => {
   it('opens the target from a cold start', async () => {
     const app = await launchApp();
     await applyChange(() => app.backend.putDocuments(CONVERSATIONS_PATH, createConversation()));
-    await app.quit();
+    await app.quitApp();
     emitPress(app);
-    await app.launch();
+    await app.launchApp();
     expect(await screen.findByRole('heading', { name: 'Hannah Webb' })).toBeOnTheScreen();
   });
 
   it('closes the sheet of the screen that it leaves', async () => {
     const app = await launchApp();
-    await press('Settings');
-    await press(/^Appearance/);
+    await pressControl('Settings');
+    await pressControl(/^Appearance/);
     await screen.findByText('Dark');
     await applyChange(() => emitPress(app));
     expect(screen.queryByText('Dark', { includeHiddenElements: true })).toBeNull();
@@ -179,16 +179,16 @@ describe('a press', () => {
 describe('the permission prompt', () => {
   it('disappears once the permission is granted', async () => {
     await launchApp();
-    await press('Turn on notifications');
-    await press('Continue');
+    await pressControl('Turn on notifications');
+    await pressControl('Continue');
     await screen.findByRole('heading', { name: 'Inbox' });
     expect(screen.queryByText('Turn on notifications')).toBeNull();
   });
 
   it('stays dismissed after a restart', async () => {
     const app = await launchApp();
-    await press('Dismiss');
-    await app.launch();
+    await pressControl('Dismiss');
+    await app.launchApp();
     await screen.findByRole('heading', { name: 'Inbox' });
     expect(screen.queryByText('Turn on notifications')).toBeNull();
   });
@@ -202,18 +202,18 @@ describe('the on-duty toggle', () => {
 
   it('asks for the microphone and notifications before it goes on duty', async () => {
     const app = await launchApp();
-    await press('On duty', 'switch');
+    await pressControl('On duty', 'switch');
     await screen.findByText('Use your microphone');
-    await press('Continue');
+    await pressControl('Continue');
     await screen.findByText('Know when you are needed');
-    await press('Continue');
+    await pressControl('Continue');
     expect(app.backend.getActionInputs('setOnDuty')).toEqual([{ onDuty: true }]);
   });
 
   it('stays off duty and says why if the microphone is refused', async () => {
     const app = await launchApp();
-    await press('On duty', 'switch');
-    await press('Not now');
+    await pressControl('On duty', 'switch');
+    await pressControl('Not now');
     expect(await screen.findByText(/needs the microphone/)).toBeOnTheScreen();
     expect(app.backend.getActionInputs('setOnDuty')).toEqual([]);
   });
@@ -222,15 +222,15 @@ describe('the on-duty toggle', () => {
     const app = await launchApp();
     grantPermissions(app);
     app.device.appInfo.platform = 'ios';
-    await press('On duty', 'switch');
+    await pressControl('On duty', 'switch');
     expect(await screen.findByText(/rings only while Tillside is open/)).toBeOnTheScreen();
-    await press('Go on duty');
+    await pressControl('Go on duty');
     expect(app.backend.getActionInputs('setOnDuty')).toEqual([{ onDuty: true }]);
   });
 
   it('goes off duty without a permission', async () => {
     const app = await launchApp({ ...staff, onDuty: true });
-    await press('On duty', 'switch');
+    await pressControl('On duty', 'switch');
     expect(app.backend.getActionInputs('setOnDuty')).toEqual([{ onDuty: false }]);
   });
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentsPath, type HandwrittenDocument } from '../../../contracts/pocket/models';
 import { business, staff } from '../../support/app/members';
-import { createTestApp, enterText, press, type TestApp } from '../../support/app/testApp';
+import { createTestApp, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
 const page = { text: 'Menu ideas\nIced matoha', uncertainWords: ['matoha'] };
 let app: TestApp;
@@ -9,14 +9,14 @@ let app: TestApp;
 beforeEach(async () => {
   app = createTestApp();
   app.backend.handleAction('extractHandwriting', () => page);
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
 });
 
 describe('the editor', () => {
   async function capturePage() {
-    await press(/Pocket/, 'tab');
-    await press(/^Handwriting/);
-    await press('Choose a photo');
+    await pressControl(/Pocket/, 'tab');
+    await pressControl(/^Handwriting/);
+    await pressControl('Choose a photo');
   }
 
   it('lists an uncertain word until it is corrected', async () => {
@@ -29,7 +29,7 @@ describe('the editor', () => {
   it('saves the edited text under the heading of the page', async () => {
     await capturePage();
     await enterText('Text', 'Iced matcha');
-    await press('Save as document');
+    await pressControl('Save as document');
     expect(app.backend.getActionInputs('saveDocument')).toMatchObject([
       { title: 'Menu ideas', text: 'Iced matcha' },
     ]);
@@ -38,13 +38,13 @@ describe('the editor', () => {
   it('keeps the text after a failed save', async () => {
     app.backend.rejectAction('saveDocument', { code: 'unavailable' });
     await capturePage();
-    await press('Save as document');
+    await pressControl('Save as document');
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Iced matoha');
   });
 
   it('asks before leaving unsaved text', async () => {
     await capturePage();
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
@@ -65,7 +65,7 @@ describe('the editor', () => {
     await capturePage();
     await enterText('Text', 'Typed');
     app.backend.handleAction('extractHandwriting', () => page);
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByLabelText('Text')).toHaveDisplayValue(`Typed\n\n${page.text}`);
   });
 });
@@ -85,25 +85,25 @@ describe('a saved document', () => {
   beforeEach(async () => {
     app.backend.putDocuments(getDocumentsPath(business.id), savedDocument);
     app.backend.handleAction('getDocumentUrl', () => ({ url: 'https://media.example/docx' }));
-    await press(/Pocket/, 'tab');
-    await press(/^Rota/);
+    await pressControl(/Pocket/, 'tab');
+    await pressControl(/^Rota/);
   });
 
   it('is shared as a .docx that is named after its title', async () => {
-    await press('Share');
+    await pressControl('Share');
     expect(app.device.files.shareFile).toHaveBeenCalledWith(expectedFile);
   });
 
   it('opens in the share sheet if the phone has no viewer', async () => {
     app.device.files.openFile.mockRejectedValue(new Error('No viewer'));
-    await press('Open');
+    await pressControl('Open');
     expect(app.device.files.shareFile).toHaveBeenCalledWith(expectedFile);
   });
 
   it('is deleted only after confirmation', async () => {
-    await press('Delete document');
+    await pressControl('Delete document');
     expect(app.backend.getActionInputs('deleteDocument')).toEqual([]);
-    await press('Delete');
+    await pressControl('Delete');
     expect(app.backend.getActionInputs('deleteDocument')).toEqual([{ documentId: 'document-1' }]);
   });
 });

@@ -8,7 +8,7 @@ import {
 } from '../../../contracts/pocket/models';
 import { sampleImage } from '../../support/app/device/pickers';
 import { business, colleague, staff } from '../../support/app/members';
-import { createTestApp, enterText, press, type TestApp } from '../../support/app/testApp';
+import { createTestApp, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
 const oatMatch = { stockItemId: 'oat', name: 'Oat milk', sku: 'OAT-1L' };
 const oatLine: ScannedLine = {
@@ -30,9 +30,9 @@ beforeEach(() => {
 });
 
 async function startScan() {
-  await app.launchAs(staff);
-  await press(/Pocket/, 'tab');
-  await press('Scan a saved photo');
+  await app.launchAppAs(staff);
+  await pressControl(/Pocket/, 'tab');
+  await pressControl('Scan a saved photo');
 }
 
 async function scanLines(lines: ScannedLine[], fields: Partial<ScannedPage> = {}) {
@@ -41,7 +41,7 @@ async function scanLines(lines: ScannedLine[], fields: Partial<ScannedPage> = {}
 }
 
 async function postAndGetLines() {
-  await press('Add to stock');
+  await pressControl('Add to stock');
   return app.backend.getActionInputs('postIntake').at(-1)?.lines;
 }
 
@@ -53,46 +53,46 @@ describe('the review table', () => {
 
   it('does not post a skipped line', async () => {
     await scanLines([oatLine, syrupLine]);
-    await press('Skip Syrup');
+    await pressControl('Skip Syrup');
     expect(await postAndGetLines()).toMatchObject([{ stockItemId: 'oat' }]);
   });
 
   it('posts a line to the item that the user matched it to', async () => {
     app.backend.handleAction('searchStockMatches', () => [oatMatch]);
     await scanLines([syrupLine]);
-    await press('Match Syrup');
-    await press(/OAT-1L/);
+    await pressControl('Match Syrup');
+    await pressControl(/OAT-1L/);
     expect(await postAndGetLines()).toMatchObject([{ name: 'Syrup', stockItemId: 'oat' }]);
   });
 
   it('posts a wrongly matched line as a new item', async () => {
     await scanLines([oatLine]);
-    await press(/^Oat milk/);
-    await press(/Change/);
-    await press('Add as new: Oat milk');
+    await pressControl(/^Oat milk/);
+    await pressControl(/Change/);
+    await pressControl('Add as new: Oat milk');
     expect((await postAndGetLines())?.map(line => line.stockItemId)).toEqual([undefined]);
   });
 
   it('posts a quantity that was typed with a decimal comma', async () => {
     await scanLines([oatLine]);
-    await press(/^Oat milk/);
+    await pressControl(/^Oat milk/);
     await enterText('Quantity', '1,5');
-    await press('Save line');
+    await pressControl('Save line');
     expect(await postAndGetLines()).toMatchObject([{ quantityMilli: 1500, unitCostMinor: 115 }]);
   });
 
   it('does not post a deleted line', async () => {
     await scanLines([oatLine, syrupLine]);
-    await press(/^Syrup/);
-    await press('Delete line');
-    await press('Delete');
+    await pressControl(/^Syrup/);
+    await pressControl('Delete line');
+    await pressControl('Delete');
     expect(await postAndGetLines()).toHaveLength(1);
   });
 
   it('marks an uncertain quantity until the user changes it', async () => {
     await scanLines([{ ...oatLine, uncertainFields: ['quantity'] }]);
     expect(screen.getByText('Check quantity')).toBeOnTheScreen();
-    await press('One more Oat milk');
+    await pressControl('One more Oat milk');
     expect(screen.queryByText('Check quantity')).toBeNull();
   });
 
@@ -103,24 +103,24 @@ describe('the review table', () => {
 
   it('appends the lines of a further page', async () => {
     await scanLines([oatLine]);
-    await press('Add a page');
-    await press('Choose a photo');
+    await pressControl('Add a page');
+    await pressControl('Choose a photo');
     expect(await postAndGetLines()).toHaveLength(2);
   });
 
   it('keeps the edits after a restart', async () => {
     await scanLines([oatLine], { supplierName: 'Valley Dairy' });
-    await press('One more Oat milk');
-    await app.launch();
-    await press(/Pocket/, 'tab');
-    await press(/Valley Dairy delivery/);
+    await pressControl('One more Oat milk');
+    await app.launchApp();
+    await pressControl(/Pocket/, 'tab');
+    await pressControl(/Valley Dairy delivery/);
     expect(screen.getByText('25')).toBeOnTheScreen();
   });
 
   it('deletes the photo of a discarded scan', async () => {
     await scanLines([oatLine]);
-    await press('Discard scan');
-    await press('Discard');
+    await pressControl('Discard scan');
+    await pressControl('Discard');
     expect(app.device.files.sourcesByPath.size).toBe(0);
   });
 });
@@ -131,9 +131,9 @@ describe('a failed reading', () => {
     await startScan();
     expect(screen.getByText(/There is no writing in that photo/)).toBeOnTheScreen();
     app.backend.handleAction('extractLineItems', () => ({ lines: [oatLine] }));
-    await press('Retry');
-    await press('Choose a photo');
-    await press('Add to stock');
+    await pressControl('Retry');
+    await pressControl('Choose a photo');
+    await pressControl('Add to stock');
     expect(app.backend.getActionInputs('postIntake')[0]?.pageIds).toHaveLength(1);
   });
 
@@ -141,7 +141,7 @@ describe('a failed reading', () => {
     app.backend.rejectAction('extractLineItems', { code: 'internal' });
     await startScan();
     app.backend.handleAction('extractLineItems', () => ({ lines: [oatLine] }));
-    await press('Retry');
+    await pressControl('Retry');
     expect(screen.getByText('Oat milk')).toBeOnTheScreen();
   });
 
@@ -149,10 +149,10 @@ describe('a failed reading', () => {
     app.backend.rejectAction('extractLineItems', { code: 'internal' });
     app.backend.handleAction('findStockMatch', () => ({ match: oatMatch }));
     await startScan();
-    await press('Add a line');
+    await pressControl('Add a line');
     await enterText('Name', 'oat milk');
     await enterText('Quantity', '2');
-    await press('Add line');
+    await pressControl('Add line');
     expect(await postAndGetLines()).toMatchObject([{ stockItemId: 'oat', quantityMilli: 2000 }]);
   });
 
@@ -168,8 +168,8 @@ describe('posting', () => {
   it('reuses the intake id after a failure', async () => {
     await scanLines([oatLine]);
     app.backend.rejectAction('postIntake', { code: 'unavailable' });
-    await press('Add to stock');
-    await press('Add to stock');
+    await pressControl('Add to stock');
+    await pressControl('Add to stock');
     const [first, second] = app.backend.getActionInputs('postIntake');
     expect(second).toMatchObject({ intakeId: first?.intakeId });
   });
@@ -189,7 +189,7 @@ describe('posting', () => {
       return { wasAlreadyPosted: false };
     });
     await scanLines([oatLine]);
-    await press('Add to stock');
+    await pressControl('Add to stock');
     expect(await screen.findByText('Added to stock by Ben Okafor')).toBeOnTheScreen();
   });
 
@@ -204,9 +204,9 @@ describe('posting', () => {
       }
       return { wasAlreadyPosted: false };
     });
-    await press('Add to stock');
+    await pressControl('Add to stock');
     expect(screen.getByText(/^Priya Shah added the same lines/)).toBeOnTheScreen();
-    await press(answer);
+    await pressControl(answer);
     const inputs = app.backend.getActionInputs('postIntake');
     expect(inputs.map(input => input.isDuplicateConfirmed)).toEqual(expectedConfirmations);
   });

@@ -6,7 +6,7 @@ import {
 } from '../../../contracts/shop/approvals';
 import { business, manager, owner, staff } from '../../support/app/members';
 import { createShopApp, openShopSection } from '../../support/app/shop';
-import { applyChange, press } from '../../support/app/testApp';
+import { applyChange, pressControl } from '../../support/app/testApp';
 
 const APPROVALS_PATH = getTillApprovalsPath(business.id);
 
@@ -38,7 +38,7 @@ async function openList(approval = createApproval()) {
 
 async function openRequest() {
   const app = await openList();
-  await press(/Refund · £12.00/);
+  await pressControl(/Refund · £12.00/);
   return app;
 }
 
@@ -59,7 +59,7 @@ it.each([
   ['Deny', 'denied'],
 ])('sends %s after the prompt succeeds', async (buttonName, decision) => {
   const { backend } = await openRequest();
-  await press(buttonName);
+  await pressControl(buttonName);
   expect(backend.getActionInputs('decideTillApproval')).toEqual([
     { approvalId: 'refund-1', decision },
   ]);
@@ -75,7 +75,7 @@ it.each([
   async (buttonName, result, expectedText) => {
     const { backend, device } = await openRequest();
     device.biometrics.verifyUser.mockResolvedValue(result);
-    await press(buttonName);
+    await pressControl(buttonName);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(backend.getActionInputs('decideTillApproval')).toEqual([]);
   },
@@ -87,7 +87,7 @@ it('says "No longer pending" when the request expires during the prompt', async 
     jest.spyOn(backend, 'getServerTimeMs').mockReturnValue(Date.now() + APPROVAL_LIFETIME_MS);
     return 'verified';
   });
-  await press('Approve');
+  await pressControl('Approve');
   expect(await screen.findByText('No longer pending')).toBeOnTheScreen();
   expect(backend.getActionInputs('decideTillApproval')).toEqual([]);
 });
@@ -95,7 +95,7 @@ it('says "No longer pending" when the request expires during the prompt', async 
 it('says "No longer pending" when the server refuses the decision', async () => {
   const { backend } = await openRequest();
   backend.rejectAction('decideTillApproval', { code: 'approval_not_pending' });
-  await press('Approve');
+  await pressControl('Approve');
   expect(await screen.findByText('No longer pending')).toBeOnTheScreen();
 });
 
@@ -110,8 +110,8 @@ it("replaces the buttons when a colleague's decision arrives", async () => {
 it('opens offline from the list and refuses a decision without a prompt', async () => {
   const app = await openList();
   await app.setOnline(false);
-  await press(/Refund · £12.00/);
-  await press('Approve');
+  await pressControl(/Refund · £12.00/);
+  await pressControl('Approve');
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(app.device.biometrics.verifyUser).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { getBookingsPath, type Booking } from '../../../contracts/shop/bookings'
 import { addDays } from '../../../contracts/wallClock';
 import { business, owner } from '../../support/app/members';
 import { createShopApp, getBusinessToday, openShopSection } from '../../support/app/shop';
-import { applyChange, enterText, press } from '../../support/app/testApp';
+import { applyChange, enterText, pressControl } from '../../support/app/testApp';
 
 const BOOKINGS_PATH = getBookingsPath(business.id);
 const today = getBusinessToday();
@@ -27,7 +27,7 @@ async function openBooking() {
   const app = createShopApp();
   app.backend.putDocuments(BOOKINGS_PATH, booking);
   await openShopSection(app, /Bookings/);
-  await press(/Sam Patel/);
+  await pressControl(/Sam Patel/);
   return app;
 }
 
@@ -35,15 +35,15 @@ async function saveOverNewerEdit() {
   const app = await openBooking();
   app.backend.rejectAction('saveBooking', { code: 'booking_changed', booking: newerBooking });
   await enterText('Notes', 'High chair');
-  await press('Save booking');
+  await pressControl('Save booking');
   return app;
 }
 
 it('blocks a start of yesterday', async () => {
   const { backend } = await openBooking();
-  await press(/^Date/);
+  await pressControl(/^Date/);
   await enterText('Date picker', addDays(today, -1));
-  await press('Save booking');
+  await pressControl('Save booking');
   expect(await screen.findByText("The start time can't be in the past.")).toBeOnTheScreen();
   expect(backend.getActionInputs('saveBooking')).toEqual([]);
 });
@@ -53,7 +53,7 @@ it('shows the clashing booking', async () => {
   const bookings = [{ ...booking, id: 'lucy', customerName: 'Lucy Chen' }];
   backend.rejectAction('saveBooking', { code: 'booking_clash', bookings });
   await enterText('Duration', '90');
-  await press('Save booking');
+  await pressControl('Save booking');
   expect(await screen.findByText('Lucy Chen')).toBeOnTheScreen();
 });
 
@@ -65,8 +65,8 @@ it('shows the newer edit that refused a save', async () => {
 
 it('saves the edited fields on top of the newer edit after a review', async () => {
   const { backend } = await saveOverNewerEdit();
-  await press('Review my changes');
-  await press('Save booking');
+  await pressControl('Review my changes');
+  await pressControl('Save booking');
   expect(backend.getActionInputs('saveBooking')[1]).toMatchObject({
     version: 2,
     partySize: 6,
@@ -76,7 +76,7 @@ it('saves the edited fields on top of the newer edit after a review', async () =
 
 it('shows only the newer edit after a discard', async () => {
   await saveOverNewerEdit();
-  await press('Discard my changes');
+  await pressControl('Discard my changes');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
   expect(screen.getByLabelText('Party size')).toHaveDisplayValue('6');
 });
@@ -91,7 +91,7 @@ it("keeps the version that the user saw when a colleague's edit arrives during t
   const { backend } = await openBooking();
   await enterText('Notes', 'High chair');
   await applyChange(() => backend.putDocuments(BOOKINGS_PATH, newerBooking));
-  await press('Save booking');
+  await pressControl('Save booking');
   expect(backend.getActionInputs('saveBooking')).toMatchObject([{ version: 1, partySize: 4 }]);
 });
 
@@ -99,7 +99,7 @@ it('keeps the typed text when a save is refused offline', async () => {
   const app = await openBooking();
   await enterText('Notes', 'High chair');
   await app.setOnline(false);
-  await press('Save booking');
+  await pressControl('Save booking');
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('High chair');
 });
@@ -107,14 +107,14 @@ it('keeps the typed text when a save is refused offline', async () => {
 it('asks before it leaves an edited form', async () => {
   await openBooking();
   await enterText('Notes', 'High chair');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('cancels only after a confirmation', async () => {
   const { backend } = await openBooking();
-  await press('Cancel booking');
+  await pressControl('Cancel booking');
   expect(backend.getActionInputs('cancelBooking')).toEqual([]);
-  await press('Yes, cancel it');
+  await pressControl('Yes, cancel it');
   expect(backend.getActionInputs('cancelBooking')).toEqual([{ bookingId: 'sam', version: 1 }]);
 });

@@ -9,7 +9,7 @@ import {
   getBusinessToday,
   openShopSection,
 } from '../../support/app/shop';
-import { applyChange, enterText, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
 function addReceipt({ backend }: TestApp, id: string) {
   const receipt: Receipt = {
@@ -37,7 +37,7 @@ function createItem(name: string, sku: string) {
 }
 
 it('has no Shop tab for staff', async () => {
-  await createShopApp().launchAs(staff);
+  await createShopApp().launchAppAs(staff);
   expect(screen.queryByRole('tab', { name: /Shop/ })).toBeNull();
 });
 
@@ -48,7 +48,7 @@ it('opens an earlier day', async () => {
     createTakings({ totalMinor: date === yesterday ? 4200 : 0 }),
   );
   await openShopSection(app, /Today/);
-  await press('Previous day');
+  await pressControl('Previous day');
   expect(await screen.findByText('£42.00')).toBeOnTheScreen();
 });
 

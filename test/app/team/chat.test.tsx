@@ -19,7 +19,13 @@ import {
   openShopChat,
   SHOP_MESSAGES_PATH,
 } from '../../support/app/team';
-import { applyChange, enterText, press, sendText, type TestApp } from '../../support/app/testApp';
+import {
+  applyChange,
+  enterText,
+  pressControl,
+  sendText,
+  type TestApp,
+} from '../../support/app/testApp';
 import { createChannel, createTextMessage } from '../../support/teamMessages';
 
 const MARKERS_PATH = getReadMarkersPath(staff.id);
@@ -30,7 +36,7 @@ async function launchWithUnreadMessage(): Promise<TestApp> {
   const message = createTextMessage('Milk is in', nowMs);
   app.backend.putDocuments(SHOP_MESSAGES_PATH, message);
   app.backend.putDocuments(getTeamChannelsPath(business.id), createChannel(message));
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await screen.findByRole('tab', { name: 'Team, 1 new' });
   return app;
 }
@@ -81,7 +87,7 @@ describe('opening a thread', () => {
   it('reads one page of it', async () => {
     const app = createTeamApp();
     const watchQuery = jest.spyOn(app.backend, 'watchQuery');
-    await app.launchAs(staff);
+    await app.launchAppAs(staff);
     await openShopChat();
     const sources = watchQuery.mock.calls.map(([source]) => source);
     expect(sources.filter(({ path }) => path === SHOP_MESSAGES_PATH)).toMatchObject([
@@ -93,7 +99,7 @@ describe('opening a thread', () => {
     'explains a notification for the missing thread %s',
     async channelId => {
       const app = createTeamApp();
-      await app.launchAs(staff);
+      await app.launchAppAs(staff);
       await pressNotification(app, channelId);
       expect(await screen.findByText('Chat not found')).toBeOnTheScreen();
     },
@@ -103,7 +109,7 @@ describe('opening a thread', () => {
     const app = createTeamApp();
     const message = createTextMessage('Goodbye', nowMs, { channelId: 'ben.jo', authorId: 'jo' });
     app.backend.putDocuments(getTeamMessagesPath(business.id, 'ben.jo'), message);
-    await app.launchAs(staff);
+    await app.launchAppAs(staff);
     await pressNotification(app, 'ben.jo');
     expect(await screen.findByText('Goodbye')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).not.toBeOnTheScreen();
@@ -113,10 +119,10 @@ describe('opening a thread', () => {
 describe('sending', () => {
   it('queues the first message of a direct chat offline', async () => {
     const app = await launchInShopChat();
-    await press('Back');
+    await pressControl('Back');
     await app.setOnline(false);
-    await press('New direct chat');
-    await press(/Priya Shah/);
+    await pressControl('New direct chat');
+    await pressControl(/Priya Shah/);
     await sendText('  Hello Priya ');
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
     await app.setOnline(true);
@@ -142,7 +148,7 @@ describe('sending', () => {
     const { device } = await launchInShopChat();
     await enterText('Message', 'Hello');
     jest.spyOn(device.storage, 'setItem').mockRejectedValueOnce(new Error('Disk is full'));
-    await press('Send');
+    await pressControl('Send');
     expect(await screen.findByText(/Free up some space/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   });
@@ -153,17 +159,17 @@ describe('attachments', () => {
     const app = await launchInShopChat();
     app.device.files.uploadFile.mockRejectedValueOnce(new FileTransferError('refused', 'HTTP 403'));
     await attachFile();
-    await press('Send');
+    await pressControl('Send');
     await screen.findByText(/Not sent. The upload was refused/);
     return app;
   }
 
   it('sends a photo with its caption', async () => {
     const app = await launchInShopChat();
-    await press('Attach');
-    await press('Choose a photo');
+    await pressControl('Attach');
+    await pressControl('Choose a photo');
     await enterText('Add a caption', 'New display');
-    await press('Send');
+    await pressControl('Send');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'photo', text: 'New display' }]);
   });
 
@@ -172,7 +178,7 @@ describe('attachments', () => {
     let finishUpload = () => {};
     app.device.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
     await attachFile();
-    await press('Send');
+    await pressControl('Send');
     await pressNotification(app, 'ben.priya');
     await applyChange(finishUpload);
     expect(listStoredMessages(app)).toMatchObject([{ fileName: sampleDocument.name }]);
@@ -189,14 +195,14 @@ describe('attachments', () => {
 
   it('sends a refused upload on Retry', async () => {
     const app = await sendRefusedFile();
-    await press('Retry');
+    await pressControl('Retry');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'file' }]);
   });
 
   it('deletes a failed message and its copy of the file', async () => {
     const { device } = await sendRefusedFile();
-    await press('Delete');
-    await press('Delete message');
+    await pressControl('Delete');
+    await pressControl('Delete message');
     expect(screen.queryByText(sampleDocument.name)).not.toBeOnTheScreen();
     expect(device.files.sourcesByPath.size).toBe(0);
   });
@@ -210,7 +216,7 @@ describe('attachments', () => {
       mediaKey: 'rota-key',
       mediaBytes: 2048,
     });
-    await press('Open Rota.pdf, 2 KB');
+    await pressControl('Open Rota.pdf, 2 KB');
     expect(device.files.openFile).toHaveBeenCalledWith({
       uri: await device.files.downloadFile.mock.results[0]?.value,
       name: 'Rota.pdf',

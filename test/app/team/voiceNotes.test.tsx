@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../../contracts/durations';
 import type { TeamMessage } from '../../../contracts/team/models';
 import { launchInShopChat, listStoredMessages, openShopChat } from '../../support/app/team';
-import { applyChange, press, type TestApp } from '../../support/app/testApp';
+import { applyChange, pressControl, type TestApp } from '../../support/app/testApp';
 import { createTextMessage } from '../../support/teamMessages';
 
 const BUTTON_X = 350;
@@ -74,21 +74,21 @@ describe('recording', () => {
   it('stops at 5 minutes and keeps the note for Send', async () => {
     const app = await holdRecordButton(5 * MINUTE_MS + 80);
     expect(app.device.audioRecorder.isBusy()).toBe(false);
-    await press('Send');
+    await pressControl('Send');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 300 }]);
   });
 
   it('keeps a note that the background interrupts, also after a restart', async () => {
     const app = await holdRecordButton(12_000);
     await applyChange(() => app.device.appState.setForeground(false));
-    await app.launch();
+    await app.launchApp();
     await openShopChat();
     expect(await screen.findByText('0:12')).toBeOnTheScreen();
   });
 
   it('releases the microphone when the user leaves the thread', async () => {
     const { device } = await holdRecordButton(12_000);
-    await press('Back');
+    await pressControl('Back');
     expect(device.audioRecorder.isBusy()).toBe(false);
   });
 
@@ -96,7 +96,7 @@ describe('recording', () => {
     const app = await holdRecordButton(3000);
     app.device.files.keepFile.mockRejectedValueOnce(new Error('Disk is full'));
     await release(3000);
-    await press('Send');
+    await pressControl('Send');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 3 }]);
   });
 
@@ -119,7 +119,7 @@ describe('recording', () => {
 describe('playback', () => {
   it('shows the position', async () => {
     const { device } = await launchInShopChat(voiceNote);
-    await press('Play voice note');
+    await pressControl('Play voice note');
     await applyChange(() =>
       device.audioPlayer.emitProgress({ positionMs: 7000, durationMs: 24_000 }),
     );
@@ -128,23 +128,23 @@ describe('playback', () => {
 
   it('resumes after a pause', async () => {
     const { device } = await launchInShopChat(voiceNote);
-    await press('Play voice note');
-    await press('Pause voice note');
-    await press('Play voice note');
+    await pressControl('Play voice note');
+    await pressControl('Pause voice note');
+    await pressControl('Play voice note');
     expect(device.audioPlayer.resume).toHaveBeenCalledTimes(1);
   });
 
   it('stops when the user leaves the thread', async () => {
     const { device } = await launchInShopChat(voiceNote);
-    await press('Play voice note');
+    await pressControl('Play voice note');
     device.audioPlayer.stop.mockClear();
-    await press('Back');
+    await pressControl('Back');
     expect(device.audioPlayer.stop).toHaveBeenCalledTimes(1);
   });
 
   it('says why it cannot start during a recording', async () => {
     await startMeetingRecording(await launchInShopChat(voiceNote));
-    await press('Play voice note');
+    await pressControl('Play voice note');
     expect(await screen.findByText(/while a recording is running/)).toBeOnTheScreen();
   });
 });

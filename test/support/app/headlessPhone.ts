@@ -31,7 +31,7 @@ export function createHeadlessPhone() {
   backend.auth.setUserId(user.id);
   device.permissions.setStatus('microphone', 'granted');
 
-  async function launch() {
+  async function launchApp() {
     await writeJson(device.storage, SESSION_KEY, { user, business });
     const { store, stop } = startApp({ backend, device });
     stopRunningApp = stop;
@@ -46,7 +46,7 @@ export function createHeadlessPhone() {
     };
   }
 
-  return { backend, device, server: createFakeCallServer(backend), launch };
+  return { backend, device, server: createFakeCallServer(backend), launchApp };
 }
 
-export type HeadlessApp = Awaited<ReturnType<HeadlessPhone['launch']>>;
+export type HeadlessApp = Awaited<ReturnType<HeadlessPhone['launchApp']>>;

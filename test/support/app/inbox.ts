@@ -7,7 +7,7 @@ import {
   type Message,
 } from '../../../contracts/inbox/models';
 import { business, staff } from './members';
-import { createTestApp, press, type TestApp } from './testApp';
+import { createTestApp, pressControl, type TestApp } from './testApp';
 
 export const CONVERSATIONS_PATH = getConversationsPath(business.id);
 export const MESSAGES_PATH = getMessagesPath(business.id, 'hannah');
@@ -55,7 +55,7 @@ export async function openConversation(
 ): Promise<TestApp> {
   const app = createTestApp();
   app.backend.putDocuments(CONVERSATIONS_PATH, createConversation(fields));
-  await app.launchAs(user);
-  await press(/Hannah Webb/);
+  await app.launchAppAs(user);
+  await pressControl(/Hannah Webb/);
   return app;
 }

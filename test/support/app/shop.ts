@@ -1,6 +1,6 @@
 import type { Takings } from '../../../contracts/shop/takings';
 import { manager } from './members';
-import { createTestApp, press, type TestApp } from './testApp';
+import { createTestApp, pressControl, type TestApp } from './testApp';
 
 export function createTakings(fields: Partial<Takings> = {}): Takings {
   return {
@@ -23,9 +23,9 @@ export function createShopApp(): TestApp {
 }
 
 export async function openShopSection(app: TestApp, sectionName: RegExp): Promise<void> {
-  await app.launchAs(manager);
-  await press(/Shop/, 'tab');
-  await press(sectionName, 'radio');
+  await app.launchAppAs(manager);
+  await pressControl(/Shop/, 'tab');
+  await pressControl(sectionName, 'radio');
 }
 
 export function getBusinessToday(): string {

@@ -1,7 +1,7 @@
 import { SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { getTeamMessagesPath, type TeamMessage } from '../../../contracts/team/models';
 import { business, staff } from './members';
-import { createTestApp, press, type TestApp } from './testApp';
+import { createTestApp, pressControl, type TestApp } from './testApp';
 
 export const SHOP_MESSAGES_PATH = getTeamMessagesPath(business.id, SHOP_CHANNEL_ID);
 
@@ -16,22 +16,22 @@ export function createTeamApp(): TestApp {
 }
 
 export async function openShopChat(): Promise<void> {
-  await press(/^Team/, 'tab');
-  await press(/Whole shop/);
+  await pressControl(/^Team/, 'tab');
+  await pressControl(/Whole shop/);
 }
 
 /** Launches the app as the staff member and opens the shop's chat, which has `messages`. */
 export async function launchInShopChat(...messages: TeamMessage[]): Promise<TestApp> {
   const app = createTeamApp();
   app.backend.putDocuments(SHOP_MESSAGES_PATH, ...messages);
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await openShopChat();
   return app;
 }
 
 export async function attachFile(): Promise<void> {
-  await press('Attach');
-  await press('Choose a file');
+  await pressControl('Attach');
+  await pressControl('Choose a file');
 }
 
 /** Returns the messages that the fake server has, oldest first. */

@@ -14,12 +14,12 @@ configure({ asyncUtilTimeout: 15_000 });
 
 let quitRunningApp: (() => Promise<void>) | undefined;
 
-async function quit(): Promise<void> {
+async function quitApp(): Promise<void> {
   await quitRunningApp?.();
   quitRunningApp = undefined;
 }
 
-afterEach(quit);
+afterEach(quitApp);
 
 export type TestApp = ReturnType<typeof createTestApp>;
 
@@ -31,8 +31,8 @@ export function createTestApp() {
   backend.putDocuments('users', owner, manager, staff, colleague);
 
   /** Starts the app with whatever the phone has stored. A second call is a restart. */
-  async function launch() {
-    await quit();
+  async function launchApp() {
+    await quitApp();
     const services = { backend, device };
     const { store, stop } = startApp(services);
     const { unmount } = render(<App services={services} store={store} />);
@@ -47,14 +47,14 @@ export function createTestApp() {
   return {
     backend,
     device,
-    launch,
-    quit,
+    launchApp,
+    quitApp,
     /** Starts the app with a stored session of `user` and waits for the Inbox. */
-    async launchAs(user: User) {
+    async launchAppAs(user: User) {
       backend.putDocuments('users', user);
       backend.auth.setUserId(user.id);
       await writeJson(device.storage, SESSION_KEY, { user, business });
-      await launch();
+      await launchApp();
       await screen.findByRole('heading', { name: 'Inbox' });
     },
     setOnline: (isOnline: boolean) =>
@@ -66,7 +66,7 @@ export function createTestApp() {
 }
 
 /** Waits for a control, presses it, and lets the promises that it starts resolve. */
-export async function press(name: string | RegExp, role = 'button'): Promise<void> {
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
   await act(async () => {
     // The handler's promise is not awaited: it can wait for a dialog.
@@ -82,7 +82,7 @@ export async function enterText(label: string, text: string): Promise<void> {
 /** Types `text` into a thread's composer and presses Send. */
 export async function sendText(text: string): Promise<void> {
   await enterText('Message', text);
-  await press('Send');
+  await pressControl('Send');
 }
 
 /** Applies a change from outside the app, such as a server write, and lets the app react to it. */

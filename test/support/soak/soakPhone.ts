@@ -60,7 +60,7 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
     business: await database.getDocument(getBusinessSource(shop.businessId)),
   } as Session;
 
-  function launch() {
+  function launchApp() {
     const store = createAppStore(services);
     store.dispatch(signedIn(session));
     return {
@@ -68,7 +68,7 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
       stop: sendOutbox({ ...services, store, userId: member.id, businessId: shop.businessId }),
     };
   }
-  let running = launch();
+  let running = launchApp();
 
   function setOnline(isOnline: boolean) {
     running.store.dispatch(onlineChanged({ isOnline, timeMs: Date.now() }));
@@ -92,7 +92,7 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
     queueMessage: (message: NewTeamMessage) => running.store.dispatch(queueMessage(message)),
     restart() {
       running.stop();
-      running = launch();
+      running = launchApp();
     },
     waitUntilSent: () =>
       new Promise<void>(resolve => {

@@ -6,7 +6,7 @@ import type { Permission, PermissionStatus } from '../../../services/device/perm
 import { useServices } from '../../../shared/context/ServicesContext';
 import { selectIsForeground } from '../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
-import { StateScrollView } from '../../elements/StateScrollView';
+import { ScreenScrollView } from '../../elements/ScreenScrollView';
 
 const EXPLANATIONS: Record<Permission, { title: string; blockedTitle: string; text: string }> = {
   camera: {
@@ -59,13 +59,13 @@ export function PermissionScreen({ navigation, route }: ScreenProps<'Permission'
   const isBlocked = status === 'blocked' || isRefused;
   return (
     <Screen>
-      <StateScrollView>
+      <ScreenScrollView>
         <EmptyState
           illustration={permission}
           title={isBlocked ? blockedTitle : title}
           text={text}
         />
-      </StateScrollView>
+      </ScreenScrollView>
       <BottomBar>
         {isBlocked ? (
           <Button label="Enable in Settings" onPress={() => permissions.openSettings()} />

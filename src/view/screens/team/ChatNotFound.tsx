@@ -1,14 +1,14 @@
 import { EmptyState } from '../../../design-system';
-import { StateScrollView } from '../../elements/StateScrollView';
+import { ScreenScrollView } from '../../elements/ScreenScrollView';
 
 export function ChatNotFound() {
   return (
-    <StateScrollView>
+    <ScreenScrollView>
       <EmptyState
         illustration="search"
         title="Chat not found"
         text="It may have been removed when a colleague left the shop."
       />
-    </StateScrollView>
+    </ScreenScrollView>
   );
 }

@@ -7,7 +7,7 @@ import { useSession } from '../../../shared/context/SessionContext';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { selectOutboxEntries } from '../../../shared/redux/team/outboxSlice';
 import { LoadableView } from '../../elements/LoadableView';
-import { StateScrollView } from '../../elements/StateScrollView';
+import { ScreenScrollView } from '../../elements/ScreenScrollView';
 import { TabScreen } from '../../elements/TabScreen';
 import { NoticesSection } from '../notices/NoticesSection';
 import { buildChatList } from './chatList';
@@ -33,7 +33,7 @@ export function TeamScreen() {
         {channels => {
           const chats = buildChatList({ userId, channels, outboxEntries, readMarkers });
           return (
-            <StateScrollView>
+            <ScreenScrollView>
               <NoticesSection />
               <SectionHeader title="Chats" />
               <ListGroup>
@@ -50,7 +50,7 @@ export function TeamScreen() {
                   style={styles.newChat}
                 />
               )}
-            </StateScrollView>
+            </ScreenScrollView>
           );
         }}
       </LoadableView>

@@ -51,7 +51,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   phone = createHeadlessPhone();
   phone.backend.handleAction('createSegmentUpload', () => ({ target: UPLOAD_TARGET }));
-  app = await phone.launch();
+  app = await phone.launchApp();
   await app.dispatch(meetingStarted({ id: MEETING_ID, title: 'Monday meeting', startedAtMs: 0 }));
 });
 
@@ -151,7 +151,7 @@ describe('recording', () => {
 
   it('restores the closed files as a paused meeting after a restart', async () => {
     await recordMeeting(10, 4);
-    app = await phone.launch();
+    app = await phone.launchApp();
     expect([getMeeting()?.pauseReason, getStoredMinutes()]).toEqual(['restart', [10]]);
   });
 
@@ -219,7 +219,7 @@ describe('upload', () => {
   it('continues an unfinished upload after a restart', async () => {
     phone.device.files.uploadFile.mockReturnValueOnce(new Promise(() => {}));
     await app.dispatch(stopRequested());
-    app = await phone.launch();
+    app = await phone.launchApp();
     expect(phone.backend.getActionInputs('confirmSegmentUpload')).toHaveLength(2);
   });
 

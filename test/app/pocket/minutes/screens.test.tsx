@@ -12,7 +12,7 @@ import {
   applyChange,
   createTestApp,
   enterText,
-  press,
+  pressControl,
   type TestApp,
 } from '../../../support/app/testApp';
 
@@ -70,7 +70,7 @@ async function openMinutes(fields: Partial<Minutes> = {}) {
   app.backend.handleAction('getSegmentUrl', ({ segmentIndex }) => ({
     url: `audio-${segmentIndex}`,
   }));
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await putMinutes(app, fields);
   await applyChange(() => navigationRef.navigate('Minutes', { minutesId }));
   return app;
@@ -78,20 +78,20 @@ async function openMinutes(fields: Partial<Minutes> = {}) {
 
 async function openRecorder() {
   const app = createTestApp();
-  await app.launchAs(staff);
+  await app.launchAppAs(staff);
   await applyChange(() => navigationRef.navigate('RecordMeeting'));
   return app;
 }
 
 async function editActionText(text: string) {
-  await press(/Ring the dairy/);
+  await pressControl(/Ring the dairy/);
   await enterText('What needs doing', text);
-  await press('Done');
+  await pressControl('Done');
 }
 
 it('asks for the microphone before it records', async () => {
   const { device } = await openRecorder();
-  await press('Start recording');
+  await pressControl('Start recording');
   expect(await screen.findByText('Use your microphone')).toBeOnTheScreen();
   expect(device.audioRecorder.start).not.toHaveBeenCalled();
 });
@@ -104,9 +104,9 @@ it('shows the progress of the upload after Stop', async () => {
     onProgress?.(0.4);
     return new Promise(() => {});
   });
-  await press('Start recording');
+  await pressControl('Start recording');
   await applyChange(() => device.audioRecorder.emitProgress(MINUTE_MS));
-  await press('Stop');
+  await pressControl('Stop');
   expect(await screen.findByText('40%')).toBeOnTheScreen();
 });
 
@@ -117,11 +117,11 @@ it('shows the progress of the transcription', async () => {
 
 it('saves an edited action point', async () => {
   const { backend } = await openMinutes();
-  await press(/Ring the dairy/);
+  await pressControl(/Ring the dairy/);
   await enterText('What needs doing', ' Ring Valley Dairy ');
-  await press('Ben', 'radio');
-  await press('Done');
-  await press('Save minutes');
+  await pressControl('Ben', 'radio');
+  await pressControl('Done');
+  await pressControl('Save minutes');
   expect(backend.getActionInputs('saveMinutes')[0]?.actions).toEqual([
     { ...action, text: 'Ring Valley Dairy', ownerId: staff.id },
   ]);
@@ -129,9 +129,9 @@ it('saves an edited action point', async () => {
 
 it('saves without a removed decision', async () => {
   const { backend } = await openMinutes();
-  await press(/Double the order/);
-  await press('Remove');
-  await press('Save minutes');
+  await pressControl(/Double the order/);
+  await pressControl('Remove');
+  await pressControl('Save minutes');
   expect(backend.getActionInputs('saveMinutes')[0]?.decisions).toEqual([]);
 });
 
@@ -145,20 +145,20 @@ it('keeps the edits when the save fails', async () => {
   const { backend } = await openMinutes();
   backend.rejectAction('saveMinutes', { code: 'unavailable' });
   await editActionText('Ring Valley Dairy');
-  await press('Save minutes');
+  await pressControl('Save minutes');
   expect(screen.getByText('Ring Valley Dairy')).toBeOnTheScreen();
 });
 
 it('asks before leaving edited minutes', async () => {
   await openMinutes();
   await editActionText('Ring Valley Dairy');
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('plays an item from just before its position in its own file', async () => {
   const { device } = await openMinutes();
-  await press('Play from 12:00');
+  await pressControl('Play from 12:00');
   expect(device.audioPlayer.play).toHaveBeenCalledWith(
     'audio-1',
     expect.objectContaining({ startPositionMs: 2 * MINUTE_MS - 700 }),
@@ -167,7 +167,7 @@ it('plays an item from just before its position in its own file', async () => {
 
 it('continues playing with the next file', async () => {
   const { device } = await openMinutes();
-  await press('Play from 0:00');
+  await pressControl('Play from 0:00');
   await applyChange(device.audioPlayer.emitEnd);
   expect(device.audioPlayer.play.mock.calls.map(([url]) => url)).toEqual(['audio-0', 'audio-1']);
 });
@@ -175,18 +175,18 @@ it('continues playing with the next file', async () => {
 it('says that a recording is silent and offers Retry', async () => {
   const { backend } = await openMinutes(silentFields);
   expect(await screen.findByText('No speech was heard')).toBeOnTheScreen();
-  await press('Retry');
+  await pressControl('Retry');
   expect(backend.getActionInputs('retryMinutes')).toEqual([{ minutesId }]);
 });
 
 it('keeps a typed action point beside those of a retried draft', async () => {
   const app = await openMinutes(silentFields);
-  await press('Add an action point');
+  await pressControl('Add an action point');
   await enterText('What needs doing', 'Fix the door');
-  await press('Done');
+  await pressControl('Done');
   await putMinutes(app, { state: 'processing' });
   await putMinutes(app, {});
-  await press('Save minutes');
+  await pressControl('Save minutes');
   expect(app.backend.getActionInputs('saveMinutes')[0]?.actions).toMatchObject([
     { text: 'Ring the dairy' },
     { text: 'Fix the door' },
@@ -195,16 +195,16 @@ it('keeps a typed action point beside those of a retried draft', async () => {
 
 it('deletes the minutes only after Discard is confirmed', async () => {
   const { backend } = await openMinutes();
-  await press('Discard');
+  await pressControl('Discard');
   expect(backend.getActionInputs('deleteMinutes')).toEqual([]);
-  await press('Yes, discard');
+  await pressControl('Yes, discard');
   expect(backend.getActionInputs('deleteMinutes')).toEqual([{ minutesId }]);
 });
 
 it('shares saved minutes as a .docx named after the meeting', async () => {
   const { backend, device } = await openMinutes({ state: 'saved' });
   backend.handleAction('exportMinutes', () => ({ url: 'https://media.example/minutes' }));
-  await press('Share');
+  await pressControl('Share');
   expect(device.files.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ name: 'Monday meeting.docx' }),
   );
@@ -221,7 +221,7 @@ it('filters the transcript by a search', async () => {
     ],
   };
   backend.putDocuments(getTranscriptsPath(business.id, minutesId), transcript);
-  await press('Transcript and audio');
+  await pressControl('Transcript and audio');
   await enterText('Search the transcript', 'CUPS');
   expect(await screen.findByText('Cups are low')).toBeOnTheScreen();
   expect(screen.queryByText('Sales are up')).toBeNull();

@@ -26,7 +26,7 @@ import { useServices } from '../../../../shared/context/ServicesContext';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 
 const SKELETON_LINE_WIDTHS = ['55%', '90%', '75%', '85%', '40%'] as const;
 
@@ -50,7 +50,7 @@ function DocumentContent({ id: documentId, title, text }: HandwrittenDocument) {
 
   return (
     <>
-      <StateScrollView>
+      <ScreenScrollView>
         <Card style={styles.page}>
           <AppText role="heading" variant="section" selectable>
             {title}
@@ -59,7 +59,7 @@ function DocumentContent({ id: documentId, title, text }: HandwrittenDocument) {
             {text}
           </AppText>
         </Card>
-      </StateScrollView>
+      </ScreenScrollView>
       <BottomBar style={styles.actions}>
         <Button
           label="Open"

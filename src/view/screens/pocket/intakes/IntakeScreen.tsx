@@ -21,7 +21,7 @@ import { useSession } from '../../../../shared/context/SessionContext';
 import { formatCount } from '../../../../shared/utils/formatText';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { describeLine } from './describeLine';
 import { getIntakeTitle } from './intakeDraft';
 import { sumLineAmounts } from './intakeTotals';
@@ -35,7 +35,7 @@ function PostedIntake({ intake }: { intake: StockIntake }) {
   const totalMinor = sumLineAmounts(lines);
 
   return (
-    <StateScrollView>
+    <ScreenScrollView>
       <Banner tone="success" icon={CircleCheck} text={`Added to stock by ${getName(postedBy)}`} />
       <SectionHeader title={formatCount(lines.length, 'line')} />
       <ListGroup>
@@ -53,7 +53,7 @@ function PostedIntake({ intake }: { intake: StockIntake }) {
           <DetailRow isStrong label="Total cost" value={formatCost(totalMinor)} />
         )}
       </ListGroup>
-    </StateScrollView>
+    </ScreenScrollView>
   );
 }
 

@@ -20,7 +20,7 @@ import {
   uploadErrorChanged,
   type LocalMeeting,
 } from '../../../../shared/redux/pocket/minutes/meetingsSlice';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { MinutesBar } from './MinutesBar';
 import { ProcessingStep } from './ProcessingStep';
 
@@ -38,7 +38,7 @@ interface StepsProps {
 function Steps({ title, text, stepIndex, fraction, banner }: StepsProps) {
   useAnnouncement(title);
   return (
-    <StateScrollView>
+    <ScreenScrollView>
       {banner}
       <EmptyState illustration="minutes" title={title} text={text} />
       <View style={styles.steps}>
@@ -53,7 +53,7 @@ function Steps({ title, text, stepIndex, fraction, banner }: StepsProps) {
           ))}
         </ListGroup>
       </View>
-    </StateScrollView>
+    </ScreenScrollView>
   );
 }
 

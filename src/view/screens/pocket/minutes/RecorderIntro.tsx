@@ -18,7 +18,7 @@ import { useServices } from '../../../../shared/context/ServicesContext';
 import { selectIsInCall } from '../../../../shared/redux/calls/callSlice';
 import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
 import { meetingStarted } from '../../../../shared/redux/pocket/minutes/meetingsSlice';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { formatMeetingLength } from './labels';
 
 export function RecorderIntro() {
@@ -38,7 +38,7 @@ export function RecorderIntro() {
 
   return (
     <>
-      <StateScrollView>
+      <ScreenScrollView>
         <EmptyState
           illustration="minutes"
           title="Record, then get the minutes"
@@ -61,7 +61,7 @@ export function RecorderIntro() {
             subtitle={`Recording carries on for up to ${formatMeetingLength(MAX_MEETING_DURATION_MS)}.`}
           />
         </ListGroup>
-      </StateScrollView>
+      </ScreenScrollView>
       <BottomBar>
         <Button
           icon={Mic}

@@ -10,7 +10,7 @@ import { getTillApprovalsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { DetailHeader } from '../DetailHeader';
 import { useListedDocument } from '../useListedDocument';
 import { ApprovalBadges } from './ApprovalBadges';
@@ -26,7 +26,7 @@ function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone()
 
   return (
     <>
-      <StateScrollView gap={spacing.lg}>
+      <ScreenScrollView gap={spacing.lg}>
         <DetailHeader {...TYPE_APPEARANCES[approval.type]} headline={headline}>
           <ApprovalBadges approval={approval} nowMs={nowMs} />
         </DetailHeader>
@@ -38,7 +38,7 @@ function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone()
           {decidedBy !== null && <DetailRow label="Decided by" value={getName(decidedBy)} />}
           {decidedAt !== null && <DetailRow label="Decided" value={formatDateTime(decidedAt)} />}
         </ListGroup>
-      </StateScrollView>
+      </ScreenScrollView>
       <DecisionBar approval={approval} nowMs={nowMs} onDone={onDone} />
     </>
   );

@@ -8,7 +8,7 @@ import { getBookingsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { LONG_DATE } from '../dateOptions';
 import { useListedDocument } from '../useListedDocument';
 import { BookingForm } from './BookingForm';
@@ -20,7 +20,7 @@ function CancelledBooking({ booking }: { booking: Booking }) {
   const { customerName, date, time, durationMin, partySize, notes, updatedBy } = booking;
   const title = updatedBy ? `Cancelled by ${getName(updatedBy)}` : 'Cancelled';
   return (
-    <StateScrollView gap={spacing.lg}>
+    <ScreenScrollView gap={spacing.lg}>
       <Banner tone="warning" icon={CalendarX} title={title} />
       <ListGroup>
         <DetailRow label="Customer" value={customerName} />
@@ -30,7 +30,7 @@ function CancelledBooking({ booking }: { booking: Booking }) {
         <DetailRow label="Party size" value={formatPartySize(partySize)} />
         {notes !== '' && <DetailRow label="Notes" value={notes} />}
       </ListGroup>
-    </StateScrollView>
+    </ScreenScrollView>
   );
 }
 

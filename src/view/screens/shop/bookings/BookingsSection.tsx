@@ -7,7 +7,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { getBookingsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
-import { useContentBottomInset } from '../../../elements/StateScrollView';
+import { useContentBottomInset } from '../../../../hooks/useContentBottomInset';
 import { LONG_DATE } from '../dateOptions';
 import { DayHeader } from '../DayHeader';
 import { BookingRow } from './BookingRow';

@@ -7,7 +7,7 @@ import { getReceiptsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { StateScrollView } from '../../../elements/StateScrollView';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { LONG_DATE } from '../dateOptions';
 import { DetailHeader } from '../DetailHeader';
 import { useListedDocument } from '../useListedDocument';
@@ -21,7 +21,7 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
   const total = formatMoney(totalMinor, currency);
 
   return (
-    <StateScrollView gap={spacing.lg}>
+    <ScreenScrollView gap={spacing.lg}>
       <DetailHeader icon={icon} tone={tone} label={isRefund ? 'Refund' : 'Sale'} headline={total} />
       <ListGroup>
         {lines.map(({ name, quantityMilli, priceMinor }, index) => (
@@ -39,7 +39,7 @@ function ReceiptDetail({ receipt }: { receipt: Receipt }) {
         <DetailRow label="Time" value={formatTime(createdAt)} />
         <DetailRow label="Payment" value={PAYMENT_APPEARANCES[paymentType].label} />
       </ListGroup>
-    </StateScrollView>
+    </ScreenScrollView>
   );
 }
 
