@@ -41,3 +41,9 @@ textarea {
 svg {
   flex-shrink: 0;
 }
+
+/* device/fontScale.ts sets these properties. */
+[data-scaled-text] {
+  font-size: calc(var(--font-size) * var(--font-scale)) !important;
+  line-height: calc(var(--line-height) * var(--font-scale)) !important;
+}

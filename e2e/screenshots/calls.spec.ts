@@ -5,8 +5,8 @@ import { HOUR_MS } from '../../contracts/durations';
 import { getCallSessions, type StoredCall } from '../../functions/src/calls/collections';
 import { OUTCOME_DISPLAY_MS } from '../../src/shared/redux/calls/callOutcome';
 import { answerCall, openOnDutyPhone, placeCall } from '../support/calls';
-import { captureScreen } from '../support/captureScreen';
-import { getButton, getVisibleText } from '../support/controls';
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { failActions, NARROW_VIEWPORT, setOffline } from '../support/states';
 import type { TestShop } from '../support/testShop';
@@ -49,11 +49,6 @@ async function putRingingCall(shop: TestShop, id: string, fields: Partial<Stored
     ...fields,
   });
   return callRef;
-}
-
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
-  await expect(getVisibleText(page, text).last()).toBeVisible();
-  await captureScreen(page, screen, state);
 }
 
 test('incoming call', async ({ shop, openApp }) => {

@@ -9,8 +9,8 @@ import {
   getTranscripts,
   type StoredMinutes,
 } from '../../functions/src/pocket/minutes/collections';
-import { captureScreen } from '../support/captureScreen';
-import { getButton, getVisibleText, openTab } from '../support/controls';
+import { captureScreen, captureWithText } from '../support/captureScreen';
+import { getButton, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { MICROPHONE_GRANTED, openRecorder, startRecording } from '../support/minutes';
 import { expireListeners, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
@@ -23,12 +23,6 @@ function updateMinutes(shop: TestShop, fields: Partial<StoredMinutes>) {
 async function openSeededMinutes(page: Page) {
   await openTab(page, 'Pocket');
   await getButton(page, /team meeting/).click();
-}
-
-/** Waits for `text`, then captures the screen. */
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, screen, state);
 }
 
 test('meeting recorder', async ({ shop, openApp }) => {

@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-import { captureScreen } from '../support/captureScreen';
-import { getButton, getTextbox, getVisibleText, openTab } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { captureOffline, captureScreen, captureWithText } from '../support/captureScreen';
+import { getButton, getTextbox, openTab } from '../support/controls';
+import { test } from '../support/fixtures';
 import {
   answerBiometricPrompt,
   createBooking,
@@ -10,26 +9,9 @@ import {
   pickValue,
   requestRefund,
 } from '../support/shopTab';
-import {
-  expireListeners,
-  failActions,
-  NARROW_VIEWPORT,
-  setOffline,
-  stallBackend,
-} from '../support/states';
+import { expireListeners, failActions, NARROW_VIEWPORT, stallBackend } from '../support/states';
 
 const LONG_NAME = 'Alexandra Featherstonehaugh-Montgomery';
-
-async function captureWithText(page: Page, text: string | RegExp, screen: string, state: string) {
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await captureScreen(page, screen, state);
-}
-
-async function captureOffline(page: Page, screen: string) {
-  await setOffline(page);
-  await captureWithText(page, /Last updated/, screen, 'offline');
-  await setOffline(page, false);
-}
 
 test('takings and stock', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);

@@ -1,7 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { expectNoViolations } from './accessibility';
+import { getVisibleText } from './controls';
+import { setFontScale, setOffline } from './states';
 
-const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
+const LARGE_FONT_SCALE = 2;
 
 /** Writes screenshots to `path` until two consecutive ones are equal. A spinner never settles. */
 async function takeStableScreenshot(page: Page, path: string): Promise<void> {
@@ -16,23 +18,38 @@ async function takeStableScreenshot(page: Page, path: string): Promise<void> {
   }
 }
 
-async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary}\n${node.html.slice(0, 300)}`),
-  );
-}
-
-/**
- * Writes build/screenshots/<screen>-<state>-<theme>.png for both themes and checks each with axe.
- * A violation fails the test at its end, so that the remaining screenshots are still written.
- */
+/** Writes build/screenshots/<screen>-<state>-<theme>.png for both themes and checks each with axe. */
 export async function captureScreen(page: Page, screen: string, state: string): Promise<void> {
-  for (const theme of ['light', 'dark'] as const) {
+  // Dark comes first, so that the page ends in the light theme.
+  for (const theme of ['dark', 'light'] as const) {
     const name = `${screen}-${state}-${theme}`;
     await page.emulateMedia({ colorScheme: theme });
     await takeStableScreenshot(page, `build/screenshots/${name}.png`);
-    expect.soft(await listViolations(page), `accessibility violations in ${name}`).toEqual([]);
+    await expectNoViolations(page, name);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
+}
+
+/** Waits until the top screen shows `text`, then captures it. */
+export async function captureWithText(
+  page: Page,
+  text: string | RegExp,
+  screen: string,
+  state: string,
+): Promise<void> {
+  await expect(getVisibleText(page, text).first()).toBeVisible();
+  await captureScreen(page, screen, state);
+}
+
+/** Captures the current screen at 200% text, then restores the default size. */
+export async function captureLargeText(page: Page, screen: string, state = 'large-text') {
+  await setFontScale(page, LARGE_FONT_SCALE);
+  await captureScreen(page, screen, state);
+  await setFontScale(page, 1);
+}
+
+/** Captures the current screen with its offline banner, then reconnects. */
+export async function captureOffline(page: Page, screen: string): Promise<void> {
+  await setOffline(page);
+  await captureWithText(page, /Last updated/, screen, 'offline');
+  await setOffline(page, false);
 }

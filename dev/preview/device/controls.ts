@@ -15,3 +15,6 @@ export function getPermissionStatusKey(permission: Permission): string {
 export function getPermissionResponseKey(permission: Permission): string {
   return `tillside:permission-response:${permission}`;
 }
+
+/** Dispatch this on `window` as a CustomEvent whose `detail` is the text size, 2 for 200%. */
+export const FONT_SCALE_EVENT = 'tillside:font-scale';
