@@ -12,7 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import { isManagerRole } from '../../contracts/roles';
 import { useSession } from '../shared/context/SessionContext';
 import { AssistantScreen } from '../view/screens/assistant/AssistantScreen';
-import { usePendingTasks } from '../view/screens/assistant/usePendingTasks';
+import { usePendingTaskCount } from '../view/screens/assistant/usePendingTaskCount';
 import { InboxScreen } from '../view/screens/inbox/InboxScreen';
 import { useWaitingCount } from '../view/screens/inbox/useWaitingCount';
 import { useUnacknowledgedNoticeCount } from '../view/screens/notices/useUnacknowledgedNoticeCount';
@@ -40,7 +40,7 @@ function createTabOptions(Glyph: LucideIcon, badgeCount = 0): BottomTabNavigatio
 export function MainTabs() {
   const waitingCount = useWaitingCount();
   const teamCount = useUnreadMessageCount() + useUnacknowledgedNoticeCount();
-  const pendingTaskCount = usePendingTasks().data?.length;
+  const pendingTaskCount = usePendingTaskCount();
   const isManager = isManagerRole(useSession().user.role);
   const approvalCount = usePendingApprovalCount();
   return (

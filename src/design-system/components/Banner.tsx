@@ -49,12 +49,7 @@ export function Banner({ tone = 'info', icon, title, text, action, style }: Bann
         style,
       ]}
     >
-      <View
-        accessible
-        role={tone === 'error' ? 'alert' : 'status'}
-
-        style={styles.row}
-      >
+      <View accessible role={tone === 'error' ? 'alert' : 'status'} style={styles.row}>
         {icon && <Icon icon={icon} color={tone} />}
         <View style={styles.message}>{message}</View>
       </View>

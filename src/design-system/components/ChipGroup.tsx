@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../tokens';
 import { Chip } from './Chip';
+import { formatCappedCount } from './countDisplay';
 
 export interface ChipOption<Value extends string> {
   value: Value;
@@ -19,7 +20,7 @@ interface ChipGroupProps<Value extends string> {
   label?: string;
 }
 
-/** A single choice that scrolls from edge to edge; it includes the screen margin. */
+/** A single choice that scrolls from edge to edge; it includes the screen margin and a gap below. */
 export function ChipGroup<Value extends string>({
   options,
   value,
@@ -27,7 +28,7 @@ export function ChipGroup<Value extends string>({
   label,
 }: ChipGroupProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -37,7 +38,9 @@ export function ChipGroup<Value extends string>({
         {options.map(option => (
           <Chip
             key={option.value}
-            label={option.count ? `${option.label} · ${option.count}` : option.label}
+            label={
+              option.count ? `${option.label} · ${formatCappedCount(option.count)}` : option.label
+            }
             icon={option.icon}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
@@ -49,5 +52,6 @@ export function ChipGroup<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  group: { paddingBottom: spacing.sm },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

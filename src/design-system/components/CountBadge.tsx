@@ -2,8 +2,10 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radius } from '../tokens';
 import { AppText } from './AppText';
+import { formatCappedCount } from './countDisplay';
 
-const MAX_DISPLAYED_COUNT = 99;
+/** An `alert` badge overlaps a tab's icon, which a larger one would hide. */
+const MAX_ALERT_FONT_SCALE = 1.4;
 
 interface CountBadgeProps {
   count: number;
@@ -22,9 +24,9 @@ export function CountBadge({ count, variant = 'action', style }: CountBadgeProps
       <AppText
         variant="tab"
         color={variant === 'action' ? 'onAction' : 'onHero'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={variant === 'alert' ? MAX_ALERT_FONT_SCALE : undefined}
       >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatCappedCount(count)}
       </AppText>
     </View>
   );

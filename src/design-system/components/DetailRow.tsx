@@ -20,7 +20,6 @@ export function DetailRow({ label, value, color, isStrong = false }: DetailRowPr
       <AppText
         variant={isStrong ? 'rowTitle' : 'body'}
         color={color}
-
         style={!isLargeText && styles.value}
       >
         {value}

@@ -37,7 +37,7 @@ export function Toggle({ label, isOn, onChange, caption, isLoading = false }: To
       style={[styles.target, caption !== undefined && pillStyle]}
     >
       {caption !== undefined && (
-        <AppText variant="label" color={isOn ? 'success' : 'secondary'} maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" color={isOn ? 'success' : 'secondary'}>
           {caption}
         </AppText>
       )}

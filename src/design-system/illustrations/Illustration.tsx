@@ -24,10 +24,10 @@ const darkPaints: Record<Paint, string> = {
 
 interface IllustrationProps {
   name: IllustrationName;
-  size?: number;
+  size: number;
 }
 
-export function Illustration({ name, size = 160 }: IllustrationProps) {
+export function Illustration({ name, size }: IllustrationProps) {
   const { colors, isDark } = useTheme();
   const paints = isDark ? darkPaints : lightPaints;
   return (

@@ -1,12 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../accessibility/textScale';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { headerStyles } from './headerStyles';
-
-/** The header does not scroll, so larger text would leave little height for the content. */
-const MAX_FONT_SCALE = 1.5;
+import { useIsKeyboardVisible } from './insets';
 
 interface StackHeaderProps {
   title: string;
@@ -16,36 +15,34 @@ interface StackHeaderProps {
   children?: ReactNode;
 }
 
+/** With large text, the subtitle moves to a row of its own, which the keyboard hides. */
 export function StackHeader({ title, subtitle, onBack, children }: StackHeaderProps) {
+  const isLargeText = useIsLargeText();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const subtitleText = Boolean(subtitle) && (
+    <AppText variant="detail" color="tertiary" numberOfLines={2}>
+      {subtitle}
+    </AppText>
+  );
+
   return (
     <View style={headerStyles.header}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Back"
-        onPress={() => onBack()}
-        style={headerStyles.backButton}
-      />
-      <View style={headerStyles.titles}>
-        <AppText
-          role="heading"
-          variant="headline"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText
-            variant="detail"
-            color="tertiary"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            numberOfLines={2}
-          >
-            {subtitle}
+      <View style={headerStyles.row}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          onPress={() => onBack()}
+          style={headerStyles.backButton}
+        />
+        <View style={headerStyles.stackTitles}>
+          <AppText role="heading" variant={isLargeText ? 'rowTitle' : 'headline'} numberOfLines={2}>
+            {title}
           </AppText>
-        )}
+          {!isLargeText && subtitleText}
+        </View>
+        {children}
       </View>
-      {children}
+      {isLargeText && !isKeyboardVisible && subtitleText}
     </View>
   );
 }

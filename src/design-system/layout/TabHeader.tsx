@@ -9,19 +9,20 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
+/** The actions wrap below a title that leaves no room for them. */
 export function TabHeader({ title, children }: TabHeaderProps) {
   return (
-    <View style={headerStyles.header}>
+    <View style={[headerStyles.header, headerStyles.row, headerStyles.wrapping]}>
       <AppText
         role="heading"
         variant="title"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={headerStyles.titles}
+        style={headerStyles.tabTitle}
       >
         {title}
       </AppText>
-      {children}
+      <View style={headerStyles.row}>{children}</View>
     </View>
   );
 }

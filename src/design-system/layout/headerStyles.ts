@@ -1,16 +1,16 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../tokens';
+import { sizes, spacing } from '../tokens';
 
 export const headerStyles = StyleSheet.create({
-  header: {
+  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 64,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
+    columnGap: spacing.sm,
+    minHeight: sizes.touchTarget,
   },
-  titles: { flex: 1 },
+  wrapping: { flexWrap: 'wrap' },
+  stackTitles: { flex: 1 },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
   backButton: { marginRight: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button, type ButtonAction } from '../components/Button';
 import { Illustration, type IllustrationName } from '../illustrations/Illustration';
+import { useIsCompact } from '../layout/useIsCompact';
 import { spacing } from '../tokens';
 
 export interface EmptyStateProps {
@@ -23,9 +24,10 @@ export function EmptyState({
   children,
   style,
 }: EmptyStateProps) {
+  const isCompact = useIsCompact();
   return (
-    <View style={[styles.container, style]}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, isCompact && styles.compact, style]}>
+      <Illustration name={illustration} size={isCompact ? 96 : 160} />
       <AppText role="heading" variant="section" align="center" style={styles.title}>
         {title}
       </AppText>
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  compact: { padding: spacing.md },
   title: { marginTop: spacing.sm },
   text: { maxWidth: 320 },
   action: { minWidth: 160, marginTop: spacing.md },

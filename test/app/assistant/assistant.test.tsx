@@ -87,10 +87,27 @@ describe('the chat', () => {
     expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('to Lisbon');
   });
 
-  it('sends nothing while offline', async () => {
-    await app.setOnline(false);
-    await sendText('to Lisbon');
-    expect(app.backend.getActionInputs('askAssistant')).toEqual([]);
+  describe('while offline', () => {
+    beforeEach(async () => {
+      await app.setOnline(false);
+      await sendText('to Lisbon');
+    });
+
+    it('sends nothing', () => {
+      expect(app.backend.getActionInputs('askAssistant')).toEqual([]);
+    });
+
+    it('disables Send', () => {
+      expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    });
+
+    it(`says "You're offline"`, () => {
+      expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+    });
+
+    it('keeps the typed text', () => {
+      expect(screen.getByLabelText(COMPOSER_LABEL)).toHaveDisplayValue('to Lisbon');
+    });
   });
 
   it('shows times that are local to each airport', async () => {
@@ -124,6 +141,15 @@ describe('task approvals', () => {
   it('counts a pending task on the tab', async () => {
     await putTask();
     expect(await screen.findByRole('tab', { name: /^Assistant.*1/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [31, '31 waiting for you'],
+    [101, '99+ waiting for you'],
+  ])('describes %d pending tasks as "%s"', async (taskCount, expectedText) => {
+    const tasks = Array.from({ length: taskCount }, (_, index) => ({ ...TASK, id: `t${index}` }));
+    await applyChange(() => app.backend.putDocuments(getAssistantTasksPath(staff.id), ...tasks));
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("shows the computer's name and the exact action", async () => {

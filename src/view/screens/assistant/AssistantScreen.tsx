@@ -6,6 +6,8 @@ import {
 } from '../../../../contracts/assistant/models';
 import { IconButton, ThreadSkeleton, useIsKeyboardVisible } from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { selectIsOnline } from '../../../shared/redux/connectionSlice';
+import { useAppSelector } from '../../../shared/redux/hooks';
 import { LoadableView } from '../../elements/LoadableView';
 import { Composer, MessageList, ThreadLayout } from '../../elements/messages';
 import { OfflineBanner } from '../../elements/OfflineBanner';
@@ -21,6 +23,7 @@ const getTimeMs = (message: ChatMessage) => message.sentAt;
 export function AssistantScreen() {
   const { messages, clear, sendSuggestion, ...chat } = useAssistantChat();
   const { formatDay } = useFormatter();
+  const isOnline = useAppSelector(selectIsOnline);
   const isKeyboardVisible = useIsKeyboardVisible();
   const clearButton = Boolean(messages.data?.length) && (
     <IconButton
@@ -82,6 +85,7 @@ export function AssistantScreen() {
           placeholder="Ask about flights"
           text={chat.draftText}
           maxLength={MAX_ASSISTANT_MESSAGE_LENGTH}
+          isSendDisabled={!isOnline}
           isSending={chat.isSending}
           onChangeText={chat.setDraftText}
           onSend={chat.sendDraft}

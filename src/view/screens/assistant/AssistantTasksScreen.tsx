@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup, spacing, type EmptyStateProps } from '../../../design-system';
+import { ChipGroup, type EmptyStateProps } from '../../../design-system';
 import { usePagedQuery } from '../../../hooks/data/useLiveQuery';
 import { getDecidedTasksSource, getPendingTasksSource } from '../../../services/backend/assistant';
 import { useSession } from '../../../shared/context/SessionContext';
@@ -8,7 +7,7 @@ import { GroupedList } from '../../elements/GroupedList';
 import { LoadableView } from '../../elements/LoadableView';
 import { StackScreen } from '../../elements/StackScreen';
 import { TaskSummary } from './TaskSummary';
-import { usePendingTasks } from './usePendingTasks';
+import { usePendingTaskCount } from './usePendingTaskCount';
 
 type TaskFilter = 'waiting' | 'history';
 
@@ -30,21 +29,19 @@ export function AssistantTasksScreen() {
   const [filter, setFilter] = useState<TaskFilter>('waiting');
   const getSource = filter === 'waiting' ? getPendingTasksSource : getDecidedTasksSource;
   const tasks = usePagedQuery(getSource(user.id));
-  const pendingCount = usePendingTasks().data?.length;
+  const pendingCount = usePendingTaskCount();
 
   return (
     <StackScreen title="Task approvals">
-      <View style={styles.filter}>
-        <ChipGroup
-          label="Filter"
-          value={filter}
-          onChange={setFilter}
-          options={[
-            { value: 'waiting', label: 'Waiting', count: pendingCount },
-            { value: 'history', label: 'History' },
-          ]}
-        />
-      </View>
+      <ChipGroup
+        label="Filter"
+        value={filter}
+        onChange={setFilter}
+        options={[
+          { value: 'waiting', label: 'Waiting', count: pendingCount },
+          { value: 'history', label: 'History' },
+        ]}
+      />
       <LoadableView loadable={tasks} empty={EMPTY_STATES[filter]}>
         {items => (
           <GroupedList
@@ -59,5 +56,3 @@ export function AssistantTasksScreen() {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ filter: { paddingBottom: spacing.sm } });

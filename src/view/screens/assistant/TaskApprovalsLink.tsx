@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Laptop from 'lucide-react-native/icons/laptop';
 import { StyleSheet } from 'react-native';
-import { IconTile, ListGroup, ListRow, spacing } from '../../../design-system';
-import { usePendingTasks } from './usePendingTasks';
+import { formatCappedCount, IconTile, ListGroup, ListRow, spacing } from '../../../design-system';
+import { usePendingTaskCount } from './usePendingTaskCount';
 
 function describePendingCount(pendingCount: number | undefined): string {
   if (pendingCount === undefined) {
     return 'Requests from your computer';
   }
-  return pendingCount === 0 ? 'Nothing waiting' : `${pendingCount} waiting for you`;
+  return pendingCount === 0
+    ? 'Nothing waiting'
+    : `${formatCappedCount(pendingCount)} waiting for you`;
 }
 
 export function TaskApprovalsLink() {
   const navigation = useNavigation();
-  const pendingCount = usePendingTasks().data?.length;
+  const pendingCount = usePendingTaskCount();
   return (
     <ListGroup style={styles.link}>
       <ListRow

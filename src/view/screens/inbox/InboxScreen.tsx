@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   ChipGroup,
   SearchField,
@@ -67,26 +67,26 @@ export function InboxScreen() {
         <OfflineBanner loadable={conversations} />
         <NotificationPrompt />
       </ScrollView>
-      <View style={styles.controls}>
-        <SearchField
-          placeholder="Search customers"
-          value={searchText}
-          onChangeText={setSearchText}
-          style={styles.search}
+
+      <SearchField
+        placeholder="Search customers"
+        value={searchText}
+        onChangeText={setSearchText}
+        style={styles.search}
+      />
+      {activeSearch === '' && (
+        <ChipGroup
+          label="Filter"
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'all', label: 'All' },
+            { value: 'needsPerson', label: 'Needs person', count: waitingCount },
+            { value: 'mine', label: 'Mine' },
+          ]}
         />
-        {activeSearch === '' && (
-          <ChipGroup
-            label="Filter"
-            value={filter}
-            onChange={setFilter}
-            options={[
-              { value: 'all', label: 'All' },
-              { value: 'needsPerson', label: 'Needs person', count: waitingCount },
-              { value: 'mine', label: 'Mine' },
-            ]}
-          />
-        )}
-      </View>
+      )}
+
       <LoadableView
         loadable={conversations}
         hasBanner={false}
@@ -121,6 +121,5 @@ const styles = StyleSheet.create({
   banners: { flexGrow: 0, flexShrink: 0 },
   // Without a limit, large banners would leave no height for the list.
   largeBanners: { maxHeight: '25%' },
-  controls: { gap: spacing.sm, paddingBottom: spacing.sm },
-  search: { marginHorizontal: spacing.screen },
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 });

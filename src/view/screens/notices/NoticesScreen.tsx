@@ -1,9 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Notice } from '../../../../contracts/notices/models';
 import { isManagerRole } from '../../../../contracts/roles';
-import { BottomBar, Button, ChipGroup, spacing } from '../../../design-system';
+import { BottomBar, Button, ChipGroup } from '../../../design-system';
 import { usePagedQuery } from '../../../hooks/data/useLiveQuery';
 import type { ScreenProps } from '../../../navigation/types';
 import { getFinishedNoticesSource } from '../../../services/backend/notices';
@@ -63,17 +62,15 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
 
   return (
     <StackScreen title="Notices">
-      <View style={styles.filter}>
-        <ChipGroup
-          label="Filter"
-          value={filter}
-          onChange={setFilter}
-          options={[
-            { value: 'active', label: 'Active', count: activeCount },
-            { value: 'history', label: 'History' },
-          ]}
-        />
-      </View>
+      <ChipGroup
+        label="Filter"
+        value={filter}
+        onChange={setFilter}
+        options={[
+          { value: 'active', label: 'Active', count: activeCount },
+          { value: 'history', label: 'History' },
+        ]}
+      />
       {filter === 'active' ? <ActiveNotices /> : <FinishedNotices />}
       {isManagerRole(user.role) && (
         <BottomBar>
@@ -83,5 +80,3 @@ export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ filter: { paddingBottom: spacing.sm } });

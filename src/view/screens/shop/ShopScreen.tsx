@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChipGroup, spacing } from '../../../design-system';
+import { ChipGroup } from '../../../design-system';
 import { TabScreen } from '../../elements/TabScreen';
 import { ApprovalsSection } from './approvals/ApprovalsSection';
 import { usePendingApprovalCount } from './approvals/usePendingApprovalCount';
@@ -22,22 +21,18 @@ export function ShopScreen() {
 
   return (
     <TabScreen title="Shop">
-      <View style={styles.chips}>
-        <ChipGroup
-          label="Section"
-          value={sectionName}
-          onChange={setSectionName}
-          options={[
-            { value: 'today', label: 'Today' },
-            { value: 'bookings', label: 'Bookings' },
-            { value: 'stock', label: 'Stock' },
-            { value: 'approvals', label: 'Approvals', count: pendingCount },
-          ]}
-        />
-      </View>
+      <ChipGroup
+        label="Section"
+        value={sectionName}
+        onChange={setSectionName}
+        options={[
+          { value: 'today', label: 'Today' },
+          { value: 'bookings', label: 'Bookings' },
+          { value: 'stock', label: 'Stock' },
+          { value: 'approvals', label: 'Approvals', count: pendingCount },
+        ]}
+      />
       <Section />
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { paddingBottom: spacing.sm } });
