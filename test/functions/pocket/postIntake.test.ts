@@ -146,6 +146,16 @@ describe('the same lines in a second intake', () => {
   });
 });
 
+it('refuses one of two concurrent intakes with the same lines', async () => {
+  const results = await Promise.allSettled([
+    postLines([oatLine]),
+    postLines([oatLine], { intakeId: 'intake-2' }),
+  ]);
+  expect(results.filter(result => result.status === 'rejected')).toMatchObject([
+    { reason: { details: { code: 'duplicate_intake' } } },
+  ]);
+});
+
 describe('photos', () => {
   const photo = Buffer.from('photo bytes');
   const withPhoto = { pageIds: ['page-1'] };

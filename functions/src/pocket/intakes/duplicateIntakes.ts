@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '../../../../contracts/durations';
 import { AppError } from '../../../../contracts/errors';
 import type { LineValues } from '../../../../contracts/pocket/models';
@@ -28,16 +29,15 @@ export function createFingerprint(
 /** Throws `duplicate_intake` if an intake with `fingerprint` was posted within DUPLICATE_WINDOW_MS. */
 export async function assertNotDuplicate(
   context: BusinessContext,
+  transaction: Transaction,
   fingerprint: string,
 ): Promise<void> {
-  const [intake] = listData(
-    await getStockIntakes(context)
-      .where('fingerprint', '==', fingerprint)
-      .where('postedAt', '>', getTimestamp(context.clock, -DUPLICATE_WINDOW_MS))
-      .orderBy('postedAt', 'desc')
-      .limit(1)
-      .get(),
-  );
+  const query = getStockIntakes(context)
+    .where('fingerprint', '==', fingerprint)
+    .where('postedAt', '>', getTimestamp(context.clock, -DUPLICATE_WINDOW_MS))
+    .orderBy('postedAt', 'desc')
+    .limit(1);
+  const [intake] = listData(await transaction.get(query));
   if (intake) {
     const { postedBy, postedAt } = intake;
     throw new AppError({ code: 'duplicate_intake', postedBy, postedAtMs: postedAt.toMillis() });

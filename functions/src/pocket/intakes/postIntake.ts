@@ -65,9 +65,9 @@ function createPostedEvent({
 }
 
 /**
- * Changes the stock, stores the intake and enqueues its event in one transaction. Creating the intake
- * fails if it exists, which undoes the rest. Quantities are increments, so the items are read before
- * the transaction and it takes no read locks on them.
+ * Checks for a duplicate, changes the stock, stores the intake and enqueues its event in one
+ * transaction. Creating the intake fails if it exists, which undoes the rest. Quantities are
+ * increments, so the items are read before the transaction and it takes no read locks on them.
  */
 async function commitIntake(
   { intakeId, supplierName, pageIds, lines, isDuplicateConfirmed }: PostInput,
@@ -80,11 +80,11 @@ async function commitIntake(
     assertUploaded(context, sourceImageKeys),
   ]);
   const fingerprint = createFingerprint(additions);
-  if (!isDuplicateConfirmed) {
-    await assertNotDuplicate(context, fingerprint);
-  }
 
   await context.firestore.runTransaction(async transaction => {
+    if (!isDuplicateConfirmed) {
+      await assertNotDuplicate(context, transaction, fingerprint);
+    }
     const appliedAdditions = await applyAdditions(context, transaction, additions);
     const itemIdsByNameKey = mapNameKeysToItemIds(appliedAdditions);
     const intake: StoredIntake = {
