@@ -1,6 +1,7 @@
 import type { accountActions } from '../../../contracts/account/actions';
 import type { ActionHandlers } from '../actions/actionHandler';
 import { cancelDeletion } from './deletion/cancelDeletion';
+import { eraseFormerMemberDataJob } from './deletion/eraseFormerMemberData';
 import { requestDeletion } from './deletion/requestDeletion';
 import { endSession } from './endSession';
 import { registerPushToken } from './registerPushToken';
@@ -24,4 +25,4 @@ export const accountRoutes = {
   'member.remove': removeMemberRoute,
 };
 
-export const accountJobs = [syncPushTokenJob];
+export const accountJobs = [eraseFormerMemberDataJob, syncPushTokenJob];

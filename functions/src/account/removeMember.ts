@@ -7,18 +7,24 @@ import { enqueueJob } from '../jobs/job';
 import { removeNoticeRecipientJob } from '../notices/removeNoticeRecipient';
 import { definePlatformRoute } from '../platform/platformRoute';
 import { getPushTokens, getUsers } from './collections';
+import { scheduleFormerMemberErasure } from './deletion/eraseFormerMemberData';
 import { unregisterPushToken } from './syncPushToken';
 
-/** Ends the membership and deletes the sign-in and private data. Does nothing if `userId` is not a member of the business. */
+/**
+ * Ends the membership, deletes the sign-in and the user's subcollections, and schedules the erasure
+ * of their minutes and documents. Does nothing if `userId` is not a member of the business.
+ */
 export async function removeMember(context: BusinessContext, userId: string): Promise<void> {
   const userRef = getUsers(context).doc(userId);
-  if ((await userRef.get()).data()?.businessId !== context.businessId) {
+  const user = (await userRef.get()).data();
+  if (user?.businessId !== context.businessId) {
     return;
   }
   // The sign-in goes first: while the membership exists, a repeated request completes the removal.
   await context.auth.deleteUsers([userId]);
   await context.firestore.runTransaction(async transaction => {
     const pushTokens = await transaction.get(getPushTokens(context).where('userId', '==', userId));
+    await scheduleFormerMemberErasure(context, transaction, user);
     pushTokens.forEach(token => unregisterPushToken(context, transaction, token.id));
     transaction.delete(userRef);
     enqueueJob(context, transaction, releaseCallsJob, { userId });

@@ -1,9 +1,11 @@
 import { DELETION_GRACE_PERIOD_MS, type DeletionScope } from '../../../contracts/account/deletion';
-import { MINUTE_MS } from '../../../contracts/durations';
+import { DAY_MS, MINUTE_MS } from '../../../contracts/durations';
 import { getBusinessPath, getUserPath } from '../../../contracts/paths';
 import { getDirectChannelId, SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { eraseDueData } from '../../../functions/src/account/deletion/eraseDueData';
+import { advanceTimeAndRunJobs } from '../../support/backend/calls';
 import { uploadFile } from '../../support/backend/media';
+import { removeMember } from '../../support/backend/removeMember';
 import { createPhoto, createText, runTriggers } from '../../support/backend/team';
 import { createTestShop, type TestMember, type TestShop } from '../../support/backend/testShop';
 
@@ -11,6 +13,8 @@ import { createTestShop, type TestMember, type TestShop } from '../../support/ba
 const REQUEST_TIME_MS = Date.parse('2020-06-01T12:00:00Z');
 const PRIVATE_TEXT = 'private-marker';
 const CUSTOMER_REPLY = 'Your table is ready';
+
+jest.mock('firebase-functions/logger');
 
 let shop: TestShop;
 
@@ -189,6 +193,64 @@ describe('an account', () => {
     shop.mediaStore.setFault('fail');
     await eraseAfterGracePeriod(shop.staff, 'account');
     shop.mediaStore.setFault('none');
+    await runErasure();
+    expect(JSON.stringify(await shop.readStoredData())).not.toContain(PRIVATE_TEXT);
+  });
+});
+
+describe('a member whom the platform removes', () => {
+  async function listStoredPaths(collectionPattern: RegExp): Promise<string[]> {
+    const { documentsByPath, mediaKeys } = await shop.readStoredData();
+    return [...Object.keys(documentsByPath), ...mediaKeys].filter(path =>
+      collectionPattern.test(path),
+    );
+  }
+  const listPrivatePaths = () => listStoredPaths(/\/(minutes|documents)\//);
+  const listTeamPaths = () => listStoredPaths(/\/teamChannels\//);
+
+  function addAgain({ id, ...member }: TestMember) {
+    return shop.callPlatformOrThrow('member.upsert', { memberId: id, ...member, role: 'staff' });
+  }
+
+  beforeEach(() => useEveryFeature(shop, shop.staff));
+
+  it('loses their minutes and documents after the grace period', async () => {
+    await removeMember(shop, shop.staff);
+    await advanceTimeAndRunJobs(shop, DELETION_GRACE_PERIOD_MS);
+    expect(await listPrivatePaths()).toEqual([]);
+  });
+
+  it('keeps their team messages after the grace period', async () => {
+    const pathsBefore = await listTeamPaths();
+    await removeMember(shop, shop.staff);
+    await advanceTimeAndRunJobs(shop, DELETION_GRACE_PERIOD_MS);
+    await runErasure();
+    expect(await listTeamPaths()).toEqual(pathsBefore);
+  });
+
+  it('keeps their minutes and documents if they are added again in the grace period', async () => {
+    const pathsBefore = await listPrivatePaths();
+    await removeMember(shop, shop.staff);
+    await advanceTimeAndRunJobs(shop, DELETION_GRACE_PERIOD_MS - MINUTE_MS);
+    await addAgain(shop.staff);
+    await advanceTimeAndRunJobs(shop, MINUTE_MS);
+    expect(await listPrivatePaths()).toEqual(pathsBefore);
+  });
+
+  it('gets a whole grace period after a second removal', async () => {
+    const pathsBefore = await listPrivatePaths();
+    await removeMember(shop, shop.staff);
+    await addAgain(shop.staff);
+    shop.clock.advanceTime(DAY_MS);
+    await removeMember(shop, shop.staff);
+    await advanceTimeAndRunJobs(shop, DELETION_GRACE_PERIOD_MS - MINUTE_MS);
+    expect(await listPrivatePaths()).toEqual(pathsBefore);
+  });
+
+  it('is erased on the date of their own earlier request', async () => {
+    await requestDeletion(shop.staff, 'account', DAY_MS);
+    await removeMember(shop, shop.staff);
+    await advanceTimeAndRunJobs(shop, DELETION_GRACE_PERIOD_MS - DAY_MS);
     await runErasure();
     expect(JSON.stringify(await shop.readStoredData())).not.toContain(PRIVATE_TEXT);
   });

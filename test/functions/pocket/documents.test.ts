@@ -1,5 +1,5 @@
 import { getDocumentsPath } from '../../../contracts/pocket/models';
-import { erasePocketData } from '../../../functions/src/pocket/eraseUserData';
+import { eraseDocumentsData } from '../../../functions/src/pocket/documents/eraseUserData';
 import { expectRefusal } from '../../support/backend/expectRefusal';
 import { downloadFile } from '../../support/backend/media';
 import { createTestShop, type TestShop } from '../../support/backend/testShop';
@@ -62,7 +62,7 @@ it('accepts a repeated deleteDocument', async () => {
 
 it("erases only the given user's documents", async () => {
   await shop.callAction(shop.manager, 'saveDocument', { ...content, documentId: 'kept' });
-  await erasePocketData(shop.context, shop.staff.id);
+  await eraseDocumentsData(shop.context, shop.staff.id);
   const keptPath = `${getDocumentsPath(shop.businessId)}/kept`;
   expect(await listStoredPaths()).toEqual([keptPath, `${keptPath}/document.docx`]);
 });

@@ -1,15 +1,12 @@
 import * as logger from 'firebase-functions/logger';
-import {
-  DELETION_GRACE_PERIOD_MS,
-  type DeletionScope,
-} from '../../../../contracts/account/deletion';
+import { DELETION_GRACE_PERIOD_MS } from '../../../../contracts/account/deletion';
 import { getTimestamp, listData } from '../../database/documents';
 import type { Dependencies } from '../../dependencies';
 import { sendPlatformEvent } from '../../platform/sendPlatformEvent';
 import { getBusinesses, getUsers } from '../collections';
 import { eraseBusiness } from './eraseBusiness';
 import { eraseUser } from './eraseUser';
-import { getTombstoneRef, getTombstones, type Tombstone } from './tombstones';
+import { createTombstone, getTombstoneRef, getTombstones, type Tombstone } from './tombstones';
 
 /** The transaction orders this against a cancellation: either the request is cleared, or it is final. */
 function createDueTombstones(dependencies: Dependencies): Promise<void> {
@@ -21,16 +18,12 @@ function createDueTombstones(dependencies: Dependencies): Promise<void> {
     const businesses = await transaction.get(
       getBusinesses(dependencies).where('deletionRequestedAt', '<=', cutoff),
     );
-    const addTombstone = (scope: DeletionScope, subjectId: string, businessId: string) =>
-      transaction.set(getTombstoneRef(dependencies, scope, subjectId), {
-        scope,
-        subjectId,
-        businessId,
-        isComplete: false,
-      });
-
-    listData(users).forEach(user => addTombstone('account', user.id, user.businessId));
-    listData(businesses).forEach(business => addTombstone('business', business.id, business.id));
+    for (const { id, businessId } of listData(users)) {
+      createTombstone({ ...dependencies, businessId }, transaction, 'account', id);
+    }
+    for (const { id } of listData(businesses)) {
+      createTombstone({ ...dependencies, businessId: id }, transaction, 'business', id);
+    }
   });
 }
 

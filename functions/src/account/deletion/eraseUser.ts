@@ -3,7 +3,7 @@ import { getUserPath } from '../../../../contracts/paths';
 import { deleteMatchingDocuments, deleteTree } from '../../database/deleteData';
 import type { BusinessContext } from '../../dependencies';
 import { getJobs } from '../../jobs/job';
-import { erasePocketData } from '../../pocket/eraseUserData';
+import { eraseDocumentsData } from '../../pocket/documents/eraseUserData';
 import { eraseMinutesData } from '../../pocket/minutes/eraseUserData';
 import { eraseTeamData } from '../../team/eraseUserData';
 import { getMembersQuery } from '../collections';
@@ -24,6 +24,6 @@ export async function eraseUser(context: BusinessContext, userId: string): Promi
   await deleteTree(context, getUserPath(userId));
   await eraseTeamData(context, userId);
   await eraseMinutesData(context, userId);
-  await erasePocketData(context, userId);
+  await eraseDocumentsData(context, userId);
   await eraseAuthoredNotifications(context, userId);
 }

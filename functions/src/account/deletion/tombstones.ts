@@ -1,6 +1,7 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import type { DeletionScope } from '../../../../contracts/account/deletion';
 import { getCollection } from '../../database/documents';
-import type { Dependencies } from '../../dependencies';
+import type { BusinessContext, Dependencies } from '../../dependencies';
 import { PlatformError } from '../../platform/platformError';
 
 /** The permanent record of an erasure. It is written first, so that an interrupted erasure resumes. */
@@ -22,6 +23,21 @@ export function getTombstoneRef(
   subjectId: string,
 ) {
   return getTombstones(dependencies).doc(`${scope}.${subjectId}`);
+}
+
+/** Makes the erasure of `subjectId` final. The next run of `eraseDueData` carries it out. */
+export function createTombstone(
+  context: BusinessContext,
+  transaction: Transaction,
+  scope: DeletionScope,
+  subjectId: string,
+): void {
+  transaction.set(getTombstoneRef(context, scope, subjectId), {
+    scope,
+    subjectId,
+    businessId: context.businessId,
+    isComplete: false,
+  });
 }
 
 /** Refuses a platform request that would bring an erased user or business back. */
