@@ -1,10 +1,16 @@
 import { MINUTE_MS } from '../../contracts/durations';
+import { getBusinessPath } from '../../contracts/paths';
 import { SHOP_CHANNEL_ID } from '../../contracts/team/channelIds';
 import type { NewTeamMessage } from '../../contracts/team/models';
 import { getCallSessions } from '../../functions/src/calls/collections';
 import { listData } from '../../functions/src/database/documents';
-import { getConversations } from '../../functions/src/inbox/collections';
+import {
+  getAttachmentKey,
+  getConversations,
+  getMessages,
+} from '../../functions/src/inbox/collections';
 import { getNotices } from '../../functions/src/notices/collections';
+import { getIntakePhotoKey } from '../../functions/src/pocket/collections';
 import { getTillApprovals } from '../../functions/src/shop/approvals/approvals';
 import { getTeamChannels, getTeamMessages } from '../../functions/src/team/collections';
 import { readQuantities } from '../support/backend/pocket';
@@ -14,10 +20,12 @@ import { SALES_DATE } from '../support/soak/scenarios';
 const SEED = Number(process.env.SOAK_SEED ?? 1);
 const ROUND_COUNT = Number(process.env.SOAK_ROUND_COUNT ?? 2);
 
+jest.mock('firebase-functions/logger');
+
 let results: [SoakResult, SoakResult];
 
 const sumNumbers = (numbers: number[]) => numbers.reduce((sum, number) => sum + number, 0);
-const listIds = (items: { id: string }[]) => items.map(({ id }) => id);
+const listIds = (items: Iterable<{ id: string }>) => Array.from(items, ({ id }) => id);
 
 beforeAll(
   async () => {
@@ -49,11 +57,18 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
     expect(groupTexts(await listStoredMessages())).toEqual(groupTexts(listQueuedMessages()));
   });
 
-  it('stores the file of each file message', async () => {
-    const mediaKeys = listQueuedMessages().flatMap(message =>
-      message.kind === 'text' ? [] : [message.mediaKey],
+  it('stores the media of each file message, customer message and intake', async () => {
+    const { rounds, shop } = results[index];
+    const expectedKeys = [
+      ...listQueuedMessages().flatMap(message => (message.kind === 'text' ? [] : message.mediaKey)),
+      ...rounds.flatMap(({ id, conversation }) => [
+        getAttachmentKey(shop.context, conversation.conversationId, 'question'),
+        getIntakePhotoKey(shop.context, id, 'page'),
+      ]),
+    ];
+    expect((await shop.mediaStore.listKeys(getBusinessPath(shop.businessId))).sort()).toEqual(
+      expectedKeys.sort(),
     );
-    expect((await results[index].shop.readStoredData()).mediaKeys.sort()).toEqual(mediaKeys.sort());
   });
 
   it('summarizes the chat with its newest message', async () => {
@@ -81,6 +96,18 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
     }
   });
 
+  it("stores each customer's message and its staff reply once", async () => {
+    const { rounds, shop } = results[index];
+    for (const { conversationId } of rounds.map(round => round.conversation)) {
+      const messages = await getMessages(shop.context, conversationId).orderBy('sentAt').get();
+      const senders = listData(messages).map(({ sender }) => sender);
+      expect(senders.filter(sender => sender === 'customer' || sender === 'staff')).toEqual([
+        'customer',
+        'staff',
+      ]);
+    }
+  });
+
   it('delivers each staff reply once', () => {
     const replies = results[index]
       .listEvents('message.created')
@@ -105,17 +132,21 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
     );
   });
 
-  it('accepts no decision other than the stored one', async () => {
+  it('gives each till approval one decider', async () => {
     const { rounds, shop } = results[index];
     for (const { approvalId, winners } of rounds.map(round => round.approval)) {
       const decidedBy = (await getTillApprovals(shop.context).doc(approvalId).get()).data()
         ?.decidedBy;
-      expect([...new Set([decidedBy, ...listIds(winners)])]).toEqual([expect.any(String)]);
+      expect(listIds(winners)).toEqual([decidedBy]);
     }
   });
 
   it('tells the till each outcome once', () => {
     expect(results[index].listEvents('till_approval.resolved')).toHaveLength(ROUND_COUNT);
+  });
+
+  it('tells the platform of each intake once', () => {
+    expect(results[index].listEvents('stock_intake.posted')).toHaveLength(ROUND_COUNT);
   });
 
   it('has stock equal to deliveries minus sales', async () => {
@@ -136,7 +167,7 @@ describe.each([0, 1] as const)('business %d after a soak under faults', index =>
     expect(await results[index].shop.listJobs()).toEqual([]);
   });
 
-  it('holds and sends nothing of the other business', async () => {
+  it('has no id of the other business in its data, events or pushes', async () => {
     const { shop } = results[index];
     const other = results[index === 0 ? 1 : 0];
     const content = JSON.stringify([

@@ -5,25 +5,26 @@ import { createRandom } from './random';
 import {
   acknowledgeNotice,
   answerCall,
-  chat,
+  changeStock,
+  createReceipts,
   decideApproval,
-  moveStock,
-  ringUp,
-  takeOver,
+  sendTeamMessages,
+  takeOverConversation,
 } from './scenarios';
 import { createSoakShop, type SoakShop } from './soakShop';
 
 async function runRound(soak: SoakShop, id: string) {
   const [messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals] =
     await Promise.all([
-      chat(soak),
-      takeOver(soak, id),
+      sendTeamMessages(soak),
+      takeOverConversation(soak, id),
       answerCall(soak, id),
       acknowledgeNotice(soak, id),
       decideApproval(soak, id),
-      moveStock(soak, id),
-      ringUp(soak, id),
+      changeStock(soak, id),
+      createReceipts(soak, id),
       soak.runSomeJobs(),
+      soak.network.deliverDelayedRequests(),
     ]);
   await Promise.all(soak.phones.map(phone => phone.waitUntilSent()));
 
@@ -32,7 +33,7 @@ async function runRound(soak: SoakShop, id: string) {
   for (const message of soak.random.shuffle([...messages, ...repeatedMessages])) {
     await recordTeamMessage(soak.shop.context, SHOP_CHANNEL_ID, message.id);
   }
-  return { messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals };
+  return { id, messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals };
 }
 
 type Round = Awaited<ReturnType<typeof runRound>>;
@@ -41,8 +42,9 @@ type Round = Awaited<ReturnType<typeof runRound>>;
 async function retryFailedReplies({ shop }: SoakShop, rounds: Round[]) {
   for (const { conversationId, winners } of rounds.map(round => round.conversation)) {
     const reply = (await getMessages(shop.context, conversationId).doc('reply').get()).data();
-    if (reply?.deliveryState === 'failed' && winners[0]) {
-      await shop.callAction(winners[0], 'retryReplyDelivery', {
+    const [assignee] = winners;
+    if (reply?.deliveryState === 'failed' && assignee) {
+      await shop.callAction(assignee, 'retryReplyDelivery', {
         conversationId,
         messageId: 'reply',
       });
@@ -60,6 +62,7 @@ export async function runSoak(seed: number, roundCount: number) {
     for (let index = 0; index < roundCount; index++) {
       rounds.push(await runRound(soak, `round-${index}`));
     }
+    await soak.network.deliverDelayedRequests();
     await retryFailedReplies(soak, rounds);
     await soak.finishJobs();
   } finally {

@@ -3,6 +3,7 @@ import { SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { getTeamMediaKey, type NewTeamMessage } from '../../../contracts/team/models';
 import { getMediaPath } from '../../../src/shared/redux/media/mediaCache';
 import { getTeamMedia } from '../../../src/shared/redux/team/teamMedia';
+import { uploadFile } from '../backend/media';
 import { FILE_CONTENT, type SoakPhone } from './soakPhone';
 import type { SoakShop } from './soakShop';
 
@@ -47,7 +48,7 @@ async function createTeamMessage(
 }
 
 /** Three phones queue messages while they go offline and restart. */
-export async function chat(soak: SoakShop): Promise<NewTeamMessage[]> {
+export async function sendTeamMessages(soak: SoakShop): Promise<NewTeamMessage[]> {
   const { random } = soak;
   const messages: NewTeamMessage[] = [];
   for (const phone of random.shuffle(soak.phones).slice(0, CONCURRENT_CALLER_COUNT)) {
@@ -64,15 +65,16 @@ export async function chat(soak: SoakShop): Promise<NewTeamMessage[]> {
   return messages;
 }
 
-export async function takeOver(soak: SoakShop, id: string) {
+export async function takeOverConversation(soak: SoakShop, id: string) {
   const conversationId = `chat-${id}`;
   await soak.callPlatform('customer_message.create', {
     ...createCustomer(conversationId, soak),
     messageId: 'question',
     text: 'Can I talk to a person?',
+    image: { contentType: 'image/png', base64: FILE_CONTENT.toString('base64') },
   });
   const concurrentCallers = soak.random.shuffle(soak.members).slice(0, CONCURRENT_CALLER_COUNT);
-  const winners = await soak.race(concurrentCallers, 'takeOverConversation', () => ({
+  const winners = await soak.callConcurrently(concurrentCallers, 'takeOverConversation', () => ({
     conversationId,
   }));
   for (const winner of winners) {
@@ -88,7 +90,7 @@ export async function takeOver(soak: SoakShop, id: string) {
 export async function answerCall(soak: SoakShop, callId: string) {
   await soak.callPlatform('call.escalate', { ...createCustomer(`call-${callId}`, soak), callId });
   const concurrentCallers = soak.random.shuffle(soak.members).slice(0, CONCURRENT_CALLER_COUNT);
-  const winners = await soak.race(concurrentCallers, 'answerCall', member => ({
+  const winners = await soak.callConcurrently(concurrentCallers, 'answerCall', member => ({
     callId,
     peerId: member.id,
   }));
@@ -102,11 +104,10 @@ export async function acknowledgeNotice(soak: SoakShop, noticeId: string) {
     title: 'Notice',
     body: soak.shop.businessId,
   });
-  await soak.race(soak.staff, 'acknowledgeNotice', () => ({ noticeId }));
+  await soak.callConcurrently(soak.staff, 'acknowledgeNotice', () => ({ noticeId }));
   return { noticeId };
 }
 
-/** A winner whose response is lost is refused on the repeat, so `winners` can be empty. */
 export async function decideApproval(soak: SoakShop, approvalId: string) {
   const { owner, staff } = soak.shop;
   await soak.callPlatform('till_approval.create', {
@@ -117,7 +118,7 @@ export async function decideApproval(soak: SoakShop, approvalId: string) {
     tillName: 'Front',
     requestedBy: staff.id,
   });
-  const winners = await soak.race(
+  const winners = await soak.callConcurrently(
     soak.managers,
     'decideTillApproval',
     member => ({ approvalId, decision: member === owner ? 'approved' : 'denied' }) as const,
@@ -126,13 +127,21 @@ export async function decideApproval(soak: SoakShop, approvalId: string) {
 }
 
 /** Posts a delivery while a till sells the same item. Returns the net change in thousandths. */
-export async function moveStock(soak: SoakShop, id: string): Promise<number> {
+export async function changeStock(soak: SoakShop, id: string): Promise<number> {
   const deliveredMilli = 1 + soak.random.getInteger(50_000);
   const soldCount = 1 + soak.random.getInteger(5);
+  const member = soak.random.pick(soak.staff);
+  const { target } = await soak.callAction(member, 'createIntakePhotoUpload', {
+    intakeId: id,
+    pageId: 'page',
+    contentType: 'image/jpeg',
+    byteCount: FILE_CONTENT.length,
+  });
+  await (target && soak.network.sendUntilAnswered(() => uploadFile(target, FILE_CONTENT)));
   await Promise.all([
-    soak.callAction(soak.random.pick(soak.staff), 'postIntake', {
+    soak.callAction(member, 'postIntake', {
       intakeId: id,
-      pageIds: [],
+      pageIds: ['page'],
       lines: [{ stockItemId: 'oat', name: 'Oat milk', quantityMilli: deliveredMilli }],
       isDuplicateConfirmed: true,
     }),
@@ -146,8 +155,8 @@ export async function moveStock(soak: SoakShop, id: string): Promise<number> {
 
 export const SALES_DATE = '2026-03-09';
 
-/** Two tills ring up a sale or a refund at once. Returns each total. */
-export function ringUp(soak: SoakShop, id: string): Promise<number[]> {
+/** Two tills each report a sale or a refund at once. Returns each total. */
+export function createReceipts(soak: SoakShop, id: string): Promise<number[]> {
   return Promise.all(
     ['till-1', 'till-2'].map(async tillId => {
       const totalMinor = soak.random.getInteger(6000) - 1000;

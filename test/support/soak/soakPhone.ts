@@ -16,7 +16,7 @@ import { createFakeFiles } from '../app/device/files';
 import { createFakeStorage } from '../app/device/storage';
 import { uploadFile } from '../backend/media';
 import type { TestMember, TestShop } from '../backend/testShop';
-import { sendOnce } from './faultyNetwork';
+import type { FaultyNetwork } from './faultyNetwork';
 import type { Random } from './random';
 
 export const FILE_CONTENT = Buffer.from('Monday: Ben');
@@ -27,7 +27,12 @@ const RESUME_INTERVAL_MS = 100;
 export type SoakPhone = Awaited<ReturnType<typeof createSoakPhone>>;
 
 /** The app's real store, outbox and Firestore client, under the real rules, on a faulty network. */
-export async function createSoakPhone(shop: TestShop, member: TestMember, random: Random) {
+export async function createSoakPhone(
+  shop: TestShop,
+  member: TestMember,
+  random: Random,
+  { sendOnce }: FaultyNetwork,
+) {
   const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, member.id);
   const firestore = getFirestore(app);
   const { hostname, port } = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
@@ -38,9 +43,8 @@ export async function createSoakPhone(shop: TestShop, member: TestMember, random
 
   const backend: Omit<Backend, 'auth'> = {
     ...database,
-    createDocument: (...parameters) =>
-      sendOnce(random, () => database.createDocument(...parameters)),
-    callAction: (action, input) => sendOnce(random, () => shop.callAction(member, action, input)),
+    createDocument: (...parameters) => sendOnce(() => database.createDocument(...parameters)),
+    callAction: (action, input) => sendOnce(() => shop.callAction(member, action, input)),
     getServerTimeMs: () => Date.now(),
   };
   const files = createFakeFiles();

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ActionInput, ActionName } from '../../../contracts/actions';
-import { HOUR_MS, SECOND_MS } from '../../../contracts/durations';
-import { AppError } from '../../../contracts/errors';
+import { DAY_MS, SECOND_MS } from '../../../contracts/durations';
 import { processJob } from '../../../functions/src/jobs/processJob';
 import { createTestShop, type TestMember, type TestShop } from '../backend/testShop';
-import { sendUntilAnswered } from './faultyNetwork';
+import { createFaultyNetwork, isRefusal } from './faultyNetwork';
 import type { Random } from './random';
 import { createSoakPhone } from './soakPhone';
 
@@ -25,14 +24,25 @@ export async function createSoakShop(random: Random) {
   await shop.callPlatformOrThrow('stock_items.upsert', {
     items: [{ itemId: 'oat', sku: 'OAT', name: 'Oat milk' }],
   });
-  const phones = await Promise.all(members.map(member => createSoakPhone(shop, member, random)));
+  const network = createFaultyNetwork(random);
+  const phones = await Promise.all(
+    members.map(member => createSoakPhone(shop, member, random, network)),
+  );
+
+  /** Repeats `request` until it is answered, while the media store fails at random. */
+  function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+    return network.sendUntilAnswered(() => {
+      shop.mediaStore.setFault(random.hasChance(30) ? 'fail' : 'none');
+      return request();
+    });
+  }
 
   const callAction: TestShop['callAction'] = (member, action, input) =>
-    sendUntilAnswered(random, () => shop.callAction(member, action, input));
+    sendRequest(() => shop.callAction(member, action, input));
 
   const callPlatform: TestShop['callPlatformOrThrow'] = (type, data) => {
     const eventId = randomUUID();
-    return sendUntilAnswered(random, async () => {
+    return sendRequest(async () => {
       const { status, body } = await shop.callPlatform(type, data, { eventId });
       if (status !== 200) {
         throw new Error(`Route "${type}" answered ${status}: ${JSON.stringify(body)}`);
@@ -41,19 +51,19 @@ export async function createSoakShop(random: Random) {
     });
   };
 
-  /** Has all `contenders` call `action` at once. Returns those whom the server did not refuse. */
-  async function race<Name extends ActionName>(
-    contenders: TestMember[],
+  /** Has all `callers` call `action` at once. Returns those whom the server accepted, even if the response was lost. */
+  async function callConcurrently<Name extends ActionName>(
+    callers: TestMember[],
     action: Name,
     getInput: (member: TestMember) => ActionInput<Name>,
   ) {
-    const winners: TestMember[] = [];
+    const winners = new Set<TestMember>();
     await Promise.all(
-      contenders.map(member =>
-        callAction(member, action, getInput(member)).then(
-          () => winners.push(member),
-          error => (error instanceof AppError ? undefined : Promise.reject(error)),
-        ),
+      callers.map(member =>
+        sendRequest(async () => {
+          await shop.callAction(member, action, getInput(member));
+          winners.add(member);
+        }).catch(error => (isRefusal(error) ? undefined : Promise.reject(error))),
       ),
     );
     return winners;
@@ -74,9 +84,10 @@ export async function createSoakShop(random: Random) {
 
   /** Ends all faults and lets every retry and deadline pass. */
   async function finishJobs() {
+    shop.mediaStore.setFault('none');
     shop.platformGateway.isFailing = false;
     shop.pushGateway.isFailing = false;
-    shop.clock.advanceTime(2 * HOUR_MS);
+    shop.clock.advanceTime(2 * DAY_MS);
     await shop.runDueJobs();
   }
 
@@ -89,13 +100,14 @@ export async function createSoakShop(random: Random) {
   return {
     shop,
     random,
+    network,
     staff,
     managers,
     members,
     phones,
     callAction,
     callPlatform,
-    race,
+    callConcurrently,
     runSomeJobs,
     finishJobs,
     listEvents,
