@@ -24,7 +24,7 @@ import { listJobs, runDueJobs } from './jobs';
 import { signRequest, type SigningOptions } from './signRequest';
 import { readStoredData } from './storedData';
 
-type RouteType = keyof typeof platformRoutes;
+export type RouteType = keyof typeof platformRoutes;
 export type RouteInput<Type extends RouteType> = z.input<(typeof platformRoutes)[Type]['schema']>;
 export type TestShop = Awaited<ReturnType<typeof createTestShop>>;
 
