@@ -11,21 +11,27 @@ import {
 } from './shared/redux/session/sessionSlice';
 import { sessionTasks } from './shared/redux/session/sessionTasks';
 import { createAppStore, type AppStore } from './shared/redux/store';
+import type { AppThunk } from './shared/redux/types';
 import { watchConnection } from './shared/redux/watchConnection';
 import { watchState } from './shared/redux/watchState';
 import { readJson, writeJson } from './shared/storage/json';
 import { APPEARANCE_KEY, SESSION_KEY } from './shared/storage/keys';
 
 /** Restores the stored session without waiting for Auth, which can take 30 s on a poor connection. */
-async function restoreState(store: AppStore, { device }: AppServices): Promise<void> {
-  const [session, appearance] = await Promise.all([
-    readJson<Session>(device.storage, SESSION_KEY),
-    readJson<Appearance>(device.storage, APPEARANCE_KEY),
-  ]);
-  if (appearance) {
-    store.dispatch(appearanceChanged(appearance));
-  }
-  store.dispatch(session ? signedIn(session) : signedOut());
+function restoreState(): AppThunk {
+  return async (dispatch, _getState, { device, mirror }) => {
+    const [session, appearance] = await Promise.all([
+      readJson<Session>(device.storage, SESSION_KEY),
+      readJson<Appearance>(device.storage, APPEARANCE_KEY),
+    ]);
+    if (appearance) {
+      dispatch(appearanceChanged(appearance));
+    }
+    if (session) {
+      await mirror.load(session.user.id);
+    }
+    dispatch(session ? signedIn(session) : signedOut());
+  };
 }
 
 /** Runs the session tasks while a user is signed in. */
@@ -64,6 +70,6 @@ export function startApp(services: AppServices): { store: AppStore; stop: Unsubs
       appearance => writeJson(services.device.storage, APPEARANCE_KEY, appearance),
     ),
   ];
-  void restoreState(store, services);
+  void store.dispatch(restoreState());
   return { store, stop: () => unsubscribers.forEach(unsubscribe => unsubscribe()) };
 }

@@ -47,3 +47,9 @@ svg {
   font-size: calc(var(--font-size) * var(--font-scale)) !important;
   line-height: calc(var(--line-height) * var(--font-scale)) !important;
 }
+
+/* On a phone an inactive screen keeps its size, so its lists keep their rows and scroll position. */
+#root div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

@@ -9,6 +9,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { isManagerRole } from '../../contracts/roles';
 import { useSession } from '../shared/context/SessionContext';
 import { AssistantScreen } from '../view/screens/assistant/AssistantScreen';
@@ -24,50 +25,68 @@ import { useUnreadMessageCount } from '../view/screens/team/useTeamChannels';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 
+type BadgeCounts = Record<'inbox' | 'team' | 'shop' | 'assistant', number>;
+
+interface TabIconProps {
+  glyph: LucideIcon;
+  color: string;
+  size: number;
+}
+
 const Tabs = createBottomTabNavigator<TabParams>();
 
 function renderTabBar(props: BottomTabBarProps) {
   return <FloatingTabBar {...props} />;
 }
 
-function createTabOptions(Glyph: LucideIcon, badgeCount = 0): BottomTabNavigationOptions {
+/** The tab bar renders at each navigation, and an SVG is slow to render. */
+const TabIcon = memo(function TabIconContent({ glyph: Glyph, ...glyphProps }: TabIconProps) {
+  return <Glyph {...glyphProps} />;
+});
+
+function createTabOptions(glyph: LucideIcon, badgeCount = 0): BottomTabNavigationOptions {
   return {
     tabBarBadge: badgeCount,
-    tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
+    tabBarIcon: ({ color, size }) => <TabIcon glyph={glyph} color={color} size={size} />,
   };
 }
 
-export function MainTabs() {
-  const waitingCount = useWaitingCount();
-  const teamCount = useUnreadMessageCount() + useUnacknowledgedNoticeCount();
-  const pendingTaskCount = usePendingTaskCount();
+/** Renders again only when a count changes, and not for each snapshot behind the counts. */
+const TabNavigator = memo(function TabNavigatorContent(counts: BadgeCounts) {
   const isManager = isManagerRole(useSession().user.role);
-  const approvalCount = usePendingApprovalCount();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen
         name="Inbox"
         component={InboxScreen}
-        options={createTabOptions(Inbox, waitingCount)}
+        options={createTabOptions(Inbox, counts.inbox)}
       />
       <Tabs.Screen
         name="Team"
         component={TeamScreen}
-        options={createTabOptions(Users, teamCount)}
+        options={createTabOptions(Users, counts.team)}
       />
       <Tabs.Screen name="Pocket" component={PocketScreen} options={createTabOptions(ScanLine)} />
       {isManager && (
         <Tabs.Screen
           name="Shop"
           component={ShopScreen}
-          options={createTabOptions(Store, approvalCount)}
+          options={createTabOptions(Store, counts.shop)}
         />
       )}
       <Tabs.Screen
         name="Assistant"
         component={AssistantScreen}
-        options={createTabOptions(Sparkles, pendingTaskCount)}
+        options={createTabOptions(Sparkles, counts.assistant)}
       />
     </Tabs.Navigator>
   );
+});
+
+export function MainTabs() {
+  const inbox = useWaitingCount();
+  const team = useUnreadMessageCount() + useUnacknowledgedNoticeCount();
+  const shop = usePendingApprovalCount();
+  const assistant = usePendingTaskCount();
+  return <TabNavigator inbox={inbox} team={team} shop={shop} assistant={assistant} />;
 }

@@ -7,6 +7,7 @@ import { selectResumeCount } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { serverApi } from '../../shared/redux/serverApi';
 import type { Loadable, LoadOptions } from './loadable';
+import { useMirrorEntry } from './useMirrorEntry';
 
 /**
  * Loads the output of an action that changes nothing, starting from the mirror. It loads again on
@@ -20,7 +21,7 @@ export function useActionQuery<Name extends ActionName>(
   const userId = useSession().user.id;
   const resumeCount = useAppSelector(selectResumeCount);
   const mirrorKey = input && isMirrored ? JSON.stringify({ action, input }) : undefined;
-  const mirrored = serverApi.useReadMirrorQuery(mirrorKey ? { userId, mirrorKey } : skipToken);
+  const mirrored = useMirrorEntry(mirrorKey);
   const { currentData, error, isFetching, isUninitialized, refetch } =
     serverApi.useFetchActionQuery(
       input ? { userId, action, input: input as ActionInput<ActionName>, mirrorKey } : skipToken,
@@ -33,7 +34,7 @@ export function useActionQuery<Name extends ActionName>(
     }
   }, [isUninitialized, refetch, resumeCount, mirrorKey]);
 
-  const entry = currentData ?? mirrored.currentData;
+  const entry = currentData ?? mirrored;
   return {
     data: entry?.value as ActionOutput<Name> | undefined,
     error: isFetching ? undefined : (error as ErrorDetails | undefined),

@@ -6,6 +6,7 @@ import { useSession } from '../../shared/context/SessionContext';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { serverApi, type WatchRequest } from '../../shared/redux/serverApi';
 import type { Loadable, LoadOptions } from './loadable';
+import { useMirrorEntry } from './useMirrorEntry';
 
 function useWatch<Value>(
   kind: WatchRequest['kind'],
@@ -16,17 +17,21 @@ function useWatch<Value>(
   const { user } = useSession();
   const offlineSinceMs = useAppSelector(state => state.connection.offlineSinceMs);
   const mirrorKey = isMirrored ? JSON.stringify(source) : undefined;
-  const { result } = serverApi.useWatchSourceQuery(
+  const mirrored = useMirrorEntry(mirrorKey);
+  const { live, error } = serverApi.useWatchSourceQuery(
     source ? { userId: user.id, kind, source, mirrorKey } : skipToken,
     {
-      selectFromResult: ({ currentData }) => ({ result: currentData }),
+      selectFromResult: ({ currentData }) => ({
+        live: currentData?.entry,
+        error: currentData?.error,
+      }),
     },
   );
   return {
-    data: result?.value as Value | undefined,
-    error: result?.error,
-    updatedAtMs: result?.isLive ? (offlineSinceMs ?? result.updatedAtMs) : result?.updatedAtMs,
-    isFromServer: result?.isLive ?? false,
+    data: (live ?? mirrored)?.value as Value | undefined,
+    error,
+    updatedAtMs: live ? (offlineSinceMs ?? live.updatedAtMs) : mirrored?.updatedAtMs,
+    isFromServer: live !== undefined,
     retry: backend.reconnect,
   };
 }

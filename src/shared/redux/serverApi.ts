@@ -25,27 +25,28 @@ interface ActionRequest extends MirroredRequest {
   input: ActionInput<ActionName>;
 }
 
-export interface WatchResult extends Partial<MirrorEntry> {
-  /** True once the value comes from the listener and not from the mirror. */
-  isLive: boolean;
+interface WatchResult {
+  /** Absent until the listener's first snapshot. */
+  entry?: MirrorEntry;
   error?: ErrorDetails;
 }
 
-async function readMirror({ userId, mirrorKey }: MirroredRequest, extra: unknown) {
-  return mirrorKey ? (extra as ThunkServices).mirror.read(userId, mirrorKey) : undefined;
-}
-
-/** Stamps `value` with the current time and stores it in the mirror. */
+/**
+ * Stamps `value` with the current time and stores it in the mirror. Whatever is equal to the stored
+ * value keeps its identity, so that a result that only confirms the mirror renders no row again.
+ */
 function recordValue(
   { userId, mirrorKey }: MirroredRequest,
-  extra: unknown,
+  { backend, mirror }: ThunkServices,
   value: unknown,
 ): MirrorEntry {
-  const { backend, mirror } = extra as ThunkServices;
-  const entry = { value, updatedAtMs: backend.getServerTimeMs() };
-  if (mirrorKey) {
-    void mirror.write(userId, mirrorKey, entry);
+  const updatedAtMs = backend.getServerTimeMs();
+  if (!mirrorKey) {
+    return { value, updatedAtMs };
   }
+  const storedValue = mirror.read(userId, mirrorKey)?.value;
+  const entry = { value: copyWithStructuralSharing(storedValue, value), updatedAtMs };
+  void mirror.write(userId, mirrorKey, entry);
   return entry;
 }
 
@@ -56,17 +57,16 @@ export const serverApi = createApi({
   keepUnusedDataFor: 60,
   endpoints: build => ({
     watchSource: build.query<WatchResult, WatchRequest>({
-      queryFn: async (request, { extra }) => ({
-        data: { ...(await readMirror(request, extra)), isLive: false },
-      }),
+      queryFn: () => ({ data: {} }),
       async onCacheEntryAdded(
         request,
-        { extra, cacheDataLoaded, cacheEntryRemoved, getCacheEntry, updateCachedData },
+        { dispatch, extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData },
       ) {
-        // cacheDataLoaded rejects if the entry is removed before the mirror has been read.
+        // cacheDataLoaded rejects if the entry is removed before queryFn's result is stored.
         if (!(await cacheDataLoaded.catch(() => undefined))) {
           return;
         }
+        const services = extra as ThunkServices;
         const reportError = (error: ErrorDetails) =>
           updateCachedData(result => ({ ...result, error }));
         const timeout = setTimeout(
@@ -76,28 +76,23 @@ export const serverApi = createApi({
         const observer: Observer<unknown> = {
           onValue(value) {
             clearTimeout(timeout);
-            const { updatedAtMs } = recordValue(request, extra, value);
-            const cachedValue = getCacheEntry().data?.value;
-            // A value that only confirms the mirror keeps its identity, so that nothing renders again.
-            const isUnchanged = copyWithStructuralSharing(cachedValue, value) === cachedValue;
-            updateCachedData(result => {
-              Object.assign(
-                result,
-                { updatedAtMs, isLive: true, error: undefined },
-                !isUnchanged && { value },
-              );
-            });
+            const entry = recordValue(request, services, value);
+            // updateCachedData would store a deep copy of `entry`.
+            dispatch(
+              serverApi.util.upsertQueryEntries([
+                { endpointName: 'watchSource', arg: request, value: { entry } },
+              ]),
+            );
           },
           onError(error) {
             clearTimeout(timeout);
             reportError(error);
           },
         };
-        const { backend } = extra as ThunkServices;
         const unsubscribe =
           request.kind === 'query'
-            ? backend.watchQuery(request.source, observer)
-            : backend.watchDocument(request.source, observer);
+            ? services.backend.watchQuery(request.source, observer)
+            : services.backend.watchDocument(request.source, observer);
         await cacheEntryRemoved;
         clearTimeout(timeout);
         unsubscribe();
@@ -106,23 +101,17 @@ export const serverApi = createApi({
 
     fetchAction: build.query<MirrorEntry, ActionRequest>({
       async queryFn(request, { extra, signal }) {
+        const services = extra as ThunkServices;
         try {
-          const output = await (extra as ThunkServices).backend.callAction(
-            request.action,
-            request.input,
-          );
+          const output = await services.backend.callAction(request.action, request.input);
           // A reset of the cache aborts the request. Its late result must not reach the mirror.
           return signal.aborted
             ? { error: { code: 'unavailable' } }
-            : { data: recordValue(request, extra, output) };
+            : { data: recordValue(request, services, output) };
         } catch (error) {
           return { error: toErrorDetails(error) };
         }
       },
-    }),
-
-    readMirror: build.query<MirrorEntry | null, MirroredRequest>({
-      queryFn: async (request, { extra }) => ({ data: (await readMirror(request, extra)) ?? null }),
     }),
   }),
 });

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupedRow, spacing, Spinner } from '../../design-system';
 import { selectIsOnline } from '../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../shared/redux/hooks';
 import { useContentBottomInset } from '../../hooks/useContentBottomInset';
-import { ListCell } from './ListCell';
+import { VirtualList } from './VirtualList';
 
 interface GroupedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -31,9 +31,7 @@ export function GroupedList<Item extends { id: string }>({
   const isOnline = useAppSelector(selectIsOnline);
   const paddingBottom = useContentBottomInset();
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
-      tabIndex={0}
+    <VirtualList
       {...listProps}
       data={items}
       keyExtractor={item => item.id}
@@ -44,7 +42,6 @@ export function GroupedList<Item extends { id: string }>({
       )}
       onEndReached={onLoadMore}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingHorizontal: spacing.screen, paddingBottom }}
       ListFooterComponent={

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText, spacing, Spinner, useChangeAnnouncement } from '../../../design-system';
 import { buildMessageRows, type MessageRow, type MessageRowSource } from './buildMessageRows';
 import { ThreadEvent } from './ThreadEvent';
-import { ListCell } from '../ListCell';
+import { VirtualList } from '../VirtualList';
 
 const bottomAnchor = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
@@ -56,10 +56,8 @@ export function MessageList<Item>({
   }, [ownLastKey, initialOwnLastKey, isMotionReduced]);
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       ref={listRef}
-      tabIndex={0}
       data={rows}
       initialScrollIndex={initialScrollIndex}
       keyExtractor={row => row.key}
@@ -79,7 +77,6 @@ export function MessageList<Item>({
       onStartReachedThreshold={0.5}
       ListHeaderComponent={hasOlder ? OlderMessagesSpinner : undefined}
       keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

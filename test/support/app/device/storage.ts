@@ -4,6 +4,7 @@ export function createFakeStorage() {
   const values = new Map<string, string>();
   const storage: KeyValueStorage = {
     getItem: async key => values.get(key) ?? null,
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
     setItem: async (key, value) => {
       values.set(key, value);
     },

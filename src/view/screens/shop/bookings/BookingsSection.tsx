@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { IconButton, spacing, type EmptyStateProps } from '../../../../design-system';
 import { useLiveQuery } from '../../../../hooks/data/useLiveQuery';
@@ -15,7 +14,7 @@ import { BookingsSkeleton } from './BookingsSkeleton';
 import { summarizeBookings } from './bookingText';
 import { useBookingDate } from './useBookingDate';
 import { WeekStrip } from './WeekStrip';
-import { ListCell } from '../../../elements/ListCell';
+import { VirtualList } from '../../../elements/VirtualList';
 
 export function BookingsSection() {
   const navigation = useNavigation();
@@ -48,8 +47,7 @@ export function BookingsSection() {
       <WeekStrip date={date} today={today} onChange={selectDate} />
       <LoadableView loadable={bookings} empty={empty} skeleton={<BookingsSkeleton />}>
         {items => (
-          <FlashList
-            CellRendererComponent={ListCell}
+          <VirtualList
             key={date}
             data={items}
             keyExtractor={booking => booking.id}
