@@ -25,7 +25,7 @@ import { useUnreadMessageCount } from '../view/screens/team/useTeamChannels';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 
-type BadgeCounts = Record<'inbox' | 'team' | 'shop' | 'assistant', number>;
+type BadgeCounts = Record<'inbox' | 'team' | 'shop' | 'assistant', number | undefined>;
 
 interface TabIconProps {
   glyph: LucideIcon;
