@@ -1,6 +1,6 @@
 import { DAY_MS } from './durations';
 
-/** What a calendar and a clock on the wall show. It has no time zone. */
+/** A local date and time, without a time zone. */
 export interface WallClock {
   /** YYYY-MM-DD. */
   date: string;

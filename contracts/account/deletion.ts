@@ -10,10 +10,10 @@ type Member = Pick<User<unknown>, 'id' | 'role' | 'deletionRequestedAt'>;
 
 /** Returns true if `user` is an owner and every other owner, if any, has asked to be deleted. */
 export function isOnlyOwner(user: Member, members: readonly Member[]): boolean {
-  const isStayingOwner = (member: Member) =>
+  const isRemainingOwner = (member: Member) =>
     member.role === 'owner' && member.deletionRequestedAt === null;
   return (
     user.role === 'owner' &&
-    !members.some(member => member.id !== user.id && isStayingOwner(member))
+    !members.some(member => member.id !== user.id && isRemainingOwner(member))
   );
 }

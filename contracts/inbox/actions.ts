@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import type { ActionTable } from '../actionContract';
 import { derivedIdSchema, idSchema } from '../ids';
-import { MAX_PHOTO_BYTES, MEGABYTE, PHOTO_CONTENT_TYPES, type UploadTarget } from '../media';
+import {
+  createByteCountSchema,
+  MAX_PHOTO_BYTES,
+  photoContentTypeSchema,
+  type UploadTarget,
+} from '../media';
 import { ALL_ROLES } from '../roles';
 import { MAX_MESSAGE_LENGTH } from './models';
 
@@ -37,11 +42,8 @@ export const inboxActions = {
   createAttachmentUpload: {
     roles: ALL_ROLES,
     input: newMessageInput.extend({
-      contentType: z.enum(PHOTO_CONTENT_TYPES, 'Choose a JPEG, PNG, WebP or GIF photo.'),
-      byteCount: z
-        .int()
-        .positive('That photo is empty.')
-        .max(MAX_PHOTO_BYTES, `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`),
+      contentType: photoContentTypeSchema,
+      byteCount: createByteCountSchema('photo', MAX_PHOTO_BYTES),
     }),
     output: z.custom<UploadTarget>(),
   },

@@ -1,7 +1,5 @@
 import { z } from 'zod';
-import { MAX_PHOTO_BYTES, MEGABYTE } from '../media';
-import { getCurrencyDecimals } from '../money';
-import { parseDecimal, type DecimalFailure } from '../parseDecimal';
+import { createByteCountSchema, MAX_PHOTO_BYTES, MEGABYTE } from '../media';
 import { MAX_QUANTITY, toQuantityMilli } from '../quantity';
 import { itemNameSchema, skuSchema } from '../shop/stock';
 import {
@@ -10,18 +8,15 @@ import {
   MAX_SUPPLIER_NAME_LENGTH,
 } from './models';
 
-export const QUANTITY_DECIMALS = 3;
 const MAX_UNIT_COST_MINOR = 999_999_999;
 const BASE64_GROUP = { byteCount: 3, length: 4 };
-
-const photoTooLargeMessage = `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`;
 
 export const pagePhotoSchema = z.object({
   contentType: z.enum(
     ['image/jpeg', 'image/png', 'image/webp'],
     'Choose a JPEG, PNG or WebP photo.',
   ),
-  byteCount: z.int().positive('That photo is empty.').max(MAX_PHOTO_BYTES, photoTooLargeMessage),
+  byteCount: createByteCountSchema('photo', MAX_PHOTO_BYTES),
 });
 
 export type PagePhoto = z.infer<typeof pagePhotoSchema>;
@@ -32,16 +27,16 @@ export const imageBase64Schema = z
   .refine(text => !/[^A-Za-z0-9+/=]/.test(text), "That photo couldn't be read.")
   .max(
     Math.ceil(MAX_PHOTO_BYTES / BASE64_GROUP.byteCount) * BASE64_GROUP.length,
-    photoTooLargeMessage,
+    `A photo can be up to ${MAX_PHOTO_BYTES / MEGABYTE} MB.`,
   );
 
-const quantityMilliSchema = z
+export const quantityMilliSchema = z
   .number()
   .positive('The quantity must be more than 0.')
   .max(toQuantityMilli(MAX_QUANTITY), 'The quantity can be up to 1 million.')
   .int();
 
-const unitCostMinorSchema = z
+export const unitCostMinorSchema = z
   .number()
   .nonnegative("The cost can't be negative.")
   .max(MAX_UNIT_COST_MINOR, 'That cost is too high. Check the figure.')
@@ -82,54 +77,3 @@ export const documentContentSchema = z.object({
 });
 
 export type DocumentContent = z.infer<typeof documentContentSchema>;
-
-function getFailureMessage(failure: DecimalFailure, text: string, decimals: number): string {
-  return {
-    not_a_number: 'Enter a number, using digits only.',
-    negative: "This can't be negative.",
-    ambiguous: `Is ${text} thousands or a decimal? Type ${text.replace(/\D/g, '')}, or use ${text.includes(',') ? 'a point' : 'a comma'} for a decimal.`,
-    too_precise: decimals === 0 ? 'Enter a whole number.' : `Use up to ${decimals} decimals.`,
-  }[failure];
-}
-
-/** Parses typed text into an integer of 10^-decimals, and blank text into undefined. */
-function createDecimalTextSchema(decimals: number, locale: string) {
-  return z
-    .string()
-    .trim()
-    .transform((text, context) => {
-      if (text === '') {
-        return undefined;
-      }
-      const result = parseDecimal(text, decimals, locale);
-      if ('failure' in result) {
-        context.addIssue(getFailureMessage(result.failure, text, decimals));
-        return z.NEVER;
-      }
-      return result.scaledValue;
-    });
-}
-
-/** Parses the text of a line's form into the values that `lineValuesSchema` accepts. */
-export function createLineFormSchema({ locale, currency }: { locale: string; currency: string }) {
-  return z
-    .object({
-      name: itemNameSchema,
-      sku: z
-        .string()
-        .transform(text => text.trim() || undefined)
-        .pipe(skuSchema.optional()),
-      quantity: createDecimalTextSchema(QUANTITY_DECIMALS, locale)
-        .pipe(z.number('Enter the quantity.'))
-        .pipe(quantityMilliSchema),
-      unitCost: createDecimalTextSchema(getCurrencyDecimals(currency), locale).pipe(
-        unitCostMinorSchema.optional(),
-      ),
-    })
-    .transform(({ name, sku, quantity, unitCost }) => ({
-      name,
-      sku,
-      quantityMilli: quantity,
-      unitCostMinor: unitCost,
-    }));
-}

@@ -4,9 +4,9 @@ import type { ZodType } from 'zod';
 
 export interface EvalTask {
   /** Runs the production code over directory without reading expected values. */
-  predict(directory: string): Promise<{ id: string }[]>;
-  /** Runs the production code over directory and returns one row of figures for each label. */
-  measure(directory: string): Promise<Record<string, Record<string, number>>>;
+  createPredictions(directory: string): Promise<{ id: string }[]>;
+  /** Runs the production code over directory and returns one row of metrics for each label. */
+  measureQuality(directory: string): Promise<Record<string, Record<string, number>>>;
 }
 
 /** Parses every JSON file of directory with schema. id is the file name without its extension. */

@@ -24,11 +24,11 @@ async function runEval(): Promise<void> {
   }
   const task = await loadTask();
   if (values.predictions) {
-    for (const prediction of await task.predict(directory)) {
+    for (const prediction of await task.createPredictions(directory)) {
       console.log(JSON.stringify(prediction));
     }
   } else {
-    console.table(await task.measure(directory));
+    console.table(await task.measureQuality(directory));
   }
 }
 

@@ -17,7 +17,6 @@ export interface DiskMediaStoreOptions {
 export interface DiskMediaStore extends MediaStore {
   /** Affects every operation except signing a URL, which needs no request in S3 either. */
   setFault(fault: MediaFault): void;
-  getFault(): MediaFault;
 }
 
 export function createDiskMediaStore({
@@ -46,7 +45,6 @@ export function createDiskMediaStore({
     setFault(newFault) {
       fault = newFault;
     },
-    getFault: () => fault,
     async put(key, file) {
       await applyFault();
       objects.writeObject(key, file);

@@ -1,4 +1,4 @@
-import type { RecognizedWord, SpeechRecognizer } from '../../functions/src/ports/speechRecognizer';
+import type { SpokenWord, SpeechRecognizer } from '../../functions/src/ports/speechRecognizer';
 
 const WORD_DURATION_MS = 300;
 const SENTENCE_PAUSE_MS = 800;
@@ -11,7 +11,7 @@ const SAMPLE_SENTENCES = [
 ];
 
 /** Returns the words of `sentences` at an even pace, with a pause after each sentence. */
-export function createTimedWords(sentences: string[]): RecognizedWord[] {
+export function createTimedWords(sentences: string[]): SpokenWord[] {
   let timeMs = 0;
   return sentences.flatMap(sentence => {
     const words = sentence.split(' ').map(text => {

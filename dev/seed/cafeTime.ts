@@ -1,4 +1,4 @@
-import { getWallClock, listInstants } from '../../functions/src/shop/timeZone';
+import { getWallClock, listInstants } from '../../functions/src/timeZone';
 import { CAFE } from './data/shops';
 
 export function getCafeToday(): string {

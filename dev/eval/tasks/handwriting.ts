@@ -1,19 +1,19 @@
 import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
 import { readHandwriting } from '../../../functions/src/ai/handwriting/readHandwriting';
-import { type EvalTask, getRatio, readJsonFiles } from '../evalTask';
+import { getRatio, readJsonFiles, type EvalTask } from '../evalTask';
 import { measureResources, recognizeImages } from './recognizeImages';
 
 function normalizeText(text: string): string {
   return text.toLowerCase().replace(/\s/g, '');
 }
 
-async function predict(directory: string) {
+async function createPredictions(directory: string) {
   const images = await recognizeImages(directory);
   return images.map(({ id, page }) => ({ id, text: readHandwriting(page).text }));
 }
 
-async function measure(directory: string) {
+async function measureQuality(directory: string) {
   const labels = readJsonFiles(directory, z.object({ text: z.string() }));
   const images = await recognizeImages(directory);
   let [errorCount, characterCount] = [0, 0];
@@ -26,4 +26,4 @@ async function measure(directory: string) {
   return { total: { characterCount, characterErrorRate, ...measureResources(images) } };
 }
 
-export const handwritingTask: EvalTask = { predict, measure };
+export const handwritingTask: EvalTask = { createPredictions, measureQuality };

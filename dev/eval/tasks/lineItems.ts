@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
 import { parseLineItems } from '../../../functions/src/ai/lineItems/parseLineItems';
-import { type EvalTask, getRatio, readJsonFiles } from '../evalTask';
+import { getRatio, readJsonFiles, type EvalTask } from '../evalTask';
 import { measureResources, recognizeImages } from './recognizeImages';
 
 const lineSchema = z.object({
@@ -45,14 +45,14 @@ function createLineItemsTask(
   hasSameValues: HasSameValues,
 ): EvalTask {
   return {
-    async predict(directory) {
+    async createPredictions(directory) {
       return (await recognizeImages(directory)).map(({ id, page }) => ({
         id,
         lines: parseLineItems(page).lines.map(line => outputSchema.parse(line)),
       }));
     },
 
-    async measure(directory) {
+    async measureQuality(directory) {
       const labels = readJsonFiles(directory, z.object({ lines: z.array(lineSchema) }));
       const images = await recognizeImages(directory);
       let [matchCount, predictedCount, expectedCount] = [0, 0, 0];

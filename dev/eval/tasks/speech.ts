@@ -1,9 +1,9 @@
+import { distance } from 'fastest-levenshtein';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
 import { createSpeechRecognizer } from '../../../functions/src/ai/speech/createSpeechRecognizer';
-import { type EvalTask, getRatio, readJsonFiles } from '../evalTask';
+import { getRatio, readJsonFiles, type EvalTask } from '../evalTask';
 
 function splitWords(text: string): string[] {
   return text.toLowerCase().match(/[\p{L}\p{N}']+/gu) ?? [];
@@ -17,7 +17,7 @@ function countWordErrors(actualWords: string[], expectedWords: string[]): number
   return distance(encodeWords(actualWords), encodeWords(expectedWords));
 }
 
-async function predict(directory: string) {
+async function createPredictions(directory: string) {
   const modelPath = process.env.SPEECH_MODEL_PATH;
   if (!modelPath) {
     throw new Error('The speech task requires SPEECH_MODEL_PATH, the directory of a Vosk model');
@@ -34,9 +34,9 @@ async function predict(directory: string) {
 }
 
 /** Returns a row for each corpus, which an id names before its first underscore, and the total. */
-async function measure(directory: string) {
+async function measureQuality(directory: string) {
   const labels = readJsonFiles(directory, z.object({ text: z.string() }));
-  const predictions = await predict(directory);
+  const predictions = await createPredictions(directory);
   const clips = labels.map(({ id, content }) => {
     const expectedWords = splitWords(content.text);
     const actualWords = splitWords(predictions.find(clip => clip.id === id)?.text ?? '');
@@ -57,4 +57,4 @@ async function measure(directory: string) {
   );
 }
 
-export const speechTask: EvalTask = { predict, measure };
+export const speechTask: EvalTask = { createPredictions, measureQuality };

@@ -6,7 +6,7 @@ import { releaseConversationsJob } from '../inbox/releaseConversations';
 import { enqueueJob } from '../jobs/job';
 import { removeNoticeRecipientJob } from '../notices/removeNoticeRecipient';
 import { definePlatformRoute } from '../platform/platformRoute';
-import { getPushTokens, getUsers } from './collections';
+import { findMember, getPushTokens, getUsers } from './collections';
 import { scheduleFormerMemberErasure } from './deletion/eraseFormerMemberData';
 import { unregisterPushToken } from './syncPushToken';
 
@@ -15,12 +15,12 @@ import { unregisterPushToken } from './syncPushToken';
  * of their minutes and documents. Does nothing if `userId` is not a member of the business.
  */
 export async function removeMember(context: BusinessContext, userId: string): Promise<void> {
-  const userRef = getUsers(context).doc(userId);
-  const user = (await userRef.get()).data();
-  if (user?.businessId !== context.businessId) {
+  const user = await findMember(context, userId);
+  if (!user) {
     return;
   }
-  // The sign-in goes first: while the membership exists, a repeated request completes the removal.
+  const userRef = getUsers(context).doc(userId);
+  // The Auth user is deleted first: while the membership exists, a repeated request completes the removal.
   await context.auth.deleteUsers([userId]);
   await context.firestore.runTransaction(async transaction => {
     const pushTokens = await transaction.get(getPushTokens(context).where('userId', '==', userId));

@@ -6,7 +6,7 @@ import {
   type FlightRequest,
 } from '../../../contracts/assistant/models';
 import type { FlightSource } from '../ports/flightSource';
-import { getWallClock } from '../shop/timeZone';
+import { getWallClock } from '../timeZone';
 import { getCodes } from './flights/airports';
 import {
   completeFlightRequest,

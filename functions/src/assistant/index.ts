@@ -3,7 +3,9 @@ import type { ActionHandlers } from '../actions/actionHandler';
 import { askAssistant } from './askAssistant';
 import { clearAssistantChat } from './clearAssistantChat';
 import { decideAssistantTask } from './decideAssistantTask';
-import { completeTaskRoute, getTaskRoute, proposeTaskRoute } from './taskRoutes';
+import { completeTaskRoute } from './tasks/completeTask';
+import { getTaskRoute } from './tasks/getTask';
+import { proposeTaskRoute } from './tasks/proposeTask';
 
 export const assistantHandlers: ActionHandlers<typeof assistantActions> = {
   askAssistant,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { RING_TIMEOUT_MS } from '../../../contracts/calls/models';
 import { idSchema } from '../../../contracts/ids';
-import { getMembersQuery } from '../account/collections';
-import { getTimestamp, listData } from '../database/documents';
+import { listMembers } from '../account/collections';
+import { getTimestamp } from '../database/documents';
 import type { BusinessContext } from '../dependencies';
 import { customerSchema } from '../inbox/receiveCustomerMessage';
 import { readOrStartThread } from '../inbox/thread';
@@ -18,13 +18,8 @@ const MAX_SUMMARY_LENGTH = 1000;
 
 /** Splits the users on duty into those who are in a call and those who are not. */
 async function listOnDutyUserIds(context: BusinessContext) {
-  const [members, calls] = await Promise.all([
-    getMembersQuery(context).get(),
-    listOpenCalls(context),
-  ]);
-  const userIds = listData(members)
-    .filter(member => member.onDuty)
-    .map(member => member.id);
+  const [members, calls] = await Promise.all([listMembers(context), listOpenCalls(context)]);
+  const userIds = members.filter(member => member.onDuty).map(member => member.id);
   const isBusy = (userId: string) =>
     calls.some(call => call.answeredBy === userId && isCallOpen(context, call));
   return { busyIds: userIds.filter(isBusy), availableIds: userIds.filter(id => !isBusy(id)) };

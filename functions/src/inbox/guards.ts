@@ -7,7 +7,7 @@ import type { BusinessContext } from '../dependencies';
 import type { StoredConversation } from './collections';
 
 /** Throws `conversation_taken` with the assignee's name, or `not_assignee` if there is no assignee. */
-export async function rejectAsTaken(
+export async function rejectNonAssignee(
   context: ActionContext,
   { assigneeId }: StoredConversation,
 ): Promise<never> {
@@ -23,7 +23,7 @@ export async function assertCanManage(
   conversation: StoredConversation,
 ): Promise<void> {
   if (!canManageConversation(conversation, context.user)) {
-    await rejectAsTaken(context, conversation);
+    await rejectNonAssignee(context, conversation);
   }
 }
 
@@ -46,7 +46,7 @@ export async function assertCanReply(
   conversation: StoredConversation,
 ): Promise<void> {
   if (conversation.assigneeId !== context.user.id) {
-    await rejectAsTaken(context, conversation);
+    await rejectNonAssignee(context, conversation);
   }
   if (!isReplyWindowOpen(context, conversation)) {
     throw new AppError({ code: 'reply_window_closed' });

@@ -1,6 +1,6 @@
 import { isAssignedToColleague } from '../../../contracts/inbox/permissions';
 import type { ActionHandler } from '../actions/actionHandler';
-import { rejectAsTaken } from './guards';
+import { rejectNonAssignee } from './guards';
 import { updateThread } from './thread';
 
 /** The first transaction to commit wins. Every later caller is told who has the conversation. */
@@ -11,7 +11,7 @@ export const takeOverConversation: ActionHandler<'takeOverConversation'> = (
   updateThread(context, conversationId, async thread => {
     const userId = context.user.id;
     if (isAssignedToColleague(thread.conversation, userId)) {
-      await rejectAsTaken(context, thread.conversation);
+      await rejectNonAssignee(context, thread.conversation);
     }
     if (thread.conversation.assigneeId === null) {
       thread.setStatus('staff', userId);

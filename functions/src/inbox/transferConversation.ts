@@ -1,9 +1,9 @@
 import { AppError } from '../../../contracts/errors';
 import { isManagerRole } from '../../../contracts/roles';
-import { getUsers } from '../account/collections';
+import { findMember } from '../account/collections';
 import type { ActionHandler } from '../actions/actionHandler';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { rejectAsTaken } from './guards';
+import { rejectNonAssignee } from './guards';
 import { updateThread } from './thread';
 
 export const transferConversation: ActionHandler<'transferConversation'> = (
@@ -17,10 +17,9 @@ export const transferConversation: ActionHandler<'transferConversation'> = (
       return;
     }
     if (conversation.assigneeId !== user.id && !isManagerRole(user.role)) {
-      await rejectAsTaken(context, conversation);
+      await rejectNonAssignee(context, conversation);
     }
-    const assignee = (await transaction.get(getUsers(context).doc(assigneeId))).data();
-    if (assignee?.businessId !== context.businessId) {
+    if (!(await findMember(context, assigneeId, transaction))) {
       throw new AppError({ code: 'colleague_not_found' });
     }
 

@@ -1,4 +1,4 @@
-import { getUsers } from '../account/collections';
+import { findMember } from '../account/collections';
 import { listData } from '../database/documents';
 import type { Job } from '../jobs/job';
 import { getActiveNoticesQuery, getNotices } from './collections';
@@ -9,8 +9,7 @@ export const removeNoticeRecipientJob: Job<{ userId: string }> = {
   name: 'removeNoticeRecipient',
   run: ({ userId }, context) =>
     context.firestore.runTransaction(async transaction => {
-      const user = (await transaction.get(getUsers(context).doc(userId))).data();
-      if (user?.businessId === context.businessId && user.role === 'staff') {
+      if ((await findMember(context, userId, transaction))?.role === 'staff') {
         return;
       }
       const notices = listData(await transaction.get(getActiveNoticesQuery(context)));

@@ -7,8 +7,8 @@ import {
   type UserNotification,
 } from '../../../contracts/notifications/models';
 import { isManagerRole } from '../../../contracts/roles';
-import { getMembersQuery, getPushTokens, type StoredUser } from '../account/collections';
-import { getCollection, getTimestamp, listData } from '../database/documents';
+import { getPushTokens, listMembers, type StoredUser } from '../account/collections';
+import { getCollection, getTimestamp } from '../database/documents';
 import type { BusinessContext } from '../dependencies';
 import { enqueueJob, type Job } from '../jobs/job';
 import { truncateText } from '../text/truncateText';
@@ -52,7 +52,7 @@ async function notifyUser(context: BusinessContext, userId: string, content: Not
 export const notifyUsersJob: Job<{ audience: Audience; content: NotificationContent }> = {
   name: 'notifyUsers',
   async run({ audience, content }, context) {
-    const members = listData(await getMembersQuery(context).get());
+    const members = await listMembers(context);
     const recipients = selectAudience(members, audience).filter(member =>
       isNotificationEnabled(member.notificationPreferences, content.kind),
     );

@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { DAY_MS } from '../../../contracts/durations';
 import { AppError } from '../../../contracts/errors';
@@ -62,7 +62,7 @@ async function runRoute(dependencies: Dependencies, request: PlatformRequest): P
     return previousResult;
   }
 
-  const result = (await route.handle(input, { ...dependencies, businessId, eventId })) ?? {};
+  const result = (await route.handle(input, { ...dependencies, businessId })) ?? {};
   if (!route.isQuery) {
     const expiresAt = getTimestamp(dependencies.clock, EVENT_RECORD_LIFETIME_MS);
     await recordRef.set({ businessId, result, expiresAt });

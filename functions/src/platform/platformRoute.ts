@@ -1,11 +1,6 @@
 import type { z } from 'zod';
 import type { BusinessContext } from '../dependencies';
 
-export interface PlatformContext extends BusinessContext {
-  /** The request's `webhook-id` header. */
-  eventId: string;
-}
-
 export interface PlatformRoute<Schema extends z.ZodType = z.ZodType> {
   schema: Schema;
   /** A query changes nothing, so a repeated request runs again and is not recorded. */
@@ -13,7 +8,7 @@ export interface PlatformRoute<Schema extends z.ZodType = z.ZodType> {
   /** Only the route that creates a business accepts a `businessId` that does not exist. */
   createsBusiness?: boolean;
   /** Must be safe to repeat: two copies of one request can run concurrently. */
-  handle(data: z.output<Schema>, context: PlatformContext): Promise<object | void>;
+  handle(data: z.output<Schema>, context: BusinessContext): Promise<object | void>;
 }
 
 export function definePlatformRoute<Schema extends z.ZodType>(

@@ -1,4 +1,4 @@
-export interface RecognizedWord {
+export interface SpokenWord {
   /** Lowercase and without punctuation. */
   text: string;
   startMs: number;
@@ -21,5 +21,5 @@ export interface RecognitionOptions {
 
 export interface SpeechRecognizer {
   /** Resolves to the words in up to MAX_PART_DURATION_MS of `audio`. Rejects with UnreadableAudioError. */
-  recognizeSpeech(audio: Buffer, options?: RecognitionOptions): Promise<RecognizedWord[]>;
+  recognizeSpeech(audio: Buffer, options?: RecognitionOptions): Promise<SpokenWord[]>;
 }

@@ -1,6 +1,6 @@
 import { AppError } from '../../../contracts/errors';
 import { canAccessChannel, getColleagueId } from '../../../contracts/team/channelIds';
-import { getUsers } from '../account/collections';
+import { findMember } from '../account/collections';
 import type { ActionContext } from '../actions/actionHandler';
 
 export function assertCanReadChannel({ user }: ActionContext, channelId: string): void {
@@ -12,11 +12,7 @@ export function assertCanReadChannel({ user }: ActionContext, channelId: string)
 export async function assertCanPostToChannel(context: ActionContext, channelId: string) {
   assertCanReadChannel(context, channelId);
   const colleagueId = getColleagueId(channelId, context.user.id);
-  if (colleagueId === undefined) {
-    return;
-  }
-  const colleague = (await getUsers(context).doc(colleagueId).get()).data();
-  if (colleague?.businessId !== context.businessId) {
+  if (colleagueId !== undefined && !(await findMember(context, colleagueId))) {
     throw new AppError({ code: 'colleague_not_found' });
   }
 }

@@ -5,8 +5,7 @@ import {
   SHOP_CHANNEL_NAME,
 } from '../../../contracts/team/channelIds';
 import { getMessagePreview } from '../../../contracts/team/messagePreview';
-import { getMembersQuery } from '../account/collections';
-import { listData } from '../database/documents';
+import { listMembers } from '../account/collections';
 import type { BusinessContext } from '../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { addToSummary } from './channelSummary';
@@ -36,7 +35,7 @@ export async function recordTeamMessage(
   messageId: string,
 ): Promise<void> {
   const channelRef = getTeamChannels(context).doc(channelId);
-  const members = listData(await getMembersQuery(context).get());
+  const members = await listMembers(context);
 
   await context.firestore.runTransaction(async transaction => {
     const message = (

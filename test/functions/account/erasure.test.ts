@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS } from '../../../contracts/durations';
 import { getBusinessPath, getUserPath } from '../../../contracts/paths';
 import { getDirectChannelId, SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { eraseDueData } from '../../../functions/src/account/deletion/eraseDueData';
-import { advanceTimeAndRunJobs } from '../../support/backend/calls';
+import { advanceTimeAndRunJobs } from '../../support/backend/jobs';
 import { uploadFile } from '../../support/backend/media';
 import { removeMember } from '../../support/backend/removeMember';
 import { createPhoto, createText, runTriggers } from '../../support/backend/team';
@@ -19,7 +19,7 @@ jest.mock('firebase-functions/logger');
 let shop: TestShop;
 
 /** Stores data of `member` in every feature. Whatever erasure must remove contains PRIVATE_TEXT or their name. */
-async function useEveryFeature(target: TestShop, member: TestMember) {
+async function storeMemberData(target: TestShop, member: TestMember) {
   const { callAction, callPlatformOrThrow } = target;
   const conversationId = 'conversation';
   const directChannelId = getDirectChannelId(member.id, target.manager.id);
@@ -103,7 +103,7 @@ async function eraseAfterGracePeriod(member: TestMember, scope: DeletionScope) {
 }
 
 /** Lists what remains under `path`. A subcollection can outlive its document. */
-async function listRemainders(path: string): Promise<string[]> {
+async function listRemainingPaths(path: string): Promise<string[]> {
   const ref = shop.context.firestore.doc(path);
   const collections = await ref.listCollections();
   const mediaKeys = await shop.mediaStore.listKeys(`${path}/`);
@@ -140,7 +140,7 @@ describe('inside the grace period', () => {
 describe('an account', () => {
   it('leaves no sign-in, name, e-mail, private data or media', async () => {
     const { staff } = shop;
-    await useEveryFeature(shop, staff);
+    await storeMemberData(shop, staff);
     await eraseAfterGracePeriod(staff, 'account');
 
     const { documentsByPath, mediaKeys } = await shop.readStoredData();
@@ -151,13 +151,13 @@ describe('an account', () => {
     expect([
       ...matches,
       ...mediaKeys,
-      ...(await listRemainders(getUserPath(staff.id))),
+      ...(await listRemainingPaths(getUserPath(staff.id))),
       ...(await listAuthUsers(staff)),
     ]).toEqual([]);
   });
 
   it("keeps the shop's records under the opaque id", async () => {
-    await useEveryFeature(shop, shop.staff);
+    await storeMemberData(shop, shop.staff);
     await eraseAfterGracePeriod(shop.staff, 'account');
     const { documentsByPath } = await shop.readStoredData();
     expect(Object.values(documentsByPath)).toContainEqual(
@@ -212,7 +212,7 @@ describe('a member whom the platform removes', () => {
     return shop.callPlatformOrThrow('member.upsert', { memberId: id, ...member, role: 'staff' });
   }
 
-  beforeEach(() => useEveryFeature(shop, shop.staff));
+  beforeEach(() => storeMemberData(shop, shop.staff));
 
   it('loses their minutes and documents after the grace period', async () => {
     await removeMember(shop, shop.staff);
@@ -260,20 +260,20 @@ describe('a business', () => {
   it('leaves only its tombstone', async () => {
     const members = [shop.owner, shop.manager, shop.staff, shop.secondStaff, shop.thirdStaff];
     const paths = [getBusinessPath(shop.businessId), ...members.map(({ id }) => getUserPath(id))];
-    await useEveryFeature(shop, shop.staff);
+    await storeMemberData(shop, shop.staff);
     await eraseAfterGracePeriod(shop.owner, 'business');
 
     const { documentsByPath } = await shop.readStoredData();
     const storedPaths = Object.keys(documentsByPath).filter(path => documentsByPath[path]);
-    const remainders = (await Promise.all(paths.map(listRemainders))).flat();
-    expect([...storedPaths, ...remainders, ...(await listAuthUsers(...members))]).toEqual([
+    const remainingPaths = (await Promise.all(paths.map(listRemainingPaths))).flat();
+    expect([...storedPaths, ...remainingPaths, ...(await listAuthUsers(...members))]).toEqual([
       `tombstones/business.${shop.businessId}`,
     ]);
   });
 
   it('leaves another business untouched', async () => {
     const otherShop = await createTestShop();
-    await useEveryFeature(otherShop, otherShop.staff);
+    await storeMemberData(otherShop, otherShop.staff);
     await otherShop.expectNoWrites(() => eraseAfterGracePeriod(shop.owner, 'business'));
   });
 

@@ -42,7 +42,7 @@ it.each([
   ['currency', 'pounds'],
   ['locale', 'en_GB'],
   ['bookingCapacity', 0],
-])('answers 400 and names %s when it is "%s"', async (path, value) => {
+])('names %s as invalid when it is "%s"', async (path, value) => {
   const response = await shop.callPlatform('business.upsert', {
     ...BUSINESS_FIELDS,
     [path]: value,

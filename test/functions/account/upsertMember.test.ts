@@ -29,18 +29,32 @@ it('creates the membership document', async () => {
   });
 });
 
-it('creates the Auth user with memberId as its uid and a normalized e-mail', async () => {
+it('creates the Auth user with memberId as its uid', async () => {
+  await shop.callPlatform('member.upsert', member);
+
+  expect((await shop.context.auth.getUser(member.memberId)).email).toBe(member.email);
+});
+
+it('normalizes the e-mail', async () => {
   await shop.callPlatform('member.upsert', { ...member, email: `${member.email.toUpperCase()} ` });
 
   expect((await shop.context.auth.getUser(member.memberId)).email).toBe(member.email);
 });
 
-it('changes the role and keeps the name that the member can edit', async () => {
+it('changes the role', async () => {
   await shop.callPlatformOrThrow('member.upsert', member);
 
-  await shop.callPlatform('member.upsert', { ...member, role: 'manager', displayName: 'Other' });
+  await shop.callPlatform('member.upsert', { ...member, role: 'manager' });
 
-  expect(await readUser()).toMatchObject({ role: 'manager', displayName: 'Ana' });
+  expect(await readUser()).toMatchObject({ role: 'manager' });
+});
+
+it('keeps the name, which the member can edit', async () => {
+  await shop.callPlatformOrThrow('member.upsert', member);
+
+  await shop.callPlatform('member.upsert', { ...member, displayName: 'Other' });
+
+  expect(await readUser()).toMatchObject({ displayName: 'Ana' });
 });
 
 it('changes the e-mail', async () => {
@@ -70,7 +84,7 @@ it('refuses an e-mail that another user has', async () => {
   });
 });
 
-it('refuses a member of another business and keeps their e-mail', async () => {
+it('refuses a member of another business', async () => {
   const { owner } = await createTestShop();
 
   const response = await shop.callPlatform('member.upsert', { ...member, memberId: owner.id });
@@ -79,5 +93,12 @@ it('refuses a member of another business and keeps their e-mail', async () => {
     status: 409,
     body: { error: { code: 'member_of_other_business' } },
   });
+});
+
+it('keeps the e-mail of a member of another business', async () => {
+  const { owner } = await createTestShop();
+
+  await shop.callPlatform('member.upsert', { ...member, memberId: owner.id });
+
   expect((await shop.context.auth.getUser(owner.id)).email).toBe(owner.email);
 });

@@ -1,16 +1,16 @@
 import { HEARTBEAT_TIMEOUT_MS } from '../../../contracts/calls/models';
 import {
-  advanceTimeAndRunJobs,
   answerCall,
   callId,
   escalateCall,
   getPeerIds,
-  listEventData,
-  putOnDuty,
   readCall,
+  setMembersOnDuty,
 } from '../../support/backend/calls';
 import { expectRefusal } from '../../support/backend/expectRefusal';
 import { listMessages, readConversation } from '../../support/backend/inbox';
+import { advanceTimeAndRunJobs } from '../../support/backend/jobs';
+import { listEventData } from '../../support/backend/listEventData';
 import { createTestShop, type TestShop } from '../../support/backend/testShop';
 
 let shop: TestShop;
@@ -34,7 +34,7 @@ function hangUp(member = shop.staff) {
 
 beforeEach(async () => {
   shop = await createTestShop();
-  await putOnDuty(shop, shop.staff, shop.secondStaff);
+  await setMembersOnDuty(shop, shop.staff, shop.secondStaff);
   await escalateCall(shop);
   await answerCall(shop, shop.staff);
   await sendOffer(1);
@@ -152,10 +152,15 @@ describe('ending', () => {
     expect(await readCall(shop)).toMatchObject({ state: 'ended', endReason: 'connection_lost' });
   });
 
-  it('sets needs_person and shows a dropped call in the thread', async () => {
+  it('sets needs_person after a dropped call', async () => {
     await advanceTimeAndRunJobs(shop, HEARTBEAT_TIMEOUT_MS);
 
     expect((await readConversation(shop)).status).toBe('needs_person');
+  });
+
+  it('shows a dropped call in the thread', async () => {
+    await advanceTimeAndRunJobs(shop, HEARTBEAT_TIMEOUT_MS);
+
     expect((await listMessages(shop, 'system')).at(-1)?.event).toBe('call_dropped');
   });
 

@@ -1,7 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { RING_TIMEOUT_MS } from '../../../contracts/calls/models';
 import { HOUR_MS, SECOND_MS } from '../../../contracts/durations';
-import { answerCall, callId, escalateCall, putOnDuty, readCall } from '../../support/backend/calls';
+import {
+  answerCall,
+  callId,
+  escalateCall,
+  readCall,
+  setMembersOnDuty,
+} from '../../support/backend/calls';
 import { expectRefusal } from '../../support/backend/expectRefusal';
 import { conversationId, listMessages, readConversation } from '../../support/backend/inbox';
 import { createTestShop, type TestShop } from '../../support/backend/testShop';
@@ -16,7 +22,7 @@ it('leaves one winner among 20 concurrent answers', async () => {
   const members = await Promise.all(
     Array.from({ length: 20 }, (_, index) => shop.addMember('staff', `Member ${index}`)),
   );
-  await putOnDuty(shop, ...members);
+  await setMembersOnDuty(shop, ...members);
   await escalateCall(shop);
 
   const results = await Promise.all(
@@ -34,7 +40,7 @@ it('leaves one winner among 20 concurrent answers', async () => {
 
 describe('with a ringing call', () => {
   beforeEach(async () => {
-    await putOnDuty(shop, shop.staff, shop.secondStaff);
+    await setMembersOnDuty(shop, shop.staff, shop.secondStaff);
     await escalateCall(shop);
   });
 
@@ -78,7 +84,7 @@ describe('with a ringing call', () => {
   });
 
   it('refuses a user for whom the call did not ring', async () => {
-    await putOnDuty(shop, shop.thirdStaff);
+    await setMembersOnDuty(shop, shop.thirdStaff);
 
     await expectRefusal(answerCall(shop, shop.thirdStaff), { code: 'forbidden' });
   });

@@ -1,15 +1,15 @@
 import { RING_TIMEOUT_MS } from '../../../contracts/calls/models';
 import { CALLBACK_MESSAGE } from '../../../functions/src/calls/closeCall';
 import {
-  advanceTimeAndRunJobs,
   answerCall,
   callId,
   escalateCall,
-  listEventData,
-  putOnDuty,
   readCall,
+  setMembersOnDuty,
 } from '../../support/backend/calls';
 import { listMessages, readConversation } from '../../support/backend/inbox';
+import { advanceTimeAndRunJobs } from '../../support/backend/jobs';
+import { listEventData } from '../../support/backend/listEventData';
 import { createTestShop, type TestShop } from '../../support/backend/testShop';
 
 let shop: TestShop;
@@ -43,11 +43,11 @@ it('answers 404 when an unknown call is hung up', async () => {
 
 describe('with two users on duty', () => {
   beforeEach(async () => {
-    await putOnDuty(shop, shop.staff, shop.secondStaff);
+    await setMembersOnDuty(shop, shop.staff, shop.secondStaff);
     await escalateCall(shop);
   });
 
-  it('rings every user on duty and nobody else', async () => {
+  it('rings exactly the users on duty', async () => {
     const { recipientIds } = await readCall(shop);
 
     expect(recipientIds.sort()).toEqual([shop.staff.id, shop.secondStaff.id].sort());
@@ -109,8 +109,11 @@ describe('with two users on duty', () => {
       expect(await readCall(shop)).toMatchObject({ state: 'missed', endReason: 'no_answer' });
     });
 
-    it('sets needs_person and shows the missed call in the thread', async () => {
+    it('sets needs_person', async () => {
       expect((await readConversation(shop)).status).toBe('needs_person');
+    });
+
+    it('shows the missed call in the thread', async () => {
       expect((await listMessages(shop, 'system')).at(-1)?.event).toBe('call_missed');
     });
 

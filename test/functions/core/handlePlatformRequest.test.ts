@@ -44,7 +44,7 @@ it('answers 204 to an unsigned GET', async () => {
   expect(response).toEqual({ status: 204 });
 });
 
-describe('names the cause and writes nothing for', () => {
+describe('refuses, without a write,', () => {
   it('missing signature headers', async () => {
     await expectRejection({ ...signRequest(buildBody()), headers: {} }, 401, {
       code: 'verification_failed',

@@ -4,8 +4,8 @@ import {
   RECORD_TEXT,
 } from '../../support/backend/everyRecord';
 import { listRequests, type RequestResult } from '../../support/backend/everyRequest';
-import { createRecognizedPage } from '../../support/backend/pocket';
 import { createTestShop, type TestShop } from '../../support/backend/testShop';
+import { toPage } from '../../support/toPage';
 
 type StoredData = Awaited<ReturnType<TestShop['readStoredData']>>;
 
@@ -29,7 +29,7 @@ beforeAll(async () => {
   const [shop, other] = await Promise.all([createTestShop(), createShopWithEveryRecord()]);
   otherShop = other.shop;
   shop.textRecognizer.recognizeText.mockResolvedValue(
-    createRecognizedPage(['Code    Description   Qty', `${RECORD_IDS.sku}   Oat milk        2`]),
+    toPage(`Code    Description   Qty\n${RECORD_IDS.sku}   Oat milk        2`),
   );
   const requests = listRequests(other.generatedIds);
   async function sendRequests(isOwnWrite: boolean) {

@@ -25,10 +25,15 @@ async function enqueueEvent(delayMs = 0): Promise<string> {
   return String(job?.id);
 }
 
-it('runs a due job and deletes it', async () => {
+it('runs a due job', async () => {
   await processJob(shop.context, await enqueueEvent());
 
   expect(shop.platformGateway.sentEvents).toEqual([{ ...event, businessId: shop.businessId }]);
+});
+
+it('deletes a finished job', async () => {
+  await processJob(shop.context, await enqueueEvent());
+
   expect(await shop.listJobs()).toEqual([]);
 });
 
@@ -41,7 +46,7 @@ it('ignores a repeated trigger of a finished job', async () => {
   expect(shop.platformGateway.sentEvents).toHaveLength(1);
 });
 
-it('schedules a job that is not due and does not run it', async () => {
+it('schedules a job that is not due', async () => {
   const jobId = await enqueueEvent(HOUR_MS);
 
   await processJob(shop.context, jobId);
@@ -50,6 +55,13 @@ it('schedules a job that is not due and does not run it', async () => {
     jobId,
     shop.clock.getTimeMs() + HOUR_MS,
   );
+});
+
+it('does not run a job that is not due', async () => {
+  const jobId = await enqueueEvent(HOUR_MS);
+
+  await processJob(shop.context, jobId);
+
   expect(shop.platformGateway.sentEvents).toEqual([]);
 });
 
@@ -85,7 +97,7 @@ it('completes a failed job on its retry', async () => {
   expect(shop.platformGateway.sentEvents).toHaveLength(1);
 });
 
-it('logs a job that fails its last attempt and does not schedule it', async () => {
+it('logs a job that fails its last attempt', async () => {
   const jobId = await enqueueEvent();
   await getJobs(shop.context).doc(jobId).update({ failedAttemptCount: 83 });
   shop.platformGateway.isFailing = true;
@@ -93,5 +105,14 @@ it('logs a job that fails its last attempt and does not schedule it', async () =
   await processJob(shop.context, jobId);
 
   expect(logger.error).toHaveBeenCalledWith('Job abandoned', expect.objectContaining({ jobId }));
+});
+
+it('does not schedule a job that fails its last attempt', async () => {
+  const jobId = await enqueueEvent();
+  await getJobs(shop.context).doc(jobId).update({ failedAttemptCount: 83 });
+  shop.platformGateway.isFailing = true;
+
+  await processJob(shop.context, jobId);
+
   expect(shop.taskScheduler.scheduleJob).not.toHaveBeenCalled();
 });

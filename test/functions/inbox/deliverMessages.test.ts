@@ -108,6 +108,12 @@ describe('retryReplyDelivery', () => {
     await shop.runDueJobs();
 
     expect(shop.platformGateway.sentEvents).toMatchObject([{ data: { messageId } }]);
+  });
+
+  it('marks the retried reply as sent', async () => {
+    await shop.callAction(shop.staff, 'retryReplyDelivery', input);
+    await shop.runDueJobs();
+
     expect(await listMessages(shop, 'staff')).toMatchObject([
       { id: messageId, deliveryState: 'sent' },
     ]);

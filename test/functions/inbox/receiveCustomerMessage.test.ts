@@ -65,6 +65,15 @@ it('reopens a closed conversation to the AI', async () => {
   await shop.runDueJobs();
 
   expect(await readConversation(shop)).toMatchObject({ status: 'ai', assigneeId: null });
+});
+
+it('has the AI answer the message that reopens a conversation', async () => {
+  await startAssignedConversation(shop, shop.staff);
+  await shop.callAction(shop.staff, 'closeConversation', { conversationId });
+
+  await sendCustomerMessage(shop);
+  await shop.runDueJobs();
+
   expect(await listMessages(shop, 'ai')).toHaveLength(1);
 });
 

@@ -33,10 +33,16 @@ it("delivers the matching FAQ's answer verbatim", async () => {
   ]);
 });
 
-it('leaves an answered conversation with the AI and not unread', async () => {
+it('leaves an answered conversation with the AI', async () => {
   await askAi(HOURS_FAQ.question);
 
-  expect(await readConversation(shop)).toMatchObject({ status: 'ai', unreadCount: 0 });
+  expect(await readConversation(shop)).toMatchObject({ status: 'ai' });
+});
+
+it('marks an answered conversation as read', async () => {
+  await askAi(HOURS_FAQ.question);
+
+  expect(await readConversation(shop)).toMatchObject({ unreadCount: 0 });
 });
 
 it("matches against the shop's own FAQs only", async () => {
@@ -57,7 +63,7 @@ it.each([
   expect(await listMessages(shop, 'ai')).toMatchObject([{ text: expectedReply }]);
 });
 
-describe('tells the customer and sets needs_person when', () => {
+describe('hands off to the team when', () => {
   async function expectHandoff(replyFragment: string) {
     expect(await listMessages(shop, 'ai')).toMatchObject([
       { text: expect.stringContaining(replyFragment) },
@@ -128,7 +134,7 @@ it('never posts an AI reply that is in flight during a take-over', async () => {
   expect(await listMessages(shop, 'ai')).toEqual([]);
 });
 
-it('does not post that reply after a hand-back either', async () => {
+it('posts no AI reply to a message from before a take-over, even after a hand-back', async () => {
   await sendCustomerMessage(shop, { text: HOURS_FAQ.question });
   await shop.callAction(shop.staff, 'takeOverConversation', { conversationId });
   await shop.callAction(shop.staff, 'handBackConversation', { conversationId });

@@ -14,7 +14,7 @@ beforeEach(async () => {
 
 const eraseStaff = () => eraseTeamData(shop.context, shop.staff.id);
 
-it("deletes the user's messages and keeps a colleague's, also before any trigger has run", async () => {
+it("deletes only the user's messages, also before any trigger has run", async () => {
   await createText(shop, shop.staff, directChannelId, 'Mine');
   await createText(shop, shop.secondStaff, directChannelId, 'Theirs');
 
@@ -44,7 +44,7 @@ it('deletes a channel that has no message left', async () => {
   expect(await getChannel(shop, directChannelId)).toBeUndefined();
 });
 
-it("deletes the user's media and keeps a colleague's", async () => {
+it("deletes only the user's media", async () => {
   await createPhoto(shop, shop.staff, SHOP_CHANNEL_ID);
   const { messageId } = await createPhoto(shop, shop.owner, SHOP_CHANNEL_ID);
 

@@ -10,7 +10,7 @@ export function getPeerIds(member: TestMember) {
   return { callId, peerId: `phone-${member.id}` };
 }
 
-export async function putOnDuty(shop: TestShop, ...members: TestMember[]): Promise<void> {
+export async function setMembersOnDuty(shop: TestShop, ...members: TestMember[]): Promise<void> {
   await Promise.all(members.map(member => shop.callAction(member, 'setOnDuty', { onDuty: true })));
 }
 
@@ -32,15 +32,4 @@ export function answerCall(shop: TestShop, member: TestMember) {
 
 export async function readCall(shop: TestShop, id = callId) {
   return requireData(await getCallSessions(shop.context).doc(id).get());
-}
-
-export function listEventData(shop: TestShop, type: string): object[] {
-  return shop.platformGateway.sentEvents
-    .filter(event => event.type === type)
-    .map(({ data }) => data);
-}
-
-export async function advanceTimeAndRunJobs(shop: TestShop, durationMs: number): Promise<void> {
-  shop.clock.advanceTime(durationMs);
-  await shop.runDueJobs();
 }

@@ -1,5 +1,5 @@
 import { getDirectChannelId } from '../../../contracts/team/channelIds';
-import { answerCall, callId, escalateCall, getPeerIds, putOnDuty } from './calls';
+import { answerCall, callId, escalateCall, getPeerIds, setMembersOnDuty } from './calls';
 import { conversationId, sendCustomerMessage } from './inbox';
 import { uploadFile } from './media';
 import { createMeeting, MINUTES_ID } from './minutes';
@@ -57,7 +57,7 @@ export async function createShopWithEveryRecord() {
     text,
     image: { contentType: 'image/png', base64: 'AAAA' },
   });
-  await putOnDuty(shop, staff);
+  await setMembersOnDuty(shop, staff);
   await escalateCall(shop, { summary: text });
   await answerCall(shop, staff);
   await callAction(manager, 'createNotice', { noticeId, title: text, body: text });

@@ -1,6 +1,7 @@
 import type { BusinessContext } from '../../../functions/src/dependencies';
 import { getJobs } from '../../../functions/src/jobs/job';
 import { processJob } from '../../../functions/src/jobs/processJob';
+import type { TestShop } from './testShop';
 
 /** Returns the business's stored jobs, earliest first. */
 export async function listJobs(context: BusinessContext) {
@@ -24,4 +25,9 @@ export async function runDueJobs(context: BusinessContext): Promise<void> {
     attemptedJobIds.add(dueJob.id);
     await processJob(context, dueJob.id);
   }
+}
+
+export async function advanceTimeAndRunJobs(shop: TestShop, durationMs: number): Promise<void> {
+  shop.clock.advanceTime(durationMs);
+  await shop.runDueJobs();
 }

@@ -1,4 +1,3 @@
-import { posix } from 'node:path';
 import { FirebaseError } from 'firebase/app';
 import {
   collection,
@@ -12,6 +11,7 @@ import {
   type DocumentData,
   type QueryConstraint,
 } from 'firebase/firestore';
+import { posix } from 'node:path';
 import { ACTORS, getFirestoreAs, seedDocuments, type Actor } from './rulesEnvironment';
 
 const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
@@ -26,8 +26,6 @@ interface AccessTable {
   changes?: DocumentData;
   /** The filters of the `list` query on the document's collection. */
   listFilters?: QueryConstraint[];
-  /** Documents that the rules look up, by path. */
-  relatedDocuments?: Record<string, DocumentData>;
   /** The actors who may perform each operation. Every other combination must be denied. */
   allowed: Partial<Record<Operation, readonly Actor[]>>;
 }
@@ -60,10 +58,7 @@ export function describeAccess(title: string, table: AccessTable): void {
       const expectedActors = table.allowed[operation] ?? [];
 
       it(`allows ${operation} to ${expectedActors.join(', ') || 'nobody'}`, async () => {
-        const initialDocuments = {
-          ...table.relatedDocuments,
-          [table.path]: operation === 'create' ? null : table.data,
-        };
+        const initialDocuments = { [table.path]: operation === 'create' ? null : table.data };
         await seedDocuments(initialDocuments);
 
         const allowedActors: Actor[] = [];

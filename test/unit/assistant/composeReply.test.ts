@@ -129,13 +129,18 @@ describe('a request that cannot be searched', () => {
 });
 
 describe('a search', () => {
-  it("gives each flight its airports' time zones and the day of arrival", async () => {
+  it("gives each flight its airports' time zones", async () => {
     expect((await runConversation(['JFK to LHR 3 March'])).flights).toMatchObject([
       {
         originTimeZone: 'America/New_York',
         destinationTimeZone: 'Europe/London',
-        arrivalDayOffset: 1,
       },
+    ]);
+  });
+
+  it('gives each flight its day of arrival', async () => {
+    expect((await runConversation(['JFK to LHR 3 March'])).flights).toMatchObject([
+      { arrivalDayOffset: 1 },
     ]);
   });
 

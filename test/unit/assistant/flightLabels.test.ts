@@ -26,9 +26,13 @@ it('marks an arrival on the previous local day', () => {
   expect(formatDayOffset(-1)).toBe('−1 day');
 });
 
-it('marks the fastest and the cheapest flight', () => {
-  expect(listAllDistinctions([createFlight(60, 200), createFlight(90, 100)])).toEqual([
-    ['Fastest'],
+it('marks the fastest flight', () => {
+  expect(listAllDistinctions([createFlight(60), createFlight(90)])).toEqual([['Fastest'], []]);
+});
+
+it('marks the cheapest flight', () => {
+  expect(listAllDistinctions([createFlight(60, 200), createFlight(60, 100)])).toEqual([
+    [],
     ['Cheapest'],
   ]);
 });

@@ -81,20 +81,31 @@ it('resolves every ambiguous city name with each choice that it offers', () => {
   expect(unresolvedChoices).toEqual([]);
 });
 
-it('yields only known airports and valid dates for arbitrary text', () => {
+describe('arbitrary text', () => {
   const fragment = fc.oneof(
     fc.string({ unit: 'grapheme' }),
     fc.nat(10_000).map(String),
     anyAirport.map(airport => airport.city),
     fc.constantFrom('fly', 'from', 'to', 'back', 'next', 'Friday', 'March', '31st', 'in', 'years'),
   );
-  fc.assert(
-    fc.property(fc.array(fragment, { maxLength: 12 }), fragments => {
-      const request = parseRequest(fragments.join(' '))?.request ?? {};
-      const { origin = [], destination = [], date = CALENDAR.today } = request;
-      const codes = [...origin, ...destination];
-      expect(getAirports(codes)).toHaveLength(codes.length);
-      expect(Date.parse(date)).not.toBeNaN();
-    }),
-  );
+  const anyRequest = fc
+    .array(fragment, { maxLength: 12 })
+    .map(fragments => parseRequest(fragments.join(' '))?.request ?? {});
+
+  it('yields only known airports', () => {
+    fc.assert(
+      fc.property(anyRequest, ({ origin = [], destination = [] }) => {
+        const codes = [...origin, ...destination];
+        expect(getAirports(codes)).toHaveLength(codes.length);
+      }),
+    );
+  });
+
+  it('yields only valid dates', () => {
+    fc.assert(
+      fc.property(anyRequest, ({ date = CALENDAR.today }) => {
+        expect(Date.parse(date)).not.toBeNaN();
+      }),
+    );
+  });
 });

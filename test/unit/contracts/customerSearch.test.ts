@@ -31,12 +31,20 @@ it.each(['brien', 'zoe clark', '555'])('does not find that customer with "%s"', 
   expect(isMatch(searchText, "Zoë O'Brien", '+44 7700 900123')).toBe(false);
 });
 
-it('finds every customer by their own name and by their own handle', () => {
-  const text = fc.oneof(fc.string({ unit: 'grapheme' }), fc.stringMatching(/^[\d +()-]{1,20}$/));
+const anyText = fc.oneof(fc.string({ unit: 'grapheme' }), fc.stringMatching(/^[\d +()-]{1,20}$/));
 
+it('finds every customer by their own name', () => {
   fc.assert(
-    fc.property(text, text, (name, handle) => {
+    fc.property(anyText, anyText, (name, handle) => {
       expect(isMatch(name, name, handle)).toBe(true);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+it('finds every customer by their own handle', () => {
+  fc.assert(
+    fc.property(anyText, anyText, (name, handle) => {
       expect(isMatch(handle, name, handle)).toBe(true);
     }),
     { seed: 1, numRuns: 500 },

@@ -60,3 +60,25 @@ it('parses whatever formatDecimalInput returns back to the same value', () => {
     { seed: 6 },
   );
 });
+
+it('parses a number as Intl groups it in the same locale', () => {
+  const locale = fc.constantFrom('en-GB', 'de-DE', 'fr-FR', 'de-CH', 'en-IN');
+  fc.assert(
+    fc.property(fc.nat(1e11), locale, (scaledValue, localeName) => {
+      const text = (scaledValue / 100).toLocaleString(localeName, { minimumFractionDigits: 2 });
+      expect(parseDecimal(text, 2, localeName)).toEqual({ scaledValue });
+    }),
+    { seed: 7, numRuns: 500 },
+  );
+});
+
+it('yields a failure or a non-negative integer for arbitrary text', () => {
+  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[-£\d.,' ]{0,12}$/));
+  fc.assert(
+    fc.property(anyText, text => {
+      const result = parseDecimal(text, 3, 'en-GB');
+      expect('failure' in result ? '0' : String(result.scaledValue)).toMatch(/^\d+$/);
+    }),
+    { seed: 8, numRuns: 1000 },
+  );
+});

@@ -131,7 +131,7 @@ describe('decisions', () => {
 });
 
 describe('summary', () => {
-  it('holds the statements of the meeting without its small talk and its tasks', () => {
+  it('contains only the statements of the meeting', () => {
     const { summary } = draftFrom([
       'good morning everyone',
       'so the spring menu starts in march',

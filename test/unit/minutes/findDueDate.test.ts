@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { addDays } from '../../../contracts/wallClock';
 import { findDueDate } from '../../../functions/src/ai/minutes/findDueDate';
 
 const MONDAY = '2027-01-11';
@@ -43,4 +45,21 @@ it('prefers the date after "by" to one that describes the task', () => {
 
 it('ends the week on Sunday when it is said on a Saturday', () => {
   expect(findDueDate('order cups this week', '2027-01-16')?.date).toBe('2027-01-17');
+});
+
+it('resolves a day and month to their next occurrence, on any day of the year', () => {
+  const dayCount = fc.integer({ min: 0, max: 364 });
+  fc.assert(
+    fc.property(dayCount, dayCount, (meetingIndex, daysAhead) => {
+      const meetingDate = addDays('2026-01-01', meetingIndex);
+      const date = addDays(meetingDate, daysAhead);
+      const options = { timeZone: 'UTC', day: 'numeric', month: 'long' } as const;
+      const text = `order cups by ${new Date(date).toLocaleDateString('en-GB', options)}`;
+      expect(findDueDate(text.toLowerCase(), meetingDate)).toEqual({
+        date,
+        remainingText: 'order cups',
+      });
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

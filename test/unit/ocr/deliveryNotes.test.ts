@@ -1,6 +1,6 @@
 import { parseLineItems } from '../../../functions/src/ai/lineItems/parseLineItems';
+import { toPage } from '../../support/toPage';
 import { listLines } from './listLines';
-import { toPage } from './toPage';
 
 describe('parseLineItems on the columns of a delivery note', () => {
   it('reads a note without SKUs or prices', () => {
@@ -25,7 +25,15 @@ describe('parseLineItems on the columns of a delivery note', () => {
     ).toEqual(['2 × Rye flour']);
   });
 
-  it('takes the delivered quantity and drops a line with none', () => {
+  it('takes the delivered quantity', () => {
+    expect(
+      listLines(`
+      Item     Description    Qty Ordered   Qty Delivered   To follow
+      A-101    Rye flour               10               6           4`),
+    ).toEqual(['6 × [A-101] Rye flour']);
+  });
+
+  it('drops a line with no delivered quantity', () => {
     expect(
       listLines(`
       Item     Description    Qty Ordered   Qty Delivered   To follow
@@ -235,14 +243,14 @@ describe('parseLineItems on the arithmetic of a delivery note', () => {
     });
   });
 
-  it('derives a missing quantity and marks it', () => {
+  it('derives a missing quantity as an uncertain value', () => {
     expect(parseRow('Jam           2.00             6.00')).toMatchObject({
       quantity: 3,
       uncertainFields: ['quantity'],
     });
   });
 
-  it('keeps and marks clear figures that contradict the line total', () => {
+  it('reports clear figures that contradict the line total as uncertain', () => {
     expect(parseRow('Jam      8    2.00             6.00')).toMatchObject({
       quantity: 8,
       uncertainFields: ['quantity', 'unitCost'],

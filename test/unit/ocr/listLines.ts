@@ -1,5 +1,5 @@
 import { parseLineItems } from '../../../functions/src/ai/lineItems/parseLineItems';
-import { toPage } from './toPage';
+import { toPage } from '../../support/toPage';
 
 /** Parses printout and formats each line as "quantity × [sku] name @ unitCost". */
 export function listLines(printout: string): string[] {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { parseLineItems } from '../../../functions/src/ai/lineItems/parseLineItems';
-import { toPage } from './toPage';
+import { toPage } from '../../support/toPage';
 
 const PARAMETERS = { seed: 6, numRuns: 200 };
 const HEADINGS = {
@@ -25,7 +25,7 @@ const item = fc.record({
   costInCents: fc.integer({ min: 1, max: 150_000 }),
 });
 
-const column = (field: Field) =>
+const createColumnArbitrary = (field: Field) =>
   fc.record({
     field: fc.constant(field),
     heading: fc.constantFrom(...HEADINGS[field]),
@@ -36,7 +36,7 @@ const columns = fc
   .subarray<Field>(['sku', 'unitCost', 'lineTotal'])
   .map((fields): Field[] => ['name', 'quantity', ...fields])
   .chain(fields => fc.shuffledSubarray(fields, { minLength: fields.length }))
-  .chain(fields => fc.tuple(...fields.map(column)));
+  .chain(fields => fc.tuple(...fields.map(createColumnArbitrary)));
 
 const items = fc.array(item, { minLength: 1, maxLength: 8 });
 const locale = fc.constantFrom('en-GB', 'de-DE');
@@ -83,7 +83,7 @@ describe('parseLineItems', () => {
     fc.assert(property, PARAMETERS);
   });
 
-  it('reads every line of a receipt and none of its totals', () => {
+  it('reads exactly the item rows of a receipt', () => {
     const property = fc.property(items, locale, (rows, localeName) => {
       const formatRow = (label: string, cents: number) =>
         label.padEnd(30) + formatCents(cents, localeName).padStart(14);

@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { readHandwriting } from '../../../functions/src/ai/handwriting/readHandwriting';
 import type { RecognizedPage } from '../../../functions/src/ports/textRecognizer';
-import { toPage } from './toPage';
+import { toPage } from '../../support/toPage';
 
 /** Returns a page of one word that has the given readings, most probable first. */
 function toAmbiguousPage(probabilities: Record<string, number>): RecognizedPage {
@@ -50,5 +51,36 @@ describe('readHandwriting', () => {
 
   it('separates two words that touch', () => {
     expect(readHandwriting(toPage('we havethe keys')).text).toBe('we have the keys');
+  });
+});
+
+describe('readHandwriting on any page', () => {
+  const word = fc.oneof(
+    fc.stringMatching(/^[A-Za-z0-9£.,'-]{1,10}¿?$/),
+    fc.constantFrom('del', 'ivery', 'havethe', 'a', 'order', '.'),
+  );
+  const row = fc.array(word, { minLength: 1, maxLength: 8 }).map(words => words.join(' '));
+  const printout = fc.array(row, { maxLength: 5 }).map(rows => rows.join('\n'));
+  const parameters = { seed: 1, numRuns: 300 };
+
+  it('changes only the spaces of words that have one reading', () => {
+    fc.assert(
+      fc.property(printout, text => {
+        expect(readHandwriting(toPage(text)).text.replaceAll(' ', '')).toBe(
+          text.replace(/[ ¿]/g, ''),
+        );
+      }),
+      parameters,
+    );
+  });
+
+  it('lists as uncertain only words of its text', () => {
+    fc.assert(
+      fc.property(printout, printedText => {
+        const { text, uncertainWords } = readHandwriting(toPage(printedText));
+        expect(text.split(/\s/)).toEqual(expect.arrayContaining(uncertainWords));
+      }),
+      parameters,
+    );
   });
 });

@@ -1,6 +1,6 @@
 import { parseLineItems } from '../../../functions/src/ai/lineItems/parseLineItems';
+import { toPage } from '../../support/toPage';
 import { listLines } from './listLines';
-import { toPage } from './toPage';
 
 describe('parseLineItems on a shop receipt', () => {
   it('counts one unit when no quantity is printed', () => {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   appendPageText,
   listRemainingWords,
@@ -37,4 +38,18 @@ it('marks whole words only', () => {
 
 it('stops listing a word once it is corrected', () => {
   expect(listRemainingWords('Iced matcha polenta', ['matoha', 'polenta'])).toEqual(['polenta']);
+});
+
+it('splits any text into segments that join to that text', () => {
+  const word = fc.stringMatching(/^[ab]{1,2}$/);
+  fc.assert(
+    fc.property(fc.stringMatching(/^[ab \n]*$/), fc.array(word), (text, uncertainWords) => {
+      expect(
+        markUncertainWords(text, uncertainWords)
+          .map(segment => segment.text)
+          .join(''),
+      ).toBe(text);
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,4 +1,4 @@
-import { createLineFormSchema } from '../../../contracts/pocket/fields';
+import { createLineFormSchema } from '../../../contracts/pocket/lineForm';
 
 const form = { name: ' Oat milk ', sku: '', quantity: '2', unitCost: '' };
 

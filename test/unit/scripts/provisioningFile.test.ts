@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import example from '../../../scripts/provisioning/business.example.json';
 import { parsePlatformEndpoint } from '../../../scripts/provisioning/platformClient';
 import { parseProvisioningFile } from '../../../scripts/provisioning/provisioningFile';
@@ -32,6 +33,15 @@ describe('parseProvisioningFile', () => {
     expect(parseInvalidFile).toThrow('business.timeZone');
     expect(parseInvalidFile).toThrow('members[1].role');
     expect(parseInvalidFile).toThrow('faqs[0].answer');
+  });
+
+  it('names the cause for any JSON value in place of the business or the members', () => {
+    fc.assert(
+      fc.property(fc.constantFrom('business', 'members'), fc.jsonValue(), (field, value) => {
+        expect(() => parseExampleWith({ [field]: value })).toThrow(`→ at ${field}`);
+      }),
+      { seed: 1, numRuns: 200 },
+    );
   });
 
   it('rejects a misspelt field', () => {

@@ -3,7 +3,7 @@ import { getBusinessPath } from '../../../../contracts/paths';
 import { deleteMatchingDocuments, deleteTree } from '../../database/deleteData';
 import type { BusinessContext } from '../../dependencies';
 import { getJobs } from '../../jobs/job';
-import { getMembersQuery } from '../collections';
+import { listMembers } from '../collections';
 import { removeMember } from '../removeMember';
 import { syncPushTokenJob } from '../syncPushToken';
 
@@ -15,7 +15,7 @@ function isErasureJob(job: DocumentSnapshot): boolean {
 /** Removes the business with its members, documents, media and queued work. Safe to repeat. */
 export async function eraseBusiness(context: BusinessContext): Promise<void> {
   const { businessId, firestore } = context;
-  for (const member of (await getMembersQuery(context).get()).docs) {
+  for (const member of await listMembers(context)) {
     await removeMember(context, member.id);
   }
 

@@ -4,7 +4,7 @@ import type { BusinessContext } from '../../dependencies';
 import { enqueueJob, getJobs, type Job } from '../../jobs/job';
 import { eraseDocumentsData } from '../../pocket/documents/eraseUserData';
 import { eraseMinutesData } from '../../pocket/minutes/eraseUserData';
-import { getUsers, type StoredUser } from '../collections';
+import { findMember, getUsers, type StoredUser } from '../collections';
 import { createTombstone, getTombstoneRef } from './tombstones';
 
 interface FormerMember {
@@ -17,15 +17,14 @@ interface FormerMember {
 export const eraseFormerMemberDataJob: Job<FormerMember> = {
   name: 'eraseFormerMemberData',
   async run({ formerMemberId, isDeletionRequested }, context) {
-    const userRef = getUsers(context).doc(formerMemberId);
-    if ((await userRef.get()).data()?.businessId === context.businessId) {
+    if (await findMember(context, formerMemberId)) {
       return;
     }
     await eraseMinutesData(context, formerMemberId);
     await eraseDocumentsData(context, formerMemberId);
     if (isDeletionRequested) {
       await context.firestore.runTransaction(async transaction => {
-        const user = await transaction.get(userRef);
+        const user = await transaction.get(getUsers(context).doc(formerMemberId));
         const tombstone = await transaction.get(
           getTombstoneRef(context, 'account', formerMemberId),
         );

@@ -6,13 +6,13 @@ import { getJobs } from '../../jobs/job';
 import { eraseDocumentsData } from '../../pocket/documents/eraseUserData';
 import { eraseMinutesData } from '../../pocket/minutes/eraseUserData';
 import { eraseTeamData } from '../../team/eraseUserData';
-import { getMembersQuery } from '../collections';
+import { listMembers } from '../collections';
 import { removeMember } from '../removeMember';
 
 /** Deletes colleagues' notifications that name or quote the user, sent or still queued. */
 async function eraseAuthoredNotifications(context: BusinessContext, userId: string) {
   await deleteMatchingDocuments(getJobs(context).where('payload.content.authorId', '==', userId));
-  for (const member of (await getMembersQuery(context).get()).docs) {
+  for (const member of await listMembers(context)) {
     const notifications = context.firestore.collection(getNotificationsPath(member.id));
     await deleteMatchingDocuments(notifications.where('authorId', '==', userId));
   }

@@ -1,6 +1,6 @@
 import type { RecognizedWord } from '../../ports/textRecognizer';
-import { isColumnGap, mergeWords, splitWords, type Words } from '../ocr/words';
 import { findMaximum } from '../ocr/statistics';
+import { isColumnGap, mergeWords, splitIntoRuns, type Words } from '../ocr/words';
 import { isKnownWord } from './correctWord';
 import { getLogFrequency } from './lexicon';
 
@@ -10,7 +10,7 @@ const MIN_SPLIT_LOG_FREQUENCY = -18;
 
 /** Handwriting is spaced unevenly: joins "a scended" and "end ." and splits "havethe". */
 export function repairSpaces(row: Words): Words {
-  return splitWords(row, (word, next) => !isOneWord(word, next))
+  return splitIntoRuns(row, (word, next) => !isOneWord(word, next))
     .map(mergeWords)
     .flatMap(splitRunTogetherWords);
 }

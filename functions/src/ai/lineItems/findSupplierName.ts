@@ -1,7 +1,7 @@
 import { findMaximum } from '../ocr/statistics';
+import { getLineHeight, joinText, splitIntoRuns, type Words } from '../ocr/words';
 import { isAmount } from './numbers';
 import { cleanName } from './toLineItem';
-import { getLineHeight, joinText, splitWords, type Words } from '../ocr/words';
 
 const MAX_ROW_COUNT = 5;
 /** How much larger than the row above it a row must be to win. */
@@ -21,7 +21,7 @@ export function findSupplierName(rows: Words[]): string | undefined {
     .slice(0, MAX_ROW_COUNT);
   const candidates = headRows
     .flatMap((row, rowIndex) =>
-      splitWords(
+      splitIntoRuns(
         row,
         (word, next) => next.box.left - word.box.right > MAX_SPACE_WIDTH * getLineHeight([word]),
       ).map(words => ({

@@ -1,6 +1,6 @@
 import type { RecognizedWord } from '../../ports/textRecognizer';
 import { getWidth } from '../ocr/boxes';
-import { isColumnGap, mergeWords, splitWords, type Words } from '../ocr/words';
+import { isColumnGap, mergeWords, splitIntoRuns, type Words } from '../ocr/words';
 import { isAmount } from './numbers';
 
 /** A name that runs into its amount, with or without a dot leader or a currency sign. */
@@ -10,7 +10,7 @@ const MIN_AMOUNT_PROBABILITY = 0.1;
 
 /** Makes each number of row one word: joins "12." and "50", and splits "Coffee...2.40". */
 export function joinNumbers(row: Words): Words {
-  return splitWords(row, (word, next) => !isSplitNumber(word, next))
+  return splitIntoRuns(row, (word, next) => !isSplitNumber(word, next))
     .map(mergeWords)
     .flatMap(splitAmount)
     .map(preferAmountReading);

@@ -8,7 +8,7 @@ export interface LineFigures {
   discountRate?: number;
 }
 
-export interface LineValues {
+export interface ReconciledValues {
   quantity: number;
   unitCost?: number;
   lineTotal?: number;
@@ -39,7 +39,7 @@ export function findConsistentValues(figures: LineFigures, listValues = listPrin
 }
 
 /** Checks figures against each other, and repairs the one that is missing or was hard to read. */
-export function reconcileFigures(figures: LineFigures): LineValues {
+export function reconcileFigures(figures: LineFigures): ReconciledValues {
   const consistent = findConsistentValues(figures) ?? findConsistentValues(figures, listAllValues);
   if (consistent) {
     return { ...consistent, isQuantityCertain: true, isUnitCostCertain: true };

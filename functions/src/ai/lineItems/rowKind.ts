@@ -8,7 +8,7 @@ import { toLetters } from '../ocr/words';
  */
 export type RowKind = 'item' | 'subtotal' | 'total' | 'payment' | 'adjustment';
 
-function matchWords(alternatives: string): RegExp {
+function compileWords(alternatives: string): RegExp {
   return new RegExp(
     `\\b(?:${alternatives.trim().split(/\s+/).join('|').replaceAll('_', ' ?')})\\b`,
     'g',
@@ -19,13 +19,13 @@ function matchWords(alternatives: string): RegExp {
 const KEYWORDS: [RowKind, RegExp][] = [
   [
     'subtotal',
-    matchWords(`su?[bh]_[a-z]?_t?[a-z]?ta?[li] sub_tot subt sbtl netto? nett net_total goods_(?:total|value)
+    compileWords(`su?[bh]_[a-z]?_t?[a-z]?ta?[li] sub_tot subt sbtl netto? nett net_total goods_(?:total|value)
       total_goods items?_total zwischensumme sous_total subtotaal subtotale total_ht merchandise
       total_(?:ex|excl|excluding|before)_(?:vat|tax|gst) base_imponible imponibile`),
   ],
   [
     'adjustment',
-    matchWords(`v_a_t tax(?:es|able)? tx [ghpq]st [cs]gst mwst ust tva iva btw moms levy duty
+    compileWords(`v_a_t tax(?:es|able)? tx [ghpq]st [cs]gst mwst ust tva iva btw moms levy duty
       carriage delivery shipping freight postage p_p handling packing porto versand(?:kosten)?
       surcharge service_(?:charge|chg|chrg|fee) s(?:r?vc|erv)_(?:charge|chg|chrg) service gratuity grat tips?
       discounts? disc rabatt remise descuento sconto korting coupons? voucher promo(?:tion)? savings? saved
@@ -33,19 +33,19 @@ const KEYWORDS: [RowKind, RegExp][] = [
   ],
   [
     'payment',
-    matchWords(`cash change tender(?:ed)? tend paid payments? visa master_card amex maestro debit credit
+    compileWords(`cash change tender(?:ed)? tend paid payments? visa master_card amex maestro debit credit
       card cheque eftpos contactless bar gegeben ruckgeld efectivo cambio especes contanti kontant`),
   ],
   [
     'total',
-    matchWords(`t_[o0]_t_a_[li]s? tota tot ttl tl totaal totale totalt summe gesamt(?:betrag|summe)? betrag
+    compileWords(`t_[o0]_t_a_[li]s? tota tot ttl tl totaal totale totalt summe gesamt(?:betrag|summe)? betrag
       number_of no_of importe amount balance bal due to_pay payable (?:carried|brought)_forward a_payer te_betalen`),
   ],
 ];
 
 /** Words that accompany a keyword without making its row an item. */
 const QUALIFIERS =
-  matchWords(`[a-z] am pm at on of to for and the in inc incl included including ex excl
+  compileWords(`[a-z] am pm at on of to for and the in inc incl included including ex excl
   grand net gross order invoice bill sales? state local city county food liquor beverage bev charges? fee
   cost rate standard std zero reduced next day express fuel trade settlement loyalty member staff open
   manager store you your today items? lines? units? cases? qty quantity number no count weight kg page

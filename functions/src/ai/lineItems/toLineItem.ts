@@ -1,14 +1,14 @@
+import { isCertain, joinText, type Words } from '../ocr/words';
 import type { LineItem, LineItemField } from './lineItem';
 import { formatAmount } from './numbers';
-import type { LineValues } from './reconcile';
-import { isCertain, joinText, type Words } from '../ocr/words';
+import type { ReconciledValues } from './reconcile';
 
 /** Returns true if words contain enough letters to name a product. */
 export function isName(words: Words): boolean {
   return /\p{Letter}.*\p{Letter}/u.test(joinText(words));
 }
 
-export function toLineItem(nameWords: Words, skuWords: Words, values: LineValues): LineItem {
+export function toLineItem(nameWords: Words, skuWords: Words, values: ReconciledValues): LineItem {
   const { quantity, unitCost, lineTotal } = values;
   const sku = skuWords
     .map(({ text }) => text)

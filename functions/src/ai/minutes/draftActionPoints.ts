@@ -5,7 +5,7 @@ import { findDueDate } from './findDueDate';
 import { findTask, type Task } from './findTask';
 import { formatSentence } from './formatSentence';
 import { matchName, type Member, type NameMatch } from './matchName';
-import { isContentWord, removeOpeningWords, splitWords } from './vocabulary';
+import { getLineWords, isContentWord, removeOpeningWords, splitWords } from './vocabulary';
 
 /** People tap "Mark action" while a task is being said, or up to this long afterwards. */
 const BOOKMARK_LOOKBACK_MS = 15 * SECOND_MS;
@@ -22,17 +22,15 @@ export interface ActionPointContext {
 }
 
 function getOwnerFields(owner: NameMatch | undefined): Pick<ActionPoint, 'ownerId' | 'ownerName'> {
-  const [member, ...namesakes] = owner?.members ?? [];
-  return namesakes.length > 0
+  const [member, ...sameNameMembers] = owner?.members ?? [];
+  return sameNameMembers.length > 0
     ? { ownerId: null, ownerName: member?.displayName.split(' ')[0] ?? '' }
     : { ownerId: member?.id ?? null, ownerName: '' };
 }
 
 function getAdjacentWords(line: TranscriptLine, other: TranscriptLine | undefined): string[] {
   const gapMs = other && Math.max(other.startMs - line.endMs, line.startMs - other.endMs);
-  return other && gapMs !== undefined && gapMs <= FRAGMENT_GAP_MS
-    ? removeOpeningWords(splitWords(other.text))
-    : [];
+  return other && gapMs !== undefined && gapMs <= FRAGMENT_GAP_MS ? getLineWords(other) : [];
 }
 
 function createActionPoint(
@@ -70,7 +68,7 @@ export function draftActionPoints(
 ): { action: ActionPoint; isBookmarked: boolean }[] {
   const tasksByLine = new Map<TranscriptLine, Task>();
   for (const line of lines) {
-    const words = removeOpeningWords(splitWords(line.text));
+    const words = getLineWords(line);
     const task = findTask(words, context.members);
     // "We'll open earlier" is a decision. It is a task too only if it names an owner.
     if (task && (task.owner || !findDecision(words))) {
@@ -100,7 +98,7 @@ export function draftActionPoints(
     }
     bookmarkedLines.add(line);
     if (!tasksByLine.has(line)) {
-      tasksByLine.set(line, { words: removeOpeningWords(splitWords(line.text)), leadingWords: [] });
+      tasksByLine.set(line, { words: getLineWords(line), leadingWords: [] });
     }
   }
 

@@ -9,22 +9,19 @@ import type {
   TranscriptLine,
 } from '../../../../contracts/pocket/minutes/models';
 import { truncateText } from '../../text/truncateText';
+import { getWallClock } from '../../timeZone';
 import { draftActionPoints } from './draftActionPoints';
 import { findDecision } from './findDecision';
 import { formatSentence } from './formatSentence';
 import type { Member } from './matchName';
 import { selectSummaryLines } from './selectSummaryLines';
-import { isContentWord, removeOpeningWords, splitWords } from './vocabulary';
+import { getLineWords, isContentWord } from './vocabulary';
 
 export interface MeetingContext {
   members: Member[];
   bookmarksMs: number[];
   startedAtMs: number;
   timeZone: string;
-}
-
-function getLineWords(line: TranscriptLine): string[] {
-  return removeOpeningWords(splitWords(line.text));
 }
 
 /** Keeps the first of items with equal keys, applies the limits and sorts by position. */
@@ -67,8 +64,7 @@ export function draftMinutes(
   lines: TranscriptLine[],
   { members, bookmarksMs, startedAtMs, timeZone }: MeetingContext,
 ): Omit<MinutesContent, 'title'> {
-  // The en-CA locale formats a date as YYYY-MM-DD.
-  const meetingDate = new Date(startedAtMs).toLocaleDateString('en-CA', { timeZone });
+  const meetingDate = getWallClock(startedAtMs, timeZone).date;
   const candidates = draftActionPoints(lines, { members, bookmarksMs, meetingDate });
   const actions = normalizeItems(
     // Bookmarked items come first, so that the count limit never drops one.

@@ -101,7 +101,7 @@ function matchAssignment(words: string[], members: Member[]): Assignment | undef
     .find(assignment => assignment !== undefined);
 }
 
-function hasSubstance(taskWords: string[]): boolean {
+function hasTaskContent(taskWords: string[]): boolean {
   return (
     taskWords.slice(1).some(isContentWord) && !CONVERSATIONAL_PATTERN.test(taskWords.join(' '))
   );
@@ -109,7 +109,7 @@ function hasSubstance(taskWords: string[]): boolean {
 
 function matchTaskAt(words: string[], verbIndex: number, members: Member[]): Task | undefined {
   const taskWords = words.slice(verbIndex);
-  if (!TASK_VERBS.has(taskWords[0] ?? '') || !hasSubstance(taskWords)) {
+  if (!TASK_VERBS.has(taskWords[0] ?? '') || !hasTaskContent(taskWords)) {
     return undefined;
   }
   const prefixWords = words.slice(0, verbIndex);

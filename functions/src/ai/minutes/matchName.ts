@@ -12,6 +12,11 @@ export interface NameMatch {
   wordCount: number;
 }
 
+/** Returns the members' first names, in lowercase and without accents. */
+export function getFirstNames(members: Member[]): Set<string | undefined> {
+  return new Set(members.map(member => splitSearchWords(member.displayName)[0]));
+}
+
 /** Gives the spellings of one name, such as "Jo" and "Joe" or "Sara" and "Sarah", the same key. */
 function getSpellingKey(text: string): string {
   return splitSearchWords(text)

@@ -1,8 +1,7 @@
-import { splitSearchWords } from '../../../../contracts/search';
 import type { TranscriptLine } from '../../../../contracts/pocket/minutes/models';
-import type { RecognizedWord } from '../../ports/speechRecognizer';
+import type { SpokenWord } from '../../ports/speechRecognizer';
 import { formatSentence } from './formatSentence';
-import type { Member } from './matchName';
+import { getFirstNames, type Member } from './matchName';
 import { CONNECTING_WORDS, FILLER_WORDS, OPENING_WORDS } from './vocabulary';
 
 const SENTENCE_PAUSE_MS = 450;
@@ -14,11 +13,11 @@ const MIN_LINE_WORD_COUNT = 4;
 const OPENER_PATTERN =
   /^(?:(?:and|so|okay|also|then) ){0,2}(?:(?<name>\S+) (?:(?:can|could|would|will) you|will|is going to|needs to)|i'll|i will|let's|we(?:'ve| have)? (?:decided|agreed)|action (?:point|item)|next (?:item|thing|up)|moving on)\b/;
 
-function getPauseMs(words: RecognizedWord[], index: number): number {
+function getPauseMs(words: SpokenWord[], index: number): number {
   return (words[index]?.startMs ?? 0) - (words[index - 1]?.endMs ?? 0);
 }
 
-function splitAtLongestPauses(words: RecognizedWord[]): RecognizedWord[][] {
+function splitAtLongestPauses(words: SpokenWord[]): SpokenWord[][] {
   if (words.length <= MAX_LINE_WORD_COUNT) {
     return [words];
   }
@@ -31,11 +30,11 @@ function splitAtLongestPauses(words: RecognizedWord[]): RecognizedWord[][] {
 }
 
 /** Groups the words of an unpunctuated transcript into sentences, by pauses and opening phrases. */
-export function splitIntoLines(allWords: RecognizedWord[], members: Member[]): TranscriptLine[] {
+export function splitIntoLines(allWords: SpokenWord[], members: Member[]): TranscriptLine[] {
   const words = allWords.filter(word => !FILLER_WORDS.has(word.text));
-  const firstNames = new Set(members.map(member => splitSearchWords(member.displayName)[0]));
+  const firstNames = getFirstNames(members);
 
-  function isLineStart(index: number, line: RecognizedWord[]): boolean {
+  function isLineStart(index: number, line: SpokenWord[]): boolean {
     const previousText = words[index - 1]?.text ?? '';
     const isUnfinished = CONNECTING_WORDS.has(previousText);
     if (getPauseMs(words, index) >= (isUnfinished ? HESITATION_PAUSE_MS : SENTENCE_PAUSE_MS)) {
@@ -54,7 +53,7 @@ export function splitIntoLines(allWords: RecognizedWord[], members: Member[]): T
     );
   }
 
-  const groups: RecognizedWord[][] = [];
+  const groups: SpokenWord[][] = [];
   words.forEach((word, index) => {
     const line = groups.at(-1);
     if (line && !isLineStart(index, line)) {

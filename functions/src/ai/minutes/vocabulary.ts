@@ -1,3 +1,4 @@
+import type { TranscriptLine } from '../../../../contracts/pocket/minutes/models';
 import { createWordSet } from '../../text/createWordSet';
 
 export const FILLER_WORDS = createWordSet('um umm uh uhm er erm ah hmm mm mhm huh');
@@ -55,4 +56,9 @@ export function removeOpeningWords(words: string[]): string[] {
       (word === 'next' && /day$|^week|^month/.test(words[wordIndex + 1] ?? '')),
   );
   return index < 0 ? [] : words.slice(index);
+}
+
+/** Returns the lowercase words of `line`, without its opening words. */
+export function getLineWords(line: TranscriptLine): string[] {
+  return removeOpeningWords(splitWords(line.text));
 }

@@ -1,5 +1,5 @@
 import { getWidth } from './boxes';
-import { CHANNEL_COUNT, type Raster, resizeRaster } from './raster';
+import { CHANNEL_COUNT, resizeRaster, type Raster } from './raster';
 import type { TextRegion } from './textRegion';
 
 /** The input height of the recognition network. */
@@ -30,7 +30,7 @@ export function cropRegion(
   stretchContrast(line);
   return resizeRaster(
     line,
-    clamp(STEP_WIDTH * Math.round(width / STEP_WIDTH), MIN_LINE_WIDTH, MAX_LINE_WIDTH),
+    clampValue(STEP_WIDTH * Math.round(width / STEP_WIDTH), MIN_LINE_WIDTH, MAX_LINE_WIDTH),
     LINE_HEIGHT,
   );
 }
@@ -41,7 +41,7 @@ function straightenRegion(raster: Raster, region: TextRegion): Raster {
   const height = Math.ceil(region.height);
   const pixels = Buffer.alloc(width * height * CHANNEL_COUNT);
   for (let x = 0; x < width; x += 1) {
-    const sourceX = clamp(Math.round(region.left) + x, 0, raster.width - 1);
+    const sourceX = clampValue(Math.round(region.left) + x, 0, raster.width - 1);
     const top = region.getCenterY(sourceX) - height / 2;
     const fraction = top - Math.floor(top);
     for (let y = 0; y < height; y += 1) {
@@ -72,9 +72,9 @@ function stretchContrast({ pixels }: Raster): void {
 }
 
 function getOffset({ width, height }: Raster, x: number, y: number): number {
-  return (clamp(y, 0, height - 1) * width + x) * CHANNEL_COUNT;
+  return (clampValue(y, 0, height - 1) * width + x) * CHANNEL_COUNT;
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }

@@ -47,7 +47,7 @@ export function getCharacterSteps(words: DecodedText[]): number {
   return intervalCount > 0 ? stepCount / intervalCount : DEFAULT_CHARACTER_STEPS;
 }
 
-/** Decodes greedily by the CTC rule: repeats collapse, and blanks emit nothing.  */
+/** Decodes greedily by the CTC rule: repeats collapse, and blanks emit nothing. */
 function decodeCharacters(frames: Frame[]): DecodedText[] {
   const characters: DecodedText[] = [];
   frames.forEach((frame, step) => {

@@ -1,17 +1,17 @@
-import { getWidth } from './boxes';
 import type { Box } from '../../ports/textRecognizer';
-import { type Frame, toFrames } from './alphabet';
+import { toFrames, type Frame } from './alphabet';
+import { getWidth } from './boxes';
 import { cropRegion, type CropScale } from './cropRegion';
 import { decodeWords, getCharacterSteps } from './decodeWords';
 import { findReadings } from './findReadings';
 import type { Models } from './models';
-import { type Raster, repeatRaster } from './raster';
+import { repeatRaster, type Raster } from './raster';
 import type { Segment } from './segment';
 import type { TextRegion } from './textRegion';
 
 /** A more confident word has no alternative worth searching for. */
 const MAX_AMBIGUOUS_CONFIDENCE = 0.98;
-const MIN_SETTLED_CONFIDENCE = 0.9;
+const MIN_RECOGNIZED_CONFIDENCE = 0.9;
 const MAX_LONE_CHARACTER_ASPECT_RATIO = 1.5;
 
 export async function recognizeFrames(line: Raster, models: Models): Promise<Frame[]> {
@@ -56,10 +56,10 @@ export async function readRegion(
 async function recognizeLine(line: Raster, models: Models): Promise<Frame[]> {
   const frames = await recognizeFrames(line, models);
   const words = decodeWords(frames);
-  const isSettled = words.some(
-    ({ text, confidence }) => /\d|../.test(text) && confidence > MIN_SETTLED_CONFIDENCE,
+  const isRecognized = words.some(
+    ({ text, confidence }) => /\d|../.test(text) && confidence > MIN_RECOGNIZED_CONFIDENCE,
   );
-  if (isSettled || line.width > MAX_LONE_CHARACTER_ASPECT_RATIO * line.height) {
+  if (isRecognized || line.width > MAX_LONE_CHARACTER_ASPECT_RATIO * line.height) {
     return frames;
   }
   const repeatedFrames = await recognizeFrames(await repeatRaster(line, 3), models);

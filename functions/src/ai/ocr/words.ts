@@ -48,7 +48,7 @@ export function isColumnGap(word: RecognizedWord, next: RecognizedWord): boolean
 }
 
 /** Splits words into runs, ending a run wherever isBoundary is true of it and the next word. */
-export function splitWords(
+export function splitIntoRuns(
   words: Words,
   isBoundary: (word: RecognizedWord, next: RecognizedWord) => boolean = isColumnGap,
 ): Words[] {

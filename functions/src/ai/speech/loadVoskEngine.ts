@@ -1,5 +1,5 @@
 import { SECOND_MS } from '../../../../contracts/durations';
-import type { RecognitionOptions, RecognizedWord } from '../../ports/speechRecognizer';
+import type { RecognitionOptions, SpokenWord } from '../../ports/speechRecognizer';
 import { PCM_BYTES_PER_SEC, SAMPLE_RATE_HZ } from './decodeAudio';
 import { loadVoskLibrary } from './voskLibrary';
 
@@ -11,13 +11,13 @@ const WARNING_LOG_LEVEL = -1;
 export type RecognizePcm = (
   pcm: Buffer,
   onProgress: RecognitionOptions['onProgress'],
-) => Promise<RecognizedWord[]>;
+) => Promise<SpokenWord[]>;
 
 interface VoskResult {
   result?: { word: string; start: number; end: number }[];
 }
 
-function parseWords(json: string): RecognizedWord[] {
+function parseWords(json: string): SpokenWord[] {
   const { result = [] }: VoskResult = JSON.parse(json);
   return result.map(({ word, start, end }) => ({
     text: word,
@@ -39,7 +39,7 @@ export function loadVoskEngine(modelPath: string): RecognizePcm {
     const recognizer = vosk.createRecognizer(model, SAMPLE_RATE_HZ);
     try {
       vosk.setWordTimes(recognizer, 1);
-      const words: RecognizedWord[] = [];
+      const words: SpokenWord[] = [];
       for (let offset = 0; offset < pcm.length; offset += CHUNK_BYTE_COUNT) {
         if (offset > 0 && offset % PROGRESS_BYTE_COUNT === 0) {
           await onProgress?.((offset / PCM_BYTES_PER_SEC) * SECOND_MS);

@@ -36,11 +36,11 @@ function groupByCity(airports: Airport[]): City[] {
  * scores 1, and a tie stays ambiguous.
  */
 export function selectLikelyCities(airports: Airport[], timeZone: string): City[] {
-  const home = AIRPORTS.find(airport => airport.timezone === timeZone);
+  const localAirport = AIRPORTS.find(airport => airport.timezone === timeZone);
   function getScore(city: City): number {
     const sizeScore = city.airports.some(airport => airport.isLarge) ? 2 : 0;
-    const continentScore = city.airports[0]?.continent === home?.continent ? 1 : 0;
-    return sizeScore + (city.countryCode === home?.country ? 2 : continentScore);
+    const continentScore = city.airports[0]?.continent === localAirport?.continent ? 1 : 0;
+    return sizeScore + (city.countryCode === localAirport?.country ? 2 : continentScore);
   }
   const cities = groupByCity(airports);
   const bestScore = Math.max(...cities.map(getScore));

@@ -1,7 +1,7 @@
 import type { FlightCard, FlightOption } from '../../../../contracts/assistant/models';
 import { DAY_MS, SECOND_MS } from '../../../../contracts/durations';
 import type { FlightSource } from '../../ports/flightSource';
-import { getWallClock } from '../../shop/timeZone';
+import { getWallClock } from '../../timeZone';
 import { getAirports, getCodes } from './airports';
 import type { Journey } from './completeFlightRequest';
 

@@ -35,7 +35,7 @@ interface Match {
   length: number;
 }
 
-function tokenize(text: string): Token[] {
+function splitTokens(text: string): Token[] {
   const normalizedText = text
     .replace(/→|->|\s[-–]\s|(?<=\b[A-Z]{3})[-–](?=[A-Z]{3}\b)/g, ' to ')
     .replace(/\bout of\b/gi, 'from');
@@ -119,7 +119,7 @@ function matchMention(tokens: Token[]): Match {
 
 /** Returns every run of words outside the vocabulary, in order, with the airports that it names. */
 export function parsePlaces(text: string): PlaceMention[] {
-  const tokens = tokenize(text);
+  const tokens = splitTokens(text);
   const mentions: PlaceMention[] = [];
   let role: PlaceRole | undefined;
   for (let token = tokens[0]; token; token = tokens[0]) {
@@ -140,7 +140,7 @@ export function parsePlaces(text: string): PlaceMention[] {
 
 /** Returns the `candidates` that an answer such as "the one in Maine" selects, or none. */
 export function parseChoice(candidates: Airport[], text: string): Airport[] {
-  const tokens = tokenize(text);
+  const tokens = splitTokens(text);
   const { airports, length } = matchQualifiers(candidates, tokens);
   const isWholeAnswer = tokens.slice(length).every(({ word }) => FILLER_WORDS.has(word));
   return isWholeAnswer && airports.length < candidates.length ? airports : [];

@@ -25,9 +25,9 @@ function isSingleDay({ start, text }: ParsedResult): boolean {
 }
 
 function formatStartDate({ start }: ParsedResult): string {
-  const format = (unit: 'year' | 'month' | 'day', digitCount: number) =>
+  const formatUnit = (unit: 'year' | 'month' | 'day', digitCount: number) =>
     String(start.get(unit)).padStart(digitCount, '0');
-  return `${format('year', 4)}-${format('month', 2)}-${format('day', 2)}`;
+  return `${formatUnit('year', 4)}-${formatUnit('month', 2)}-${formatUnit('day', 2)}`;
 }
 
 /** Returns the next date, from `today` on, that matches "the 15th". chrono needs a month for that. */

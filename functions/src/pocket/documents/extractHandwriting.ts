@@ -1,8 +1,8 @@
 import type { ActionHandler } from '../../actions/actionHandler';
 import { readHandwriting } from '../../ai/handwriting/readHandwriting';
-import { recognizePage } from '../recognizePage';
+import { recognizeInlineImage } from '../recognizeInlineImage';
 
 export const extractHandwriting: ActionHandler<'extractHandwriting'> = async (
   { imageBase64 },
   context,
-) => readHandwriting(await recognizePage(context, imageBase64));
+) => readHandwriting(await recognizeInlineImage(context, imageBase64));

@@ -13,7 +13,7 @@ import type { ActionHandler } from '../../actions/actionHandler';
 import type { LineItem } from '../../ai/lineItems/lineItem';
 import { parseLineItems } from '../../ai/lineItems/parseLineItems';
 import { truncateText } from '../../text/truncateText';
-import { recognizePage } from '../recognizePage';
+import { recognizeInlineImage } from '../recognizeInlineImage';
 import { matchLine } from './findStockMatch';
 
 /** Scales through the exponent, because 1.005 * 100 is 100.49999999999999 in floating point. */
@@ -48,7 +48,7 @@ export const extractLineItems: ActionHandler<'extractLineItems'> = async (
   context,
 ) => {
   const [page, business] = await Promise.all([
-    recognizePage(context, imageBase64),
+    recognizeInlineImage(context, imageBase64),
     readBusiness(context),
   ]);
   const { lines: items, supplierName, total } = parseLineItems(page);

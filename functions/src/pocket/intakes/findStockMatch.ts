@@ -49,11 +49,11 @@ async function findItemByName(context: BusinessContext, name: string) {
   if (nameKey === '') {
     return undefined;
   }
-  const [namesakes, previousItem] = await Promise.all([
+  const [sameNameItems, previousItem] = await Promise.all([
     getStockItems(context).where('nameKey', '==', nameKey).limit(2).get().then(listData),
     findPreviousItem(context, nameKey),
   ]);
-  const exactItem = namesakes.length === 1 ? namesakes[0] : previousItem;
+  const exactItem = sameNameItems.length === 1 ? sameNameItems[0] : previousItem;
   if (exactItem) {
     return { item: exactItem, isUncertain: false };
   }

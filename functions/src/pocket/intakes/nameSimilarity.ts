@@ -38,10 +38,10 @@ export function findSimilarItem<Item extends { name: string }>(
   name: string,
   candidates: readonly Item[],
 ): Item | undefined {
-  const [best, runnerUp] = candidates
+  const [best, secondBest] = candidates
     .filter(item => getSizeKey(item.name) === getSizeKey(name))
     .map(item => ({ item, similarity: getNameSimilarity(name, item.name) }))
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
     .sort((first, second) => second.similarity - first.similarity);
-  return best?.similarity === runnerUp?.similarity ? undefined : best?.item;
+  return best?.similarity === secondBest?.similarity ? undefined : best?.item;
 }

@@ -1,6 +1,7 @@
 import { AppError } from '../../../../contracts/errors';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getMinutesRef, getSegmentKey, requireOwnMinutes, requireSegment } from './collections';
+import { getMinutesRef, getSegmentKey } from './collections';
+import { requireOwnMinutes, requireSegment } from './guards';
 import { enqueueTranscription } from './transcriptionTasks';
 
 /** Starts the transcription of a stored segment. After this succeeds, the phone deletes its copy. */

@@ -6,7 +6,8 @@ import {
   type TranscriptionPart,
 } from '../../../../contracts/pocket/minutes/models';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getMinutesRef, requireOwnMinutes } from './collections';
+import { getMinutesRef } from './collections';
+import { requireOwnMinutes } from './guards';
 
 function splitIntoParts(segment: AudioSegment, segmentIndex: number): TranscriptionPart[] {
   const partCount = Math.ceil(segment.durationMs / MAX_PART_DURATION_MS);

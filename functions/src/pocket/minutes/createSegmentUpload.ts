@@ -1,5 +1,6 @@
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getSegmentKey, readOwnMinutes, requireSegment } from './collections';
+import { getSegmentKey } from './collections';
+import { readOwnMinutes, requireSegment } from './guards';
 
 export const createSegmentUpload: ActionHandler<'createSegmentUpload'> = async (
   { minutesId, segmentIndex },

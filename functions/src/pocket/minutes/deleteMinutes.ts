@@ -5,7 +5,8 @@ import { getTimestamp } from '../../database/documents';
 import type { BusinessContext } from '../../dependencies';
 import { enqueueJob, type Job } from '../../jobs/job';
 import { MEDIA_URL_LIFETIME_SEC } from '../../ports/mediaStore';
-import { getMinutesRef, getTranscripts, requireOwnMinutes } from './collections';
+import { getMinutesRef, getTranscripts } from './collections';
+import { requireOwnMinutes } from './guards';
 
 /** An upload that starts just before its URL expires takes further time to arrive. */
 const LATE_UPLOAD_DELAY_MS = 2 * MEDIA_URL_LIFETIME_SEC * SECOND_MS;

@@ -1,5 +1,5 @@
 import { joinTranscripts } from '../../../../contracts/pocket/minutes/models';
-import { getBusinessRef, getMembersQuery } from '../../account/collections';
+import { getBusinessRef, listMembers } from '../../account/collections';
 import { listData } from '../../database/documents';
 import type { Job } from '../../jobs/job';
 import { notifyUsers } from '../../notifications/notifyUsers';
@@ -12,7 +12,7 @@ export const draftMinutesJob: Job<{ minutesId: string }> = {
     // Imported on first use, because every function shares this bundle and few need chrono-node.
     const { draftMinutes } = await import('../../ai/minutes/draftMinutes');
     const business = (await getBusinessRef(context).get()).data();
-    const members = listData(await getMembersQuery(context).get());
+    const members = await listMembers(context);
 
     await context.firestore.runTransaction(async transaction => {
       const minutesRef = getMinutesRef(context, minutesId);

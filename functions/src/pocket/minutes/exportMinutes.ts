@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '../../../../contracts/durations';
 import { DOCX_CONTENT_TYPE } from '../../../../contracts/media';
 import type { ActionPoint } from '../../../../contracts/pocket/minutes/models';
-import { getMembersQuery, readBusiness, type StoredUser } from '../../account/collections';
+import { listMembers, readBusiness, type StoredUser } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { listData } from '../../database/documents';
 import { createDocx, type DocxBlock } from '../createDocx';
-import { getMediaPrefix, readOwnMinutes } from './collections';
+import { getMediaPrefix } from './collections';
+import { readOwnMinutes } from './guards';
 
 function createSection(heading: string, kind: DocxBlock['kind'], texts: string[]): DocxBlock[] {
   const blocks = texts.filter(text => text !== '').map(text => ({ kind, text }));
@@ -28,7 +28,7 @@ export const exportMinutes: ActionHandler<'exportMinutes'> = async ({ minutesId 
   const [minutes, { locale, timeZone }, members] = await Promise.all([
     readOwnMinutes(context, minutesId),
     readBusiness(context),
-    getMembersQuery(context).get().then(listData),
+    listMembers(context),
   ]);
   const date = minutes.startedAt
     .toDate()

@@ -1,6 +1,7 @@
 import { AppError } from '../../../../contracts/errors';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getSegmentKey, readOwnMinutes, requireSegment } from './collections';
+import { getSegmentKey } from './collections';
+import { readOwnMinutes, requireSegment } from './guards';
 
 export const getSegmentUrl: ActionHandler<'getSegmentUrl'> = async (
   { minutesId, segmentIndex },

@@ -1,6 +1,7 @@
 import type { TranscriptionPart } from '../../../../contracts/pocket/minutes/models';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getMinutesRef, requireOwnMinutes } from './collections';
+import { getMinutesRef } from './collections';
+import { requireOwnMinutes } from './guards';
 import { enqueueTranscription } from './transcriptionTasks';
 
 /** Transcribes the failed parts again, or every part of a recording in which no speech was found. */

@@ -5,9 +5,8 @@ import type {
   TranscriptionPart,
   TranscriptLine,
 } from '../../../../contracts/pocket/minutes/models';
-import { getMembersQuery } from '../../account/collections';
+import { listMembers } from '../../account/collections';
 import { splitIntoLines } from '../../ai/minutes/splitIntoLines';
-import { listData } from '../../database/documents';
 import type { BusinessContext, Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
 import { UnreadableAudioError } from '../../ports/speechRecognizer';
@@ -16,11 +15,11 @@ import {
   getSegmentKey,
   getTranscriptionTasks,
   getTranscripts,
-  requireSegment,
   type StoredMinutes,
   type TranscriptionTask,
 } from './collections';
 import { draftMinutesJob } from './draftMinutesJob';
+import { requireSegment } from './guards';
 import { claimTranscription } from './transcriptionTasks';
 
 /** A further attempt happens only after an instance has crashed or timed out. */
@@ -68,7 +67,7 @@ async function transcribePart(context: BusinessContext, task: TranscriptionTask)
       );
     },
   });
-  const members = listData(await getMembersQuery(context).get());
+  const members = await listMembers(context);
   const lines = splitIntoLines(words, members).map(({ startMs, endMs, text }) => ({
     startMs: part.startMs + startMs,
     endMs: part.startMs + endMs,

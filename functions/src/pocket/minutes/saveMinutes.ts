@@ -1,6 +1,7 @@
 import { AppError } from '../../../../contracts/errors';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getMinutesRef, requireOwnMinutes } from './collections';
+import { getMinutesRef } from './collections';
+import { requireOwnMinutes } from './guards';
 
 export const saveMinutes: ActionHandler<'saveMinutes'> = ({ minutesId, ...content }, context) =>
   context.firestore.runTransaction(async transaction => {

@@ -23,7 +23,7 @@ export function getCurrentState(
 }
 
 /** Returns what the platform is told about `approval`, in a response or an event. */
-export function describeApproval(context: BusinessContext, approval: StoredApproval) {
+export function toApprovalStatus(context: BusinessContext, approval: StoredApproval) {
   return {
     approvalId: approval.id,
     tillId: approval.tillId,
@@ -34,7 +34,7 @@ export function describeApproval(context: BusinessContext, approval: StoredAppro
   };
 }
 
-export type ApprovalStatus = ReturnType<typeof describeApproval>;
+export type ApprovalStatus = ReturnType<typeof toApprovalStatus>;
 
 /** Stores an approval that has left the `pending` state and tells the platform. */
 export function saveOutcome(
@@ -46,6 +46,6 @@ export function saveOutcome(
   sendPlatformEvent(context, transaction, {
     id: `till_approval.${approval.id}`,
     type: 'till_approval.resolved',
-    data: describeApproval(context, approval),
+    data: toApprovalStatus(context, approval),
   });
 }

@@ -3,14 +3,14 @@ import { idSchema } from '../../../../contracts/ids';
 import { createMoneyFormatter } from '../../../../contracts/money';
 import { APPROVAL_LIFETIME_MS } from '../../../../contracts/shop/approvals';
 import { assertTillExists } from '../../account/assertTillExists';
-import { getUsers, readBusiness } from '../../account/collections';
+import { readBusiness } from '../../account/collections';
+import { requireMember } from '../../account/requireMember';
 import { getTimestamp } from '../../database/documents';
 import { enqueueJob } from '../../jobs/job';
 import { notifyUsers } from '../../notifications/notifyUsers';
-import { PlatformError } from '../../platform/platformError';
 import { definePlatformRoute } from '../../platform/platformRoute';
 import { amountSchema } from '../schemas';
-import { describeApproval, getTillApprovals, type StoredApproval } from './approvals';
+import { getTillApprovals, toApprovalStatus, type StoredApproval } from './approvals';
 import { expireTillApprovalJob } from './expireTillApproval';
 
 const requestSchema = z.object({
@@ -36,21 +36,17 @@ export const createTillApprovalRoute = definePlatformRoute({
   ]),
 
   async handle({ approvalId, ...request }, context) {
-    const [business, requesterSnapshot] = await Promise.all([
+    const [business, requester] = await Promise.all([
       readBusiness(context),
-      getUsers(context).doc(request.requestedBy).get(),
+      requireMember(context, request.requestedBy),
     ]);
     assertTillExists(business, request.tillId);
-    const requester = requesterSnapshot.data();
-    if (requester?.businessId !== context.businessId) {
-      throw new PlatformError(404, 'unknown_member', `No member has id "${request.requestedBy}"`);
-    }
 
     return context.firestore.runTransaction(async transaction => {
       const approvalRef = getTillApprovals(context).doc(approvalId);
       const existing = (await transaction.get(approvalRef)).data();
       if (existing) {
-        return describeApproval(context, existing);
+        return toApprovalStatus(context, existing);
       }
       const approval: StoredApproval = {
         id: approvalId,
@@ -73,7 +69,7 @@ export const createTillApprovalRoute = definePlatformRoute({
         target: { type: 'tillApproval', id: approvalId },
         authorId: requester.id,
       });
-      return describeApproval(context, approval);
+      return toApprovalStatus(context, approval);
     });
   },
 });

@@ -2,11 +2,11 @@ import { z } from 'zod';
 import { idSchema } from '../../../../contracts/ids';
 import { requireData } from '../../database/documents';
 import { definePlatformRoute } from '../../platform/platformRoute';
-import { describeApproval, getTillApprovals } from './approvals';
+import { getTillApprovals, toApprovalStatus } from './approvals';
 
 export const getTillApprovalRoute = definePlatformRoute({
   isQuery: true,
   schema: z.object({ approvalId: idSchema }),
   handle: async ({ approvalId }, context) =>
-    describeApproval(context, requireData(await getTillApprovals(context).doc(approvalId).get())),
+    toApprovalStatus(context, requireData(await getTillApprovals(context).doc(approvalId).get())),
 });

@@ -40,7 +40,7 @@ function hasFields(booking: Booking, fields: Partial<BookingContent>): boolean {
 }
 
 /** Returns true if `next` occupies a moment that `current` does not. */
-function needsMoreTime(current: Booking | undefined, next: Booking): boolean {
+function occupiesNewTime(current: Booking | undefined, next: Booking): boolean {
   const isWithinCurrent =
     current?.state === 'confirmed' &&
     next.startAt >= current.startAt &&
@@ -48,7 +48,7 @@ function needsMoreTime(current: Booking | undefined, next: Booking): boolean {
   return next.state === 'confirmed' && !isWithinCurrent;
 }
 
-async function requireCapacity(
+async function assertHasCapacity(
   context: BusinessContext,
   transaction: Transaction,
   booking: Booking,
@@ -107,8 +107,8 @@ export async function changeBooking(
     }
     const content = buildContent(current, business);
     const next = { ...content, id: bookingId, version: version + 1, updatedBy };
-    if (needsMoreTime(current, next)) {
-      await requireCapacity(context, transaction, next, business.bookingCapacity);
+    if (occupiesNewTime(current, next)) {
+      await assertHasCapacity(context, transaction, next, business.bookingCapacity);
     }
     transaction.set(bookingRef, { ...next, startAt: Timestamp.fromMillis(next.startAt) });
     if (updatedBy !== null) {

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../../../contracts/durations';
 import { AppError } from '../../../../contracts/errors';
 import { formatWallClock, type WallClock } from '../../../../contracts/wallClock';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { listInstants } from '../timeZone';
+import { listInstants } from '../../timeZone';
 import { changeBooking } from './changeBooking';
 
 /** Returns the first instant of `start` that is not before the current minute. */

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { bookingVersionSchema } from '../../../../contracts/shop/actions';
 import { BOOKING_STATES, bookingFieldsSchema } from '../../../../contracts/shop/bookings';
 import { definePlatformRoute } from '../../platform/platformRoute';
+import { getWallClock } from '../../timeZone';
 import { instantSchema } from '../schemas';
-import { getWallClock } from '../timeZone';
 import { changeBooking } from './changeBooking';
 
 /** Accepts a past `startAt`, because the platform also imports history. */

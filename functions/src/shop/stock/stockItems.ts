@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import { randomInt } from 'node:crypto';
 import { AppError } from '../../../../contracts/errors';
 import {
   createStockSearchFields,
@@ -64,8 +64,8 @@ function generateSku(): string {
   return `TS-${characters.join('')}`;
 }
 
-/** An absent `id` or `sku` is generated. */
-export type NewStockItem = Omit<StockItem, 'id' | 'sku'> & { id?: string; sku?: string };
+/** An absent `sku` is generated. */
+export type NewStockItem = Omit<StockItem, 'id' | 'sku'> & { sku?: string };
 
 /**
  * Creates the items and returns them in the same order. Throws `sku_taken` if another item, stored
@@ -78,8 +78,8 @@ export async function createStockItems(
   newItems: readonly NewStockItem[],
 ): Promise<StockItem[]> {
   const stockItems = getStockItems(context);
-  const items = newItems.map(({ id, sku, name, quantityMilli, unit }) => ({
-    id: id ?? stockItems.doc().id,
+  const items = newItems.map(({ sku, name, quantityMilli, unit }) => ({
+    id: stockItems.doc().id,
     sku: sku ?? generateSku(),
     name,
     quantityMilli,

@@ -7,8 +7,8 @@ import { readBusiness } from '../../account/collections';
 import type { BusinessContext } from '../../dependencies';
 import { PlatformError } from '../../platform/platformError';
 import { definePlatformRoute } from '../../platform/platformRoute';
+import { getWallClock } from '../../timeZone';
 import { amountSchema, createBatchSchema, instantSchema } from '../schemas';
-import { getWallClock } from '../timeZone';
 import { getDailyTotalsRef, getReceipts } from './collections';
 import { addReceipt, createEmptyTotals, type DailyTotals } from './dailyTotals';
 

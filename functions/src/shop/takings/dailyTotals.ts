@@ -2,7 +2,7 @@ import type { PaymentType, Takings } from '../../../../contracts/shop/takings';
 
 const HOURS_PER_DAY = 24;
 
-/** The running totals of one business day, which spare a query from reading its receipts. */
+/** The running totals of one business day, so that a query reads no receipts. */
 export interface DailyTotals {
   receiptCount: number;
   refundCount: number;

@@ -1,7 +1,7 @@
 import { addDays } from '../../../../contracts/wallClock';
 import { readBusiness } from '../../account/collections';
 import type { ActionHandler } from '../../actions/actionHandler';
-import { getWallClock } from '../timeZone';
+import { getWallClock } from '../../timeZone';
 import { getDailyTotalsRef } from './collections';
 import { createEmptyTotals, summarizeDay, sumMinutes } from './dailyTotals';
 

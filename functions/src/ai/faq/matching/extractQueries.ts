@@ -1,8 +1,8 @@
-import { removePleasantries } from '../rules/smallTalk';
+import { removeSmallTalk } from '../rules/smallTalk';
 import { getContentStems } from '../text/contentStems';
 import { findCorrection } from '../text/findCorrection';
 import { normalizeText } from '../text/normalizeText';
-import { type Sentence, splitSentences } from '../text/splitSentences';
+import { splitSentences, type Sentence } from '../text/splitSentences';
 import { ALL_TOPICS } from '../topics/allTopics';
 
 const BACK_REFERENCE = /\b(?:it|that|this|one|they|them|he|she|him|her)\b/;
@@ -43,7 +43,7 @@ export function extractQueries(text: string, faqWords: string[]): Sentence[] {
   const sentences = splitSentences(text)
     .map(sentence => ({
       ...sentence,
-      text: correctSpelling(removePleasantries(sentence.text), faqWords),
+      text: correctSpelling(removeSmallTalk(sentence.text), faqWords),
     }))
     .filter(sentence => sentence.text !== '');
   const questions = sentences.filter(sentence => sentence.isQuestion);

@@ -30,7 +30,7 @@ export function selectFaqId(
   faqs: FaqProfile[],
 ): string | undefined {
   const candidates = faqs.filter(faq => isInScope(faq, message));
-  const [best, runnerUp] = rankFaqs(message, candidates);
+  const [best, secondBest] = rankFaqs(message, candidates);
   if (!best) {
     return undefined;
   }
@@ -38,7 +38,7 @@ export function selectFaqId(
   const uncoveredTopicScores = TOPIC_PROFILES.filter(topic => !coveredTopics.has(topic)).map(
     topic => getSimilarity(message, topic),
   );
-  const faqMargin = best.score - (runnerUp?.score ?? 0);
+  const faqMargin = best.score - (secondBest?.score ?? 0);
   const topicMargin = best.score - Math.max(...uncoveredTopicScores);
   const questionCount = faqs.flatMap(faq => faq.questions).length;
   const confidence =

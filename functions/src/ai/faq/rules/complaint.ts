@@ -1,8 +1,8 @@
-import { compilePhrases, matchAny, skipWords } from '../text/patterns';
+import { compilePhrases, joinAlternatives, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 
 const DISSATISFACTION =
-  matchAny(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, (?:terrible|awful)(?!(?: \\w+)? allerg),
+  joinAlternatives(`complain\\w*, dis+ap+oint\\w*, unac+eptable, rude\\w*, (?:terrible|awful)(?!(?: \\w+)? allerg),
   horrible, disgust\\w*, disgrace\\w*, appal+\\w*, worst, ridiculous, furious, angry, upset, annoyed,
   unhappy, frustrat\\w*, unprofessional, useless, rubbish, pathetic, outrageous, shocking, scam\\w*,
   fraud\\w*, cheated, rip(?:ped)? (?:me )?off, ripoff, fuck\\w*, shit\\w*, crap, wtf, sucks, fed up,
@@ -11,14 +11,17 @@ const DISSATISFACTION =
   (?:poor|bad) (?:service|quality|experience|job|review)`);
 
 const DEFECT =
-  matchAny(`broken, broke, damaged, faulty, defective, cracked, scratched, torn, ripped,
+  joinAlternatives(`broken, broke, damaged, faulty, defective, cracked, scratched, torn, ripped,
   leaking, leaked, stained, dirty, filthy, mou?ldy, stale, cold, burnt, raw, dead, died, wilt\\w+,
   crushed, smashed, ruined, missing, wrong, incorrect, declined, rejected, blocked, locked, expired,
   down, slow, late, delayed, overdue, uneven, a hole, falling (?:off|out|apart), fell (?:off|out|apart),
   stopped working, not (?:\\w+ )?work(?:ing|ed)?, out of order`);
 
-const PURCHASE = matchAny(`order, parcel, package, delivery, refund, voucher, card, code, payment`);
-const TRANSACTION = matchAny(`arrived, came, delivered, received, bought, ordered, turned up,
+const PURCHASE = joinAlternatives(
+  `order, parcel, package, delivery, refund, voucher, card, code, payment`,
+);
+const TRANSACTION =
+  joinAlternatives(`arrived, came, delivered, received, bought, ordered, turned up,
   you (?:fixed|repaired|sold|sent|fitted|replaced|did|made|serviced)`);
 
 const COMPLAINT = compilePhrases([
@@ -29,7 +32,7 @@ const COMPLAINT = compilePhrases([
   `(?:wifi|website|link|code|voucher|card machine|app)${skipWords(1)}(?:not work(?:ing)?|down|broken)`,
   `(?:sent|gave|given|got|received|delivered|brought)${skipWords(2)}wrong`,
   `overcharged|double charged|short ?changed|(?<!be )(?:charged|billed|paid|taken|came out)${skipWords(4)}(?:twice|double|too much|extra|two times)|you${skipWords(4)}charged`,
-  `(?:never|(?:has|have|did|still) not)${skipWords(1)}${matchAny('arrived?, came, come, show(?:ed)? up, turn(?:ed)? up, received?, delivered, refunded, replied, heard (?!of)\\w+')}(?! before)`,
+  `(?:never|(?:has|have|did|still) not)${skipWords(1)}${joinAlternatives('arrived?, came, come, show(?:ed)? up, turn(?:ed)? up, received?, delivered, refunded, replied, heard (?!of)\\w+')}(?! before)`,
   `still (?:waiting|no|nothing)|been waiting|(?:i|we) waited|kept (?:me|us) waiting|had to wait`,
   `(?:no one|nobody) (?:\\w+ )?(?:answer|repl|pick|came|help|call|show|turn)\\w*`,
   `made (?:me|us|my \\w+) (?:ill|sick)|food poisoning|had an? (?:allergic )?(?:reaction|rash)|(?:got|was|been) (?:sick|ill|hurt|injured|bitten|clamped|towed|fined)|bit (?:me|my)|(?:i|we) (?:slipped|tripped)`,

@@ -1,14 +1,17 @@
-import { compilePhrases, matchAny, skipWords } from '../text/patterns';
+import { compilePhrases, joinAlternatives, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 import { removeHypothetical } from './complaint';
 
-const RECORD = matchAny(`orders?, booking, reservation, appointment, slot, table, parcel, package,
+const RECORD =
+  joinAlternatives(`orders?, booking, reservation, appointment, slot, table, parcel, package,
   delivery, refund, deposit, payment, repair, subscription`);
 const OWN_RECORD = `(?:my|our)${skipWords(2)}${RECORD}`;
-const DAY = matchAny(
+const DAY = joinAlternatives(
   `today, tonight, tomorrow, (?:mon|tues|wednes|thurs|fri|satur|sun)day, \\d\\w*`,
 );
-const CHANGE = matchAny('cancel, change, move, reschedule, amend, update, confirm, check, add');
+const CHANGE = joinAlternatives(
+  'cancel, change, move, reschedule, amend, update, confirm, check, add',
+);
 
 const OWN_CASE = compilePhrases([
   `(?:order|booking|reference|ref|invoice|ticket|job) (?:number |no )?[a-z]{0,3}\\d{3,}`,
@@ -29,7 +32,7 @@ const REPORT = compilePhrases([
   `was(?! wondering| hoping| thinking| just| looking| going| after)|were(?! wondering| hoping| thinking)`,
   `yesterday|last (?:night|week|time|month)|ago`,
   `you (?:said|told|promised|quoted|gave|took|sent|cut|did|left|put|fitted|fixed|made)`,
-  matchAny(`says, said, had, took, paid, sold, threw, tried, waited, died, broke, crashed, failed,
+  joinAlternatives(`says, said, had, took, paid, sold, threw, tried, waited, died, broke, crashed, failed,
     disappeared, scratched, stopped, charged, refused`),
   `(?:has|have|did|would|still) not|can not (?!eat|have|drink|walk|make|come)\\w+|not able|unable|it is been`,
   `^(?:your|the|\\w+ here)(?: \\w+){0,2} (?:is|are)`,

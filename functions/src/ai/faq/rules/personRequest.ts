@@ -1,5 +1,5 @@
 import { findCorrection } from '../text/findCorrection';
-import { compilePhrases, matchAny, skipWords } from '../text/patterns';
+import { compilePhrases, joinAlternatives, skipWords } from '../text/patterns';
 import type { Sentence } from '../text/splitSentences';
 
 const SPELLING_TARGETS = `speak talk chat contact connect transfer human person someone somebody
@@ -28,30 +28,35 @@ function correctRequestSpelling(normalizedText: string): string {
 }
 
 const STAFF =
-  matchAny(`humans?(?! hair| consumption| grade| food), (?<!estate |travel |cleaning )agents?,
+  joinAlternatives(`humans?(?! hair| consumption| grade| food), (?<!estate |travel |cleaning )agents?,
   operators?, representatives?, reps?, managers?, management, supervisors?, owner, boss, staff(?! discount),
   employees?, assistants?, advis[eo]rs?, colleagues?, receptionist, customer (?:service|support|care)s?`);
-const PERSON = matchAny(`${STAFF}, (?<!in |per )persons?, people, someone, somebody, anyone, team,
+const PERSON =
+  joinAlternatives(`${STAFF}, (?<!in |per )persons?, people, someone, somebody, anyone, team,
   support, whoever, one of you`);
-const SPECIALIST = matchAny(
+const SPECIALIST = joinAlternatives(
   'stylist, barber, florist, chef, baker, mechanic, technician, therapist',
 );
-const BOT = matchAny(`bots?, robots?(?! toy| vacuum), chatbots?, ai, (?:a|this) machine,
+const BOT = joinAlternatives(`bots?, robots?(?! toy| vacuum), chatbots?, ai, (?:a|this) machine,
   (?:automated|automatic|auto|canned) (?:reply|replies|messages?|responses?|answers?|system)`);
-const TALK = matchAny(`speak, speaking, talk, talking, chat, chatting, a word, communicate`);
-const WANT = matchAny(`want, need, prefer, would like, rather, demand, get me, give me, find me,
+const TALK = joinAlternatives(
+  `speak, speaking, talk, talking, chat, chatting, a word, communicate`,
+);
+const WANT =
+  joinAlternatives(`want, need, prefer, would like, rather, demand, get me, give me, find me,
   (?:can|could|may) i (?:get|have|see)`);
-const ADJECTIVES = `(?:${matchAny('a, an, the, your, some, real, actual, live, proper, damn, goddamn, bloody')} )*`;
-const ASSIST = matchAny(`help, assist, call, ring, phone, contact, reply, respond, answer, get back,
+const ADJECTIVES = `(?:${joinAlternatives('a, an, the, your, some, real, actual, live, proper, damn, goddamn, bloody')} )*`;
+const ASSIST =
+  joinAlternatives(`help, assist, call, ring, phone, contact, reply, respond, answer, get back,
   get in touch, look into, message, text, email, sort, explain, take over, deal with, check`);
 
 const REQUEST = compilePhrases([
   `${TALK}${skipWords(4)}(?:${PERSON}|${SPECIALIST})`,
   `(?:a|an|to|any) (?:human(?! hair| consumption| grade| food)|agent|operator|representative)s?`,
   `(?:can|could|may|let me|want to|need to|like to|have to|who do|who should)${skipWords(2)}${TALK} (?:to|with)(?! my)`,
-  `${matchAny('contact, contacting, reach, hold of, in touch with, through to, deal with, hear from')}${skipWords(3)}${PERSON}`,
+  `${joinAlternatives('contact, contacting, reach, hold of, in touch with, through to, deal with, hear from')}${skipWords(3)}${PERSON}`,
   `discuss${skipWords(5)}with ${ADJECTIVES}${PERSON}`,
-  `${matchAny('connect, transfer, put, pass, hand, forward, switch, direct, redirect')}${skipWords(3)}(?:to|with)${skipWords(2)}${PERSON}`,
+  `${joinAlternatives('connect, transfer, put, pass, hand, forward, switch, direct, redirect')}${skipWords(3)}(?:to|with)${skipWords(2)}${PERSON}`,
   `transfer${skipWords(3)}${STAFF}`,
   `(?:get|fetch|put|bring in|ask|tell|message for|contacted by) ${ADJECTIVES}(?:${STAFF}|person|member of staff|one of your \\w+)(?! to (?:cut|do|fix))`,
   `(?:get|fetch|put) someone(?: on| for me| please|$)|(?:call|phone|ring) someone|someone i can (?:call|phone|ring|ask)`,

@@ -1,13 +1,15 @@
-import { compilePhrases, matchAny } from '../text/patterns';
+import { compilePhrases, joinAlternatives } from '../text/patterns';
 
-const GREETING = matchAny(`hi+, hiya, hel+o+, hallo, he+y+a?, howdy, yo, greetings,
+const GREETING = joinAlternatives(`hi+, hiya, hel+o+, hallo, he+y+a?, howdy, yo, greetings,
   good (?:morning|afternoon|evening|day), ^(?:morning|afternoon|evening),
   how are you(?: doing)?(?: today)?, how is it going, hope you are well`);
 const THANKS =
-  matchAny(`(?:many )?(?:thanks?|thankyou|thanx|thnx|thnks|thx|tnx|tysm|ty)(?: you)?, cheers, ta,
+  joinAlternatives(`(?:many )?(?:thanks?|thankyou|thanx|thnx|thnks|thx|tnx|tysm|ty)(?: you)?, cheers, ta,
   (?:much )?appreciated, (?:i )?appreciate (?:it|that)`);
-const ADDRESSEE = matchAny('there, all, guys, team, folks, everyone, mate, sir, madam, again');
-const INTENSIFIER = matchAny(`(?:so|very) much, a (?:lot|million|bunch), in advance, anyway,
+const ADDRESSEE = joinAlternatives(
+  'there, all, guys, team, folks, everyone, mate, sir, madam, again',
+);
+const INTENSIFIER = joinAlternatives(`(?:so|very) much, a (?:lot|million|bunch), in advance, anyway,
   for (?:that|everything|letting me know|(?:all )?(?:your|the) (?:quick )?(?:help|info|information|reply|answer))`);
 
 const GREETING_PHRASE = compilePhrases([`${GREETING}(?: ${ADDRESSEE})?`], 'g');
@@ -22,7 +24,7 @@ const POLITE_PHRASE = compilePhrases(
 );
 const ACKNOWLEDGEMENT = compilePhrases(
   [
-    matchAny(`ok, okay, oh, ah, no, yes, great, perfect, brilliant, lovely, awesome, amazing, cool, nice,
+    joinAlternatives(`ok, okay, oh, ah, no, yes, great, perfect, brilliant, lovely, awesome, amazing, cool, nice,
       fab, wonderful, excellent, got it, will do, good to know, sounds good, that helps, that is all,
       that is, you have been, (?:very |really |so )?helpful, bye, goodbye, and, x+,
       see you(?: soon| then| later| there| tomorrow| (?:on )?\\w+day)?, have a (?:good|nice|great|lovely) \\w+`),
@@ -30,12 +32,12 @@ const ACKNOWLEDGEMENT = compilePhrases(
   'g',
 );
 
-/** Acknowledgements that end an exchange, so staff need not be called. A bare "no" is not one. */
+/** Acknowledgements that end an exchange, which need no handoff. A bare "no" is not one. */
 const CLOSING_REMARK =
   /^(?:ok|okay|great|perfect|brilliant|lovely|cool|got it|bye|see you)\b(?!.*\bno\b)/;
 
 /** Returns normalizedText without greetings, thanks and polite preambles. */
-export function removePleasantries(normalizedText: string): string {
+export function removeSmallTalk(normalizedText: string): string {
   return normalizedText
     .replace(GREETING_PHRASE, '')
     .replace(THANKS_PHRASE, '')
@@ -46,7 +48,7 @@ export function removePleasantries(normalizedText: string): string {
 
 /** Returns the kind of small talk if normalizedText consists of nothing else. */
 export function classifySmallTalk(normalizedText: string): 'greeting' | 'thanks' | undefined {
-  if (removePleasantries(normalizedText).replace(ACKNOWLEDGEMENT, '').trim() !== '') {
+  if (removeSmallTalk(normalizedText).replace(ACKNOWLEDGEMENT, '').trim() !== '') {
     return undefined;
   }
   if (normalizedText.match(THANKS_PHRASE) || CLOSING_REMARK.test(normalizedText)) {

@@ -1,5 +1,5 @@
 /** Returns a regular expression group that matches any of the comma-separated alternatives. */
-export function matchAny(alternatives: string): string {
+export function joinAlternatives(alternatives: string): string {
   return `(?:${alternatives.trim().split(/,\s+/).join('|')})`;
 }
 

@@ -1,5 +1,5 @@
 import { normalizeText } from './normalizeText';
-import { compilePhrases, matchAny } from './patterns';
+import { compilePhrases, joinAlternatives } from './patterns';
 
 export interface Sentence {
   /** Normalized text. */
@@ -7,7 +7,7 @@ export interface Sentence {
   isQuestion: boolean;
 }
 
-const QUESTION_START = matchAny(`what, when, where, which, who, how,
+const QUESTION_START = joinAlternatives(`what, when, where, which, who, how,
   (?:do|does|can|could|will|would|are|is) (?!not\\b)\\w+`);
 const QUESTION = compilePhrases([`^(?:(?:and|also|so|but|hi|hello|hey) )*${QUESTION_START}`]);
 const SENTENCE_BOUNDARY = new RegExp(

@@ -1,7 +1,7 @@
 import type { RecognizedWord } from '../../../ports/textRecognizer';
 import { getMedian } from '../../ocr/statistics';
-import { isAmount } from '../numbers';
 import { getLineHeight, isColumnGap, joinText, type Words } from '../../ocr/words';
+import { isAmount } from '../numbers';
 import type { FindTotalIndex } from './receiptRow';
 
 /** How far left of the column an amount can end, in line heights. */
@@ -39,11 +39,11 @@ export function locateTotalColumn(rows: Words[]): FindTotalIndex {
     const isUnitCost =
       /^[@xX*]$/.test(previous?.text ?? '') &&
       /^[\d.,]+ ?\w{0,3} ?.$/.test(joinText(row.slice(0, index)));
-    const isSetApart =
+    const isInOwnColumn =
       previous !== undefined && isColumnGap(previous, word) && index === row.length - 1;
     const isInSentence =
       index > 0 && /[a-z]{4}|[a-z]{2} .*[a-z]{3}/i.test(joinText(row.slice(index + 1)));
-    return !isUnitCost && !isInSentence && (isSetApart || getOffset(word) < MAX_COLUMN_OFFSET)
+    return !isUnitCost && !isInSentence && (isInOwnColumn || getOffset(word) < MAX_COLUMN_OFFSET)
       ? index
       : -1;
   };

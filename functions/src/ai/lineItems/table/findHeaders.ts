@@ -1,16 +1,16 @@
 import { getHorizontalOverlap, type Span } from '../../ocr/boxes';
 
-import { isAmount } from '../numbers';
 import {
   getBounds,
   getLineHeight,
   getRowY,
   isColumnGap,
   joinText,
-  splitWords,
+  splitIntoRuns,
   type Words,
 } from '../../ocr/words';
-import { type ColumnRole, getColumnRole, isHeadingBoundary } from './columnRole';
+import { isAmount } from '../numbers';
+import { getColumnRole, isHeadingBoundary, type ColumnRole } from './columnRole';
 
 export interface Heading extends Span {
   text: string;
@@ -89,7 +89,7 @@ function isHeaderBlock(rows: Words[]): boolean {
 /** Splits each row into phrases, and joins the phrases that stand above one another. */
 function toHeadings(rows: Words[]): Heading[] {
   const phrases = rows.flatMap(row =>
-    splitWords(
+    splitIntoRuns(
       row,
       (word, next) => isColumnGap(word, next) || isHeadingBoundary(word.text, next.text),
     ),

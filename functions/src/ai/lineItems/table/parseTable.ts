@@ -1,15 +1,15 @@
+import { getLineHeight, getRowY, joinText, splitIntoRuns, type Words } from '../../ocr/words';
 import type { LineItem } from '../lineItem';
-import { type DecimalMark, isNegative } from '../numbers';
-import { findConsistentValues, type LineFigures, reconcileFigures } from '../reconcile';
+import { isNegative, type DecimalMark } from '../numbers';
+import { findConsistentValues, reconcileFigures, type LineFigures } from '../reconcile';
 import { getRowKind } from '../rowKind';
 import { isName, toLineItem } from '../toLineItem';
-import { getLineHeight, getRowY, joinText, splitWords, type Words } from '../../ocr/words';
-import { assignColumns, type ColumnIndexes, getCell, readFigures } from './assignColumns';
+import { assignColumns, getCell, readFigures, type ColumnIndexes } from './assignColumns';
 import { attachWrappedRows, type TableRow } from './attachWrappedRows';
 import type { Header } from './findHeaders';
 import { readQuantityCell } from './readCells';
 import { repairSkus } from './repairSkus';
-import { type Cells, splitColumns } from './splitColumns';
+import { splitColumns, type Cells } from './splitColumns';
 
 interface BodyRow extends TableRow {
   figures: LineFigures;
@@ -52,7 +52,7 @@ export function parseTable(
   }
   const bodyRows = cellRows
     .map(cells => toBodyRow(cells, columns, decimalMark))
-    .filter((row, index) => index < endIndex || isUnmistakableItem(row));
+    .filter((row, index) => index < endIndex || isCertainItem(row));
   return repairSkus(attachWrappedRows(bodyRows).flatMap(toLineItems));
 }
 
@@ -72,7 +72,7 @@ function isFooter(row: Words): boolean {
   const text = joinText(row);
   return (
     FOOTER.test(text) ||
-    (row.length > MAX_PHRASE_WORD_COUNT && /[a-z]\.$/.test(text) && splitWords(row).length === 1)
+    (row.length > MAX_PHRASE_WORD_COUNT && /[a-z]\.$/.test(text) && splitIntoRuns(row).length === 1)
   );
 }
 
@@ -97,7 +97,7 @@ function toBodyRow(cells: Cells, columns: ColumnIndexes, decimalMark: DecimalMar
 }
 
 /** Items can resume after the subtotal of a section, but so can an address or a tax table. */
-function isUnmistakableItem({ name, sku, figures }: BodyRow): boolean {
+function isCertainItem({ name, sku, figures }: BodyRow): boolean {
   const isCoded =
     sku.length === 1 && /\d/.test(joinText(sku)) && figures.quantity?.isCertain === true;
   return isName(name) && (isCoded || findConsistentValues(figures) !== undefined);

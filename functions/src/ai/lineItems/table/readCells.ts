@@ -1,5 +1,5 @@
-import { type DecimalMark, type Figure, isAmount, readNumericCell } from '../numbers';
-import { joinText, mergeWords, splitWords, type Words } from '../../ocr/words';
+import { joinText, mergeWords, splitIntoRuns, type Words } from '../../ocr/words';
+import { isAmount, readNumericCell, type DecimalMark, type Figure } from '../numbers';
 
 /** A dash or a word that a supplier prints in place of a zero quantity. */
 const NONE_DELIVERED = /^(-+|nil|none|n\/a|o\/s|oos|out of stock|to follow|b\/o)$/i;
@@ -47,7 +47,7 @@ export function readPercentageCell(cell: Words): number | undefined {
 }
 
 function joinThousands(cell: Words): Words {
-  return splitWords(cell, (word, next) => !GROUPED_NUMBER.test(joinText([word, next]))).map(
+  return splitIntoRuns(cell, (word, next) => !GROUPED_NUMBER.test(joinText([word, next]))).map(
     mergeWords,
   );
 }

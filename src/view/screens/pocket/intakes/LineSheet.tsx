@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Business } from '../../../../../contracts/account/models';
 import { getCurrencyDecimals } from '../../../../../contracts/money';
 import { formatDecimalInput } from '../../../../../contracts/parseDecimal';
-import { createLineFormSchema, QUANTITY_DECIMALS } from '../../../../../contracts/pocket/fields';
+import { createLineFormSchema, QUANTITY_DECIMALS } from '../../../../../contracts/pocket/lineForm';
 import type { LineField, LineValues } from '../../../../../contracts/pocket/models';
 import { Button, ListGroup, ListRow, Sheet, spacing, useConfirm } from '../../../../design-system';
 import { DISCARD_CHANGES_PROMPT } from '../../../../hooks/useConfirmLeave';

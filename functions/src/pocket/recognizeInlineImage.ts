@@ -3,7 +3,7 @@ import type { Dependencies } from '../dependencies';
 import { InvalidImageError, type RecognizedPage } from '../ports/textRecognizer';
 
 /** Returns the text of an inline image. Throws `invalid_image` or `no_text_found`. */
-export async function recognizePage(
+export async function recognizeInlineImage(
   { textRecognizer }: Dependencies,
   imageBase64: string,
 ): Promise<RecognizedPage> {

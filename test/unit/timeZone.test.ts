@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { MINUTE_MS } from '../../../contracts/durations';
-import { getWallClock, listInstants } from '../../../functions/src/shop/timeZone';
-import { createFormatter } from '../../../src/shared/utils/createFormatter';
-import { CLOCK_CHANGES } from '../../support/timeZones';
+import { MINUTE_MS } from '../../contracts/durations';
+import { getWallClock, listInstants } from '../../functions/src/timeZone';
+import { createFormatter } from '../../src/shared/utils/createFormatter';
+import { CLOCK_CHANGES } from '../support/timeZones';
 
 it.each([
   ['Asia/Kathmandu', '2026-06-01', '00:00', ['2026-05-31T18:15Z']],

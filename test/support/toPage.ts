@@ -1,4 +1,4 @@
-import type { RecognizedPage } from '../../../functions/src/ports/textRecognizer';
+import type { RecognizedPage } from '../../functions/src/ports/textRecognizer';
 
 const CHARACTER_WIDTH = 12;
 const LINE_HEIGHT = 24;

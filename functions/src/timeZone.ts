@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../../contracts/durations';
-import { formatWallClock, type WallClock } from '../../../contracts/wallClock';
+import { DAY_MS } from '../../contracts/durations';
+import { formatWallClock, type WallClock } from '../../contracts/wallClock';
 
 // This module uses Intl directly. The timezone plugin of dayjs parses through the host's zone, so
 // its results are wrong by an hour around the host's own clock changes.
