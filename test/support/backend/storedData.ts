@@ -2,7 +2,13 @@ import type { DocumentData, DocumentSnapshot } from 'firebase-admin/firestore';
 import { getBusinessPath } from '../../../contracts/paths';
 import type { BusinessContext } from '../../../functions/src/dependencies';
 
+/** Their documents have no subcollections. Skipping them saves one request a document. */
+const LEAF_COLLECTION_IDS = ['messages', 'notifications', 'platformEvents'];
+
 async function listWithDescendants(document: DocumentSnapshot): Promise<DocumentSnapshot[]> {
+  if (LEAF_COLLECTION_IDS.includes(document.ref.parent.id)) {
+    return [document];
+  }
   const collections = await document.ref.listCollections();
   const children = await Promise.all(collections.map(collection => collection.get()));
   const descendants = await Promise.all(

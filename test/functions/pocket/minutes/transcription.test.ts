@@ -7,6 +7,8 @@ import {
 import { UnreadableAudioError } from '../../../../functions/src/ports/speechRecognizer';
 import { createMeeting, MINUTES_ID as minutesId } from '../../../support/backend/minutes';
 
+jest.mock('firebase-functions/logger');
+
 async function createPendingTask() {
   const shop = await createMeeting();
   await shop.uploadSegment(0);
