@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { PLATFORM_API_SECRET, PLATFORM_WEBHOOK_SECRET, SIMULATOR_URL } from '../dev/environment';
 import { CAFE_FAQS } from '../dev/seed/data/faqs';
+import { seedInbox } from '../dev/seed/inbox';
 import { postSignedJson } from '../functions/src/adapters/signedWebhook';
 import { getMessages } from '../functions/src/inbox/collections';
 import { expect, test } from './support/fixtures';
@@ -71,4 +72,16 @@ test('rejects a webhook that is signed with another secret', async () => {
     data: {},
   });
   expect(response.status).toBe(401);
+});
+
+test('seeds the inbox with each outcome of a call', async ({ shop }) => {
+  await seedInbox(shop);
+  async function listEvents(conversationId: string) {
+    const { docs } = await getMessages(shop.context, conversationId).orderBy('sentAt').get();
+    return docs.flatMap(message => message.data().event ?? []);
+  }
+  expect(await Promise.all(['grace-miller', 'dan-hughes'].map(listEvents))).toEqual([
+    ['call_escalated', 'call_answered', 'call_ended'],
+    ['call_escalated', 'call_missed'],
+  ]);
 });

@@ -16,6 +16,8 @@ const STATUS_AFTER_EVENT: Partial<Record<ConversationEvent, ConversationStatus>>
   transferred: 'staff',
   handed_back: 'ai',
   closed: 'closed',
+  call_answered: 'staff',
+  call_missed: 'needs_person',
 };
 
 export async function seedFaqs(businessId: string, faqsById: Record<string, Omit<Faq, 'id'>>) {
@@ -25,6 +27,11 @@ export async function seedFaqs(businessId: string, faqsById: Record<string, Omit
 
 function applyEntry(shop: Shop, thread: Thread, entry: SeedEntry): void {
   const staffId = 'memberKey' in entry && entry.memberKey ? shop[entry.memberKey].id : undefined;
+  if (entry.sender === 'system' && entry.summary) {
+    const { sender, event, summary: text } = entry;
+    thread.addMessage({ id: randomUUID(), sender, event, text, deliveryState: 'sent' });
+    return;
+  }
   if (entry.sender === 'system') {
     const status = STATUS_AFTER_EVENT[entry.event];
     if (status) {

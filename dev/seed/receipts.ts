@@ -11,9 +11,9 @@ const CLOSING_TIME = '17:00';
 /** The receipts in each of the ten opening hours. */
 const RECEIPT_COUNTS = [4, 9, 13, 8, 7, 12, 14, 9, 6, 4];
 const SALE_DAYS = [
-  { dayOffset: -7, firstNumber: 9801, volume: 0.9 },
-  { dayOffset: -1, firstNumber: 10301, volume: 0.6 },
-  { dayOffset: 0, firstNumber: 10401, volume: 1 },
+  { dayOffset: -7, firstNumber: 9801, salesFactor: 0.9 },
+  { dayOffset: -1, firstNumber: 10301, salesFactor: 0.6 },
+  { dayOffset: 0, firstNumber: 10401, salesFactor: 1 },
 ];
 
 function getPaymentType(number: number): PaymentType {
@@ -46,13 +46,13 @@ export async function seedReceipts(context: BusinessContext): Promise<void> {
   const today = getCafeToday();
   const timeToClosingMs = Math.max(0, getCafeTimeMs(today, CLOSING_TIME) - Date.now());
 
-  for (const { dayOffset, firstNumber, volume } of SALE_DAYS) {
+  for (const { dayOffset, firstNumber, salesFactor } of SALE_DAYS) {
     const date = addDays(today, dayOffset);
     const endMs = getCafeTimeMs(date, CLOSING_TIME) - timeToClosingMs;
     const startMs = Math.max(getCafeTimeMs(date, '00:00'), endMs - RECEIPT_COUNTS.length * HOUR_MS);
     const periodMs = (endMs - startMs) / RECEIPT_COUNTS.length;
     const timesMs = RECEIPT_COUNTS.flatMap((fullCount, periodIndex) => {
-      const count = Math.round(fullCount * volume);
+      const count = Math.round(fullCount * salesFactor);
       return Array.from(
         { length: count },
         (_, index) => startMs + (periodIndex + index / count) * periodMs,

@@ -6,7 +6,7 @@ import { CAFE_FAQS } from './faqs';
 export type SeedEntry = { minutesAgo: number } & (
   | { sender: 'customer' | 'ai'; text: string }
   | { sender: 'staff'; memberKey: MemberKey; text: string; hasFailed?: boolean }
-  | { sender: 'system'; event: ConversationEvent; memberKey?: MemberKey }
+  | { sender: 'system'; event: ConversationEvent; memberKey?: MemberKey; summary?: string }
 );
 
 export interface SeedConversation extends Customer {
@@ -14,32 +14,40 @@ export interface SeedConversation extends Customer {
   entries: SeedEntry[];
 }
 
-const HOUR_MIN = 60;
+const MINUTES_PER_HOUR = 60;
 const PERSON_REQUESTED_REPLY = "Of course. I'm getting someone from the team for you now.";
 const UNSURE_REPLY = "I'm not sure about that one, so I've asked someone from the team to reply.";
 const COMPLAINT_REPLY = "I'm sorry about that. I'm getting someone from the team to help you.";
+const CALLBACK_REPLY =
+  "Sorry, we couldn't take your call. Leave a message with your number and a good time, and we'll call you back.";
 
-const fromCustomer = (minutesAgo: number, text: string): SeedEntry => ({
+const createCustomerEntry = (minutesAgo: number, text: string): SeedEntry => ({
   minutesAgo,
   sender: 'customer',
   text,
 });
-const fromAi = (minutesAgo: number, text: string): SeedEntry => ({
+const createAiEntry = (minutesAgo: number, text: string): SeedEntry => ({
   minutesAgo,
   sender: 'ai',
   text,
 });
-const fromStaff = (
+const createStaffEntry = (
   minutesAgo: number,
   memberKey: MemberKey,
   text: string,
   hasFailed = false,
 ): SeedEntry => ({ minutesAgo, sender: 'staff', memberKey, text, hasFailed });
-const fromSystem = (
+const createEventEntry = (
   minutesAgo: number,
   event: ConversationEvent,
   memberKey?: MemberKey,
 ): SeedEntry => ({ minutesAgo, sender: 'system', event, memberKey });
+const createCallEntry = (minutesAgo: number, summary: string): SeedEntry => ({
+  minutesAgo,
+  sender: 'system',
+  event: 'call_escalated',
+  summary,
+});
 
 export const CAFE_CONVERSATIONS: SeedConversation[] = [
   {
@@ -49,12 +57,12 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: '+44 7700 900141',
     unreadCount: 2,
     entries: [
-      fromCustomer(6, 'Hi! Are you open on Sunday?'),
-      fromAi(6, CAFE_FAQS.hours.answer),
-      fromCustomer(4, 'Great. Can I talk to someone about a cake order?'),
-      fromAi(4, PERSON_REQUESTED_REPLY),
-      fromSystem(4, 'person_requested'),
-      fromCustomer(3, "It's for Saturday, 20 people"),
+      createCustomerEntry(6, 'Hi! Are you open on Sunday?'),
+      createAiEntry(6, CAFE_FAQS.hours.answer),
+      createCustomerEntry(4, 'Great. Can I talk to someone about a cake order?'),
+      createAiEntry(4, PERSON_REQUESTED_REPLY),
+      createEventEntry(4, 'person_requested'),
+      createCustomerEntry(3, "It's for Saturday, 20 people"),
     ],
   },
   {
@@ -64,9 +72,22 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: 'omar.diallo@example.com',
     unreadCount: 1,
     entries: [
-      fromCustomer(9, 'I was charged twice yesterday, £18.40 each time'),
-      fromAi(9, COMPLAINT_REPLY),
-      fromSystem(9, 'passed_to_team'),
+      createCustomerEntry(9, 'I was charged twice yesterday, £18.40 each time'),
+      createAiEntry(9, COMPLAINT_REPLY),
+      createEventEntry(9, 'passed_to_team'),
+    ],
+  },
+  {
+    conversationId: 'dan-hughes',
+    channel: 'web',
+    customerName: 'Dan Hughes',
+    customerHandle: 'dan.hughes@example.com',
+    unreadCount: 2,
+    entries: [
+      createCallEntry(18, 'Has a table for four at 3:15 and wants to bring two more people.'),
+      createEventEntry(17, 'call_missed'),
+      createAiEntry(17, CALLBACK_REPLY),
+      createCustomerEntry(16, '07700 900733, any time before 2'),
     ],
   },
   {
@@ -76,13 +97,13 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: 'lucy.chen@example.com',
     unreadCount: 0,
     entries: [
-      fromCustomer(33, 'Could I speak to someone about a table for six tomorrow?'),
-      fromAi(33, PERSON_REQUESTED_REPLY),
-      fromSystem(33, 'person_requested'),
-      fromSystem(31, 'taken_over', 'owner'),
-      fromStaff(30, 'owner', 'Hi Lucy, Maya here. What time suits you?'),
-      fromCustomer(28, '1 pm, by the window if you can'),
-      fromStaff(26, 'owner', 'Table for six is booked for 1 pm'),
+      createCustomerEntry(33, 'Could I speak to someone about a table for six tomorrow?'),
+      createAiEntry(33, PERSON_REQUESTED_REPLY),
+      createEventEntry(33, 'person_requested'),
+      createEventEntry(31, 'taken_over', 'owner'),
+      createStaffEntry(30, 'owner', 'Hi Lucy, Maya here. What time suits you?'),
+      createCustomerEntry(28, '1 pm, by the window if you can'),
+      createStaffEntry(26, 'owner', 'Table for six is booked for 1 pm'),
     ],
   },
   {
@@ -92,10 +113,23 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: '+44 7700 900272',
     unreadCount: 0,
     entries: [
-      fromCustomer(44, 'Can I bring my dog?'),
-      fromAi(44, CAFE_FAQS.dogs.answer),
-      fromCustomer(43, 'And where do I park?'),
-      fromAi(43, CAFE_FAQS.parking.answer),
+      createCustomerEntry(44, 'Can I bring my dog?'),
+      createAiEntry(44, CAFE_FAQS.dogs.answer),
+      createCustomerEntry(43, 'And where do I park?'),
+      createAiEntry(43, CAFE_FAQS.parking.answer),
+    ],
+  },
+  {
+    conversationId: 'grace-miller',
+    channel: 'web',
+    customerName: 'Grace Miller',
+    customerHandle: 'grace.miller@example.com',
+    unreadCount: 0,
+    entries: [
+      createCallEntry(58, 'Asks whether the carrot cake can be made without walnuts.'),
+      createEventEntry(58, 'call_answered', 'priya'),
+      createEventEntry(55, 'call_ended'),
+      createStaffEntry(54, 'priya', 'As promised: one without walnuts, ready on Friday from 10.'),
     ],
   },
   {
@@ -105,11 +139,11 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: '+44 7700 900385',
     unreadCount: 0,
     entries: [
-      fromCustomer(78, 'I think I left a green scarf on the terrace'),
-      fromAi(78, UNSURE_REPLY),
-      fromSystem(78, 'passed_to_team'),
-      fromSystem(74, 'taken_over', 'ben'),
-      fromStaff(71, 'ben', "Found it! It's behind the counter with your name on it.", true),
+      createCustomerEntry(78, 'I think I left a green scarf on the terrace'),
+      createAiEntry(78, UNSURE_REPLY),
+      createEventEntry(78, 'passed_to_team'),
+      createEventEntry(74, 'taken_over', 'ben'),
+      createStaffEntry(71, 'ben', "Found it! It's behind the counter with your name on it.", true),
     ],
   },
   {
@@ -119,8 +153,8 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: 'george.whitfield@example.com',
     unreadCount: 0,
     entries: [
-      fromCustomer(125, 'Anything vegan on the menu?'),
-      fromAi(125, CAFE_FAQS.vegan.answer),
+      createCustomerEntry(125, 'Anything vegan on the menu?'),
+      createAiEntry(125, CAFE_FAQS.vegan.answer),
     ],
   },
   {
@@ -130,13 +164,20 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: '+44 7700 900518',
     unreadCount: 0,
     entries: [
-      fromCustomer(22 * HOUR_MIN + 12, 'Could you put two sourdough loaves aside for me?'),
-      fromAi(22 * HOUR_MIN + 12, UNSURE_REPLY),
-      fromSystem(22 * HOUR_MIN + 12, 'passed_to_team'),
-      fromSystem(22 * HOUR_MIN + 9, 'taken_over', 'priya'),
-      fromStaff(22 * HOUR_MIN + 7, 'priya', "Done. They're at the till until we close."),
-      fromCustomer(22 * HOUR_MIN + 2, 'Perfect, thank you!'),
-      fromSystem(22 * HOUR_MIN, 'closed', 'priya'),
+      createCustomerEntry(
+        22 * MINUTES_PER_HOUR + 12,
+        'Could you put two sourdough loaves aside for me?',
+      ),
+      createAiEntry(22 * MINUTES_PER_HOUR + 12, UNSURE_REPLY),
+      createEventEntry(22 * MINUTES_PER_HOUR + 12, 'passed_to_team'),
+      createEventEntry(22 * MINUTES_PER_HOUR + 9, 'taken_over', 'priya'),
+      createStaffEntry(
+        22 * MINUTES_PER_HOUR + 7,
+        'priya',
+        "Done. They're at the till until we close.",
+      ),
+      createCustomerEntry(22 * MINUTES_PER_HOUR + 2, 'Perfect, thank you!'),
+      createEventEntry(22 * MINUTES_PER_HOUR, 'closed', 'priya'),
     ],
   },
   {
@@ -146,11 +187,18 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: '+44 7700 900664',
     unreadCount: 0,
     entries: [
-      fromCustomer(30 * HOUR_MIN, 'Can someone give me a price for an office breakfast?'),
-      fromAi(30 * HOUR_MIN, PERSON_REQUESTED_REPLY),
-      fromSystem(30 * HOUR_MIN, 'person_requested'),
-      fromSystem(30 * HOUR_MIN - 6, 'taken_over', 'owner'),
-      fromStaff(30 * HOUR_MIN - 8, 'owner', "It's £7.50 a head with coffee. How many are you?"),
+      createCustomerEntry(
+        30 * MINUTES_PER_HOUR,
+        'Can someone give me a price for an office breakfast?',
+      ),
+      createAiEntry(30 * MINUTES_PER_HOUR, PERSON_REQUESTED_REPLY),
+      createEventEntry(30 * MINUTES_PER_HOUR, 'person_requested'),
+      createEventEntry(30 * MINUTES_PER_HOUR - 6, 'taken_over', 'owner'),
+      createStaffEntry(
+        30 * MINUTES_PER_HOUR - 8,
+        'owner',
+        "It's £7.50 a head with coffee. How many are you?",
+      ),
     ],
   },
   {
@@ -160,9 +208,9 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: 'ingrid.larsen@example.com',
     unreadCount: 0,
     entries: [
-      fromCustomer(75 * HOUR_MIN, 'Do you do gift vouchers?'),
-      fromAi(75 * HOUR_MIN, CAFE_FAQS.giftCards.answer),
-      fromSystem(74 * HOUR_MIN, 'closed', 'jo'),
+      createCustomerEntry(75 * MINUTES_PER_HOUR, 'Do you do gift vouchers?'),
+      createAiEntry(75 * MINUTES_PER_HOUR, CAFE_FAQS.giftCards.answer),
+      createEventEntry(74 * MINUTES_PER_HOUR, 'closed', 'jo'),
     ],
   },
 ];

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import type { BusinessSummary, TrafficRecord } from '../models';
 import { selectRequests } from '../traffic';
 
-/** Everything that passed between the simulator and the backend since the simulator started. */
+/** The requests and webhooks exchanged between the simulator and the backend since the simulator started. */
 export class TrafficLog {
   private readonly records: TrafficRecord[] = [];
   private readonly emitter = new EventEmitter().setMaxListeners(0);

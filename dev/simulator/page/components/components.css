@@ -39,6 +39,8 @@
   color: var(--error);
 }
 .badge {
+  display: inline-block;
+  margin-block: 2px;
   padding: 2px 8px;
   border-radius: 8px;
   background: var(--info-fill);

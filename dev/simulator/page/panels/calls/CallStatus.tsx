@@ -25,7 +25,7 @@ export interface PlacedCall {
   peer: CustomerPeer;
 }
 
-/** Plays the customer's side of one call: answers each offer and closes the peer at the end. */
+/** Simulates the customer's side of one call: answers each offer and closes the peer at the end. */
 export function CallStatus({ businessId, traffic, callId, peer }: PanelProps & PlacedCall) {
   const offer = findLatestOffer(traffic, callId);
   const end = findCallEnd(traffic, callId);
@@ -49,11 +49,11 @@ export function CallStatus({ businessId, traffic, callId, peer }: PanelProps & P
     if (hasEnded) {
       return peer.close();
     }
-    const timer = setInterval(
+    const interval = setInterval(
       () => peer.getReceivedByteCount().then(setByteCount),
       STATS_INTERVAL_MS,
     );
-    return () => clearInterval(timer);
+    return () => clearInterval(interval);
   }, [hasEnded, peer]);
 
   const progress = offer ? `Talking to ${findMemberName(traffic, offer.staffId)}` : 'Ringing…';

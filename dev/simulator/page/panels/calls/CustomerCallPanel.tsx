@@ -63,7 +63,8 @@ function CustomerCallPanel({ businessId, traffic }: PanelProps) {
         />
         <label className="field">
           Summary so far
-          <input
+          <textarea
+            rows={3}
             value={summary}
             maxLength={1000}
             onChange={event => setSummary(event.target.value)}

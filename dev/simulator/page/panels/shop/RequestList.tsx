@@ -6,6 +6,13 @@ import { formatTime } from '../../formatTime';
 import { useAction } from '../../useAction';
 import { formatAmount, sendReceipt, type Till } from './till';
 
+const STATE_LABELS: Record<ApprovalStatus['state'], string> = {
+  pending: 'Waiting',
+  approved: 'Approved',
+  denied: 'Denied',
+  expired: 'Expired',
+};
+
 /** The till's requests with their outcomes. An approved refund can be paid out once. */
 export function RequestList({ till, traffic }: { till: Till; traffic: TrafficRecord[] }) {
   const { runAction, isPending, errorMessage } = useAction();
@@ -23,7 +30,7 @@ export function RequestList({ till, traffic }: { till: Till; traffic: TrafficRec
   return (
     <div className="card stack">
       <h2>Requests</h2>
-      {requests.length === 0 && <p className="hint">None yet.</p>}
+      {requests.length === 0 && <p className="hint">No requests yet</p>}
       <ErrorMessage message={errorMessage} />
       <ul className="rows">
         {requests.map(({ id, data: request, recordedAtMs }) => {
@@ -40,7 +47,8 @@ export function RequestList({ till, traffic }: { till: Till; traffic: TrafficRec
                   : 'Open drawer'}
               </strong>
               <span className="badge">
-                {deciderName ? `${outcome.state} by ${deciderName}` : (outcome?.state ?? 'waiting')}
+                {STATE_LABELS[outcome?.state ?? 'pending']}
+                {deciderName && ` by ${deciderName}`}
               </span>
               {request.type === 'refund' && isPayable && (
                 <button

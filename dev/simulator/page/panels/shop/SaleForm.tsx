@@ -9,18 +9,18 @@ import { formatAmount, sendReceipt, type Till } from './till';
 const PAYMENT_LABELS = { card: 'Card', cash: 'Cash', other: 'Other' };
 
 export function SaleForm({ till }: { till: Till }) {
-  const [basket, setBasket] = useState<MenuItem[]>([]);
+  const [items, setItems] = useState<MenuItem[]>([]);
   const [paymentType, setPaymentType] = useState<PaymentType>('card');
   const { runAction, isPending, errorMessage } = useAction();
-  const lines = [...new Set(basket)].map(item =>
-    createReceiptLine(item, basket.filter(other => other === item).length),
+  const lines = [...new Set(items)].map(item =>
+    createReceiptLine(item, items.filter(other => other === item).length),
   );
 
   function handleSubmit(event: FormEvent) {
     event.preventDefault();
     void runAction(async () => {
       await sendReceipt(till, crypto.randomUUID(), paymentType, lines);
-      setBasket([]);
+      setItems([]);
     });
   }
 
@@ -29,7 +29,7 @@ export function SaleForm({ till }: { till: Till }) {
       <h2>Sale #{till.nextReceiptNumber}</h2>
       <div className="chips">
         {CAFE_MENU.map(item => (
-          <button key={item.name} type="button" onClick={() => setBasket([...basket, item])}>
+          <button key={item.name} type="button" onClick={() => setItems([...items, item])}>
             {item.name}
           </button>
         ))}
@@ -52,7 +52,7 @@ export function SaleForm({ till }: { till: Till }) {
         <button className="button" disabled={isPending || lines.length === 0}>
           Charge {formatAmount(till, sumLines(lines))}
         </button>
-        <button type="button" className="button secondary" onClick={() => setBasket([])}>
+        <button type="button" className="button secondary" onClick={() => setItems([])}>
           Clear
         </button>
       </div>
