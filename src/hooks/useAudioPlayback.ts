@@ -48,9 +48,9 @@ export function useAudioPlayback(): AudioPlayback {
     // The copy gives each call its own identity, even if the caller reuses playRequest.
     const request = { ...playRequest };
     const isLatest = () => latestRequests.get(audioPlayer) === request;
-    const update = (changes: Partial<Playback>) =>
+    const updatePlayback = (changes: Partial<Playback>) =>
       isLatest() && setPlayback(current => current && { ...current, ...changes });
-    const clear = () => ownRequestRef.current === request && setPlayback(undefined);
+    const clearPlayback = () => ownRequestRef.current === request && setPlayback(undefined);
 
     latestRequests.set(audioPlayer, request);
     ownRequestRef.current = request;
@@ -58,22 +58,22 @@ export function useAudioPlayback(): AudioPlayback {
     try {
       const [source] = await Promise.all([request.getSource(), audioPlayer.stop()]);
       if (!isLatest()) {
-        clear();
+        clearPlayback();
         return;
       }
       await audioPlayer.play(source, {
         startPositionMs: request.startPositionMs,
-        onProgress: ({ positionMs }) => update({ positionMs }),
+        onProgress: ({ positionMs }) => updatePlayback({ positionMs }),
         onEnd() {
-          clear();
+          clearPlayback();
           if (isLatest()) {
             request.onFinish?.();
           }
         },
       });
-      update({ status: 'playing' });
+      updatePlayback({ status: 'playing' });
     } catch (error) {
-      clear();
+      clearPlayback();
       showToast(
         error instanceof RecorderBusyError
           ? "You can't listen while a recording is running."

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { getMembersSource } from '../services/backend/account';
 import { useSession } from '../shared/context/SessionContext';
+import { FORMER_COLLEAGUE_NAME } from '../shared/utils/formatText';
 import { useLiveQuery } from './data/useLiveQuery';
 
 /** Returns the business's members in name order, and a lookup of names by user id. */
@@ -11,7 +12,7 @@ export function useMembers() {
 
   const lookup = useMemo(() => {
     const members = [...(data ?? [])].sort((a, b) => a.displayName.localeCompare(b.displayName));
-    const fallbackName = data ? 'Former colleague' : 'Colleague';
+    const fallbackName = data ? FORMER_COLLEAGUE_NAME : 'Colleague';
     return {
       members,
       colleagues: members.filter(member => member.id !== user.id),

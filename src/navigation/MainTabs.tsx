@@ -21,7 +21,7 @@ import { PocketScreen } from '../view/screens/pocket/PocketScreen';
 import { ShopScreen } from '../view/screens/shop/ShopScreen';
 import { usePendingApprovalCount } from '../view/screens/shop/approvals/usePendingApprovalCount';
 import { TeamScreen } from '../view/screens/team/TeamScreen';
-import { useUnreadMessageCount } from '../view/screens/team/useTeamChannels';
+import { useUnreadMessageCount } from '../view/screens/team/useUnreadMessageCount';
 import { FloatingTabBar } from './FloatingTabBar';
 import type { TabParams } from './types';
 

@@ -1,19 +1,21 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useIsLargeText } from '../accessibility/textScale';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the accessible name. */
+  /** Also the accessible name. Large text shows only "Search", because a placeholder cannot wrap. */
   placeholder: string;
   style?: StyleProp<ViewStyle>;
 }
 
 export function SearchField({ style, ...inputProps }: SearchFieldProps) {
   const { value, onChangeText, placeholder } = inputProps;
+  const isLargeText = useIsLargeText();
   return (
     <View style={style}>
       <InputBox
@@ -35,6 +37,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps) {
           )
         }
         {...inputProps}
+        placeholder={isLargeText ? 'Search' : placeholder}
       />
     </View>
   );

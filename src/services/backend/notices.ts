@@ -1,5 +1,5 @@
 import { getNoticesPath, type Notice } from '../../../contracts/notices/models';
-import type { DocumentSource, QuerySource } from './backend';
+import type { QuerySource } from './backend';
 
 /** The server refuses more than MAX_ACTIVE_NOTICE_COUNT, so this needs no limit. */
 export function getActiveNoticesSource(businessId: string): QuerySource<Notice> {
@@ -16,8 +16,4 @@ export function getFinishedNoticesSource(businessId: string): QuerySource<Notice
     where: [['state', 'in', ['completed', 'withdrawn']]],
     orderBy: [['createdAt', 'desc']],
   };
-}
-
-export function getNoticeSource(businessId: string, noticeId: string): DocumentSource<Notice> {
-  return { path: `${getNoticesPath(businessId)}/${noticeId}` };
 }

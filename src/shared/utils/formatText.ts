@@ -1,5 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../contracts/durations';
 
+export const FORMER_COLLEAGUE_NAME = 'Former colleague';
+
 /** Returns "1 receipt" or "3 receipts". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -26,6 +28,10 @@ export function formatTimer(durationMs: number): string {
     : `${minutes}:${seconds}`;
 }
 
+/** Returns the first word of `displayName`, or all of FORMER_COLLEAGUE_NAME. */
 export function getFirstName(displayName: string): string {
+  if (displayName === FORMER_COLLEAGUE_NAME) {
+    return displayName;
+  }
   return displayName.trim().split(/\s+/)[0] ?? displayName;
 }

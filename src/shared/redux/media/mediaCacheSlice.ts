@@ -9,7 +9,7 @@ export interface CachedFile {
   byteCount: number;
 }
 
-/** Returns the oldest of `files` that must go for the rest to fit the limits. */
+/** Returns the oldest of `files` that exceed MAX_CACHE_BYTES or MAX_CACHE_FILE_COUNT. */
 export function listExcessFiles(files: CachedFile[]): CachedFile[] {
   let totalByteCount = 0;
   return files.filter(({ byteCount }, index) => {

@@ -7,7 +7,7 @@ const MAX_BACKLOG_COUNT = 3;
 
 /**
  * Keeps every live notification and the newest few of the backlog, so that a launch or a reconnect
- * causes no flood. `notifications` and the result are ordered newest first.
+ * displays few at once. `notifications` and the result are ordered newest first.
  */
 export function limitBacklog<Notification extends { createdAt: number }>(
   notifications: Notification[],

@@ -69,6 +69,8 @@ export function Composer({
   useAnnouncement(excessLength > 0 ? limitText : undefined);
   // An explicit height collapses the input after a send and keeps the placeholder on one line.
   const emptyHeight = Math.max(sizes.touchTarget, LINE_HEIGHT * fontScale + 2 * INPUT_PADDING);
+  const visibleLineCount = Math.ceil(MAX_VISIBLE_LINE_COUNT / fontScale);
+  const maxHeight = visibleLineCount * LINE_HEIGHT * fontScale + 2 * INPUT_PADDING;
 
   return (
     <BottomBar style={isAboveTabBar && !isKeyboardVisible && { paddingBottom: tabBarInset }}>
@@ -91,7 +93,7 @@ export function Composer({
               placeholderTextColor={colors.text.tertiary}
               cursorColor={colors.action}
               keyboardAppearance={isDark ? 'dark' : 'light'}
-              style={[styles.input, text === '' && { height: emptyHeight }]}
+              style={[styles.input, { maxHeight }, text === '' && { height: emptyHeight }]}
             />
           </>
         )}
@@ -119,7 +121,6 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * LINE_HEIGHT + 2 * INPUT_PADDING,
     paddingHorizontal: spacing.lg,
     paddingTop: INPUT_PADDING,
     paddingBottom: INPUT_PADDING,

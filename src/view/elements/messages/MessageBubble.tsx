@@ -69,16 +69,18 @@ export function MessageBubble({
       </View>
       {deliveryState === 'failed' && (
         <View style={[styles.line, styles.failure]}>
-          <View>
+          <View style={[styles.line, styles.shrink]}>
             <Icon icon={CircleAlert} size={16} color="error" />
+            <AppText role="alert" variant="detail" color="error" style={styles.shrink}>
+              {failureText}
+            </AppText>
           </View>
-          <AppText role="alert" variant="detail" color="error" style={styles.shrink}>
-            {failureText}
-          </AppText>
-          {onRetry && <Button variant="text" size="small" label="Retry" onPress={onRetry} />}
-          {onDelete && (
-            <IconButton variant="plain" icon={Trash} label="Delete" onPress={onDelete} />
-          )}
+          <View style={styles.line}>
+            {onRetry && <Button variant="text" size="small" label="Retry" onPress={onRetry} />}
+            {onDelete && (
+              <IconButton variant="plain" icon={Trash} label="Delete" onPress={onDelete} />
+            )}
+          </View>
         </View>
       )}
     </View>
@@ -154,6 +156,12 @@ const useStyles = createThemedStyles(colors => ({
   unsent: { backgroundColor: colors.pendingMessage },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   timestamp: { alignSelf: 'flex-end' },
-  failure: { maxWidth: '90%', minHeight: 28, marginTop: spacing.xs },
+  failure: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    maxWidth: '90%',
+    minHeight: 28,
+    marginTop: spacing.xs,
+  },
   shrink: { flexShrink: 1 },
 }));

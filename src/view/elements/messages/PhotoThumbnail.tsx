@@ -12,7 +12,8 @@ import {
 } from '../../../design-system';
 import { PhotoViewer } from './PhotoViewer';
 
-const THUMBNAIL_WIDTH = 220;
+/** Wider than a phone's widest bubble, so that the photo is as wide as any caption. */
+const THUMBNAIL_WIDTH = 300;
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
 

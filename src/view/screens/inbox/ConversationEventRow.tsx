@@ -18,7 +18,7 @@ const EVENT_DISPLAY: Record<ConversationEvent, (name: string) => BadgeProps> = {
   person_requested: () => ({ label: 'Asked for a person', tone: 'warning', icon: Hand }),
   passed_to_team: () => ({ label: 'Passed to the team', tone: 'warning', icon: Hand }),
   taken_over: name => ({ label: `${name} took over`, tone: 'info', icon: User }),
-  transferred: name => ({ label: `Passed to ${name}`, tone: 'info', icon: ArrowRightLeft }),
+  transferred: name => ({ label: `Transferred to ${name}`, tone: 'info', icon: ArrowRightLeft }),
   handed_back: name => ({ label: `${name} handed back to AI`, tone: 'ai', icon: Sparkles }),
   closed: name => ({ label: `Closed by ${name}`, icon: Check }),
   call_escalated: () => ({ label: 'Call put through', tone: 'ai', icon: PhoneIncoming }),

@@ -2,21 +2,21 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import type { Conversation } from '../../../../contracts/inbox/models';
+import { isAssignedToColleague } from '../../../../contracts/inbox/permissions';
 import { isManagerRole } from '../../../../contracts/roles';
-import { ActionSheet, AppText, IconButton, ListGroup, Sheet } from '../../../design-system';
+import { ActionSheet, IconButton } from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
-import { useMembers } from '../../../hooks/useMembers';
 import { useSession } from '../../../shared/context/SessionContext';
-import { ColleagueRow } from '../../elements/ColleagueRow';
+import { TransferSheet } from './TransferSheet';
 import { useCloseConversation } from './useCloseConversation';
 
 /** Hand back, transfer and close, for the assignee and for managers. */
 export function ConversationMenu({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, assigneeId, status } = conversation;
   const { user } = useSession();
-  const { members } = useMembers();
   const [openSheet, setOpenSheet] = useState<'menu' | 'transfer'>();
   const handBack = useAction('handBackConversation');
   const transfer = useAction('transferConversation');
@@ -26,19 +26,28 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     return null;
   }
   const closeSheet = () => setOpenSheet(undefined);
-  const candidates = members.filter(member => member.id !== assigneeId);
+  const transferTo = (userId: string) => transfer.submit({ conversationId, assigneeId: userId });
   const options = [
-    status === 'staff' && {
-      label: 'Hand back to AI',
-      icon: Sparkles,
-      onPress: () => handBack.submit({ conversationId }),
+    isAssignedToColleague(conversation, user.id) && {
+      label: 'Transfer to me',
+      icon: User,
+      onPress: () => transferTo(user.id),
     },
     {
       label: 'Transfer to a colleague',
       icon: ArrowRightLeft,
       onPress: () => setOpenSheet('transfer'),
     },
-    status !== 'closed' && { label: 'Close', icon: Check, onPress: () => close.submit() },
+    status === 'staff' && {
+      label: 'Hand back to AI',
+      icon: Sparkles,
+      onPress: () => handBack.submit({ conversationId }),
+    },
+    status !== 'closed' && {
+      label: 'Close conversation',
+      icon: Check,
+      onPress: () => close.submit(),
+    },
   ];
 
   return (
@@ -55,24 +64,12 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
         title={conversation.customerName}
         options={options.filter(option => option !== false)}
       />
-      <Sheet isVisible={openSheet === 'transfer'} onClose={closeSheet} title="Transfer to">
-        {candidates.length === 0 ? (
-          <AppText color="secondary">You have no colleagues in Tillside yet.</AppText>
-        ) : (
-          <ListGroup>
-            {candidates.map(member => (
-              <ColleagueRow
-                key={member.id}
-                colleague={member}
-                onPress={() => {
-                  closeSheet();
-                  void transfer.submit({ conversationId, assigneeId: member.id });
-                }}
-              />
-            ))}
-          </ListGroup>
-        )}
-      </Sheet>
+      <TransferSheet
+        isVisible={openSheet === 'transfer'}
+        assigneeId={assigneeId}
+        onClose={closeSheet}
+        onSelect={transferTo}
+      />
     </>
   );
 }

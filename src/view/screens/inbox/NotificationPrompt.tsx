@@ -21,7 +21,7 @@ import { useAppSelector } from '../../../shared/redux/hooks';
 import { readJson, writeJson } from '../../../shared/storage/json';
 import { getUserDirectory } from '../../../shared/storage/keys';
 
-/** Offers the notification permission until it is granted or the user dismisses the offer. */
+/** Prompts for the notification permission until it is granted or the user dismisses the prompt. */
 export function NotificationPrompt() {
   const styles = useStyles();
   const { permissions, storage } = useServices().device;
@@ -51,7 +51,7 @@ export function NotificationPrompt() {
   }
   return (
     <View style={styles.prompt}>
-      <PressableScale onPress={() => ensurePermission('notifications')} style={styles.offer}>
+      <PressableScale onPress={() => ensurePermission('notifications')} style={styles.button}>
         <Icon icon={Bell} color="info" />
         <AppText variant="label" color="info" style={styles.label}>
           Turn on notifications
@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.tile,
     backgroundColor: colors.fill.info,
   },
-  offer: {
+  button: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

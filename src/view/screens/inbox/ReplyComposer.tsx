@@ -9,6 +9,7 @@ import { ActionSheet, Banner, IconButton } from '../../../design-system';
 import { selectIsOnline } from '../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
 import { Composer, DraftPhotoPreview } from '../../elements/messages';
+import { AssigneeActions } from './AssigneeActions';
 import { joinDraftText } from './replyDraft';
 import { SavedRepliesSheet } from './SavedRepliesSheet';
 import type { Reply } from './useReply';
@@ -49,9 +50,10 @@ export function ReplyComposer({ conversation, reply, nowMs }: ReplyComposerProps
                 tone="warning"
                 icon={Clock}
                 title="The reply window has closed."
-                text="The messaging app only allows replies within 24 hours of the customer's last message. You can send again when they write."
+                text="The messaging app only allows replies within 24 hours. You can send again when they write."
               />
             )}
+            {reply.text === '' && !reply.photo && <AssigneeActions conversation={conversation} />}
             {reply.photo && <DraftPhotoPreview photo={reply.photo} onRemove={reply.removePhoto} />}
           </>
         }

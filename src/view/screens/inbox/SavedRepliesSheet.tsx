@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import type { Faq } from '../../../../contracts/inbox/models';
-import { splitSearchWords } from '../../../../contracts/search';
 import { AppText, ListGroup, ListRow, SearchField, Sheet } from '../../../design-system';
 import { useLiveQuery } from '../../../hooks/data/useLiveQuery';
 import { getFaqsSource } from '../../../services/backend/inbox';
 import { useSession } from '../../../shared/context/SessionContext';
+import { matchesSearch } from '../../../shared/utils/matchesSearch';
 import { LoadableView } from '../../elements/LoadableView';
 
 interface SavedRepliesSheetProps {
@@ -13,17 +13,9 @@ interface SavedRepliesSheetProps {
   onSelect(answer: string): void;
 }
 
-function filterFaqs(faqs: Faq[], searchText: string): Faq[] {
-  const searchWords = splitSearchWords(searchText);
-  return faqs.filter(({ question, answer }) => {
-    const words = splitSearchWords(`${question} ${answer}`);
-    return searchWords.every(searchWord => words.some(word => word.startsWith(searchWord)));
-  });
-}
-
 function SavedReplyList({ faqs, onSelect }: { faqs: Faq[]; onSelect(answer: string): void }) {
   const [searchText, setSearchText] = useState('');
-  const matches = filterFaqs(faqs, searchText);
+  const matches = faqs.filter(faq => matchesSearch(`${faq.question} ${faq.answer}`, searchText));
   return (
     <>
       <SearchField

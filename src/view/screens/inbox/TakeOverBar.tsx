@@ -9,6 +9,7 @@ import {
   AppText,
   BottomBar,
   Button,
+  ButtonRow,
   IconTile,
   spacing,
   useChangeAnnouncement,
@@ -29,6 +30,7 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
   const { user } = useSession();
   const takeOver = useAction('takeOverConversation');
   const close = useCloseConversation(conversation);
+  const canManage = canManageConversation(conversation, user);
 
   const summaries = {
     ai: {
@@ -47,7 +49,9 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
       icon: User,
       tone: 'info',
       title: `With ${getName(conversation.assigneeId ?? '')}`,
-      text: 'Only they can reply for now.',
+      text: canManage
+        ? 'To reply, transfer it to yourself from the menu.'
+        : 'Only they can reply for now.',
     },
     closed: {
       icon: Check,
@@ -70,8 +74,8 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
           </AppText>
         </View>
       </View>
-      <View style={styles.row}>
-        {conversation.status !== 'closed' && canManageConversation(conversation, user) && (
+      <ButtonRow>
+        {conversation.status !== 'closed' && canManage && (
           <Button
             variant="secondary"
             label="Close"
@@ -83,9 +87,8 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
           label="Take over"
           isLoading={takeOver.isSubmitting}
           onPress={() => takeOver.submit({ conversationId: conversation.id })}
-          style={styles.wide}
         />
-      </View>
+      </ButtonRow>
     </BottomBar>
   );
 }

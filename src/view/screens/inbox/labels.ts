@@ -26,5 +26,7 @@ export function getConversationSubtitle(
   if (remainingMs === Infinity) {
     return `${label} · ${customerHandle}`;
   }
-  return `${label} · reply window ${remainingMs > 0 ? `closes in ${formatDuration(remainingMs - 1)}` : 'closed'}`;
+  // Subtracting 1 ms shows a full window as "23 h" instead of "1 day".
+  const windowState = remainingMs > 0 ? `closes in ${formatDuration(remainingMs - 1)}` : 'closed';
+  return `${label} · reply window ${windowState}`;
 }

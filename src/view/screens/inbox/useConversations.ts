@@ -1,8 +1,8 @@
+import { useEffect } from 'react';
 import { parseCustomerSearch } from '../../../../contracts/inbox/customerSearch';
 import type { Conversation } from '../../../../contracts/inbox/models';
 import { getLongestWord } from '../../../../contracts/search';
 import { usePagedQuery, type PagedLoadable } from '../../../hooks/data/useLiveQuery';
-import { useEffect } from 'react';
 import {
   getAssignedConversationsSource,
   getConversationsSource,

@@ -67,6 +67,7 @@ export function NewNoticeScreen() {
           control={control}
           name="title"
           label="Title"
+          placeholder="Closing early on Thursday"
           hint={`${title.trim().length} of ${MAX_NOTICE_TITLE_LENGTH} characters`}
           returnKeyType="next"
           submitBehavior="submit"
@@ -76,6 +77,7 @@ export function NewNoticeScreen() {
           control={control}
           name="body"
           label="Details"
+          placeholder="What does the team need to know or do?"
           hint={`${body.trim().length} of ${MAX_NOTICE_BODY_LENGTH} characters`}
           multiline
         />

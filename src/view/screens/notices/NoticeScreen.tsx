@@ -1,83 +1,37 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   isAwaitingUser,
   listOutstandingIds,
   type Notice,
 } from '../../../../contracts/notices/models';
 import { isManagerRole } from '../../../../contracts/roles';
-import {
-  AppText,
-  Avatar,
-  BottomBar,
-  Button,
-  Card,
-  ListGroup,
-  ListRow,
-  ListSkeleton,
-  SectionHeader,
-  spacing,
-  useBottomInset,
-  useConfirm,
-} from '../../../design-system';
-import { useLiveDocument } from '../../../hooks/data/useLiveQuery';
+import { AppText, BottomBar, Card, spacing, type EmptyStateProps } from '../../../design-system';
+import { useListedDocument } from '../../../hooks/data/useListedDocument';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMembers } from '../../../hooks/useMembers';
-import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/types';
-import { getNoticeSource } from '../../../services/backend/notices';
-import { useServices } from '../../../shared/context/ServicesContext';
+import { getActiveNoticesSource } from '../../../services/backend/notices';
 import { useSession } from '../../../shared/context/SessionContext';
 import { LoadableView } from '../../elements/LoadableView';
+import { ScreenScrollView } from '../../elements/ScreenScrollView';
 import { StackScreen } from '../../elements/StackScreen';
 import { AcknowledgeButton } from './AcknowledgeButton';
 import { NoticeProgress } from './NoticeProgress';
+import { NoticeSkeleton } from './NoticeSkeleton';
 import { NoticeStateBadge } from './NoticeStateBadge';
-import { useActiveNotices } from './useActiveNotices';
+import { RecipientList } from './RecipientList';
+import { WithdrawButton } from './WithdrawButton';
 
-function RecipientList({ title, userIds }: { title: string; userIds: string[] }) {
-  const { getName } = useMembers();
-  if (userIds.length === 0) {
-    return null;
-  }
-  const recipients = userIds
-    .map(id => ({ id, name: getName(id) }))
-    .sort((a, b) => a.name.localeCompare(b.name));
-  return (
-    <>
-      <SectionHeader title={`${title} · ${userIds.length}`} />
-      <ListGroup>
-        {recipients.map(({ id, name }) => (
-          <ListRow key={id} leading={<Avatar name={name} size={36} />} title={name} />
-        ))}
-      </ListGroup>
-    </>
-  );
-}
-
-function WithdrawButton({ noticeId }: { noticeId: string }) {
-  const { backend } = useServices();
-  const confirm = useConfirm();
-  const { submit, isSubmitting } = useSubmit(async () => {
-    const isConfirmed = await confirm({
-      title: 'Withdraw this notice?',
-      text: 'It leaves the tills now and stays readable in the history.',
-      confirmLabel: 'Yes, withdraw',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await backend.callAction('withdrawNotice', { noticeId });
-    }
-  });
-  return (
-    <Button label="Withdraw" variant="dangerOutline" isLoading={isSubmitting} onPress={submit} />
-  );
-}
+const NOT_FOUND: EmptyStateProps = {
+  illustration: 'search',
+  title: 'Notice not found',
+  text: 'It may have been removed.',
+};
 
 function NoticeDetail({ notice }: { notice: Notice }) {
   const { user } = useSession();
   const { getName } = useMembers();
   const { formatDateTime } = useFormatter();
-  const paddingBottom = useBottomInset();
   const isManager = isManagerRole(user.role);
   const isActive = notice.state === 'active';
   const canAcknowledge = isAwaitingUser(notice, user.id);
@@ -85,7 +39,7 @@ function NoticeDetail({ notice }: { notice: Notice }) {
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScreenScrollView>
         <Card style={styles.card}>
           <NoticeStateBadge state={notice.state} />
           <AppText role="heading" variant="section">
@@ -109,7 +63,7 @@ function NoticeDetail({ notice }: { notice: Notice }) {
             <RecipientList title="Got it" userIds={notice.ackUserIds} />
           </>
         )}
-      </ScrollView>
+      </ScreenScrollView>
       {(canAcknowledge || canWithdraw) && (
         <BottomBar>
           {canAcknowledge && <AcknowledgeButton noticeId={notice.id} />}
@@ -121,22 +75,16 @@ function NoticeDetail({ notice }: { notice: Notice }) {
 }
 
 export function NoticeScreen({ route }: ScreenProps<'Notice'>) {
-  const { noticeId } = route.params;
-  const document = useLiveDocument(getNoticeSource(useSession().business.id, noticeId));
-  // The list's copy opens at once, and offline too.
-  const listedNotice = useActiveNotices().data?.find(({ id }) => id === noticeId);
-  const data = document.isFromServer ? document.data : (listedNotice ?? document.data);
+  const { business } = useSession();
+  const loadable = useListedDocument(getActiveNoticesSource(business.id), route.params.noticeId);
 
   return (
     <StackScreen title="Notice">
-      <LoadableView loadable={{ ...document, data }} skeleton={<ListSkeleton rowCount={2} />}>
+      <LoadableView loadable={loadable} empty={NOT_FOUND} skeleton={<NoticeSkeleton />}>
         {notice => <NoticeDetail notice={notice} />}
       </LoadableView>
     </StackScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen },
-  card: { gap: spacing.md },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -3,7 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { StyleSheet, View } from 'react-native';
 import { isAwaitingUser, type Notice } from '../../../../contracts/notices/models';
-import { AppText, Badge, IconTile, PressableScale, spacing } from '../../../design-system';
+import {
+  AppText,
+  Badge,
+  IconTile,
+  PressableScale,
+  spacing,
+  useIsLargeText,
+} from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useMembers } from '../../../hooks/useMembers';
 import { useSession } from '../../../shared/context/SessionContext';
@@ -28,9 +35,8 @@ function TrailingStatus({ notice }: { notice: Notice }) {
 export function NoticeSummary({ notice }: { notice: Notice }) {
   const navigation = useNavigation();
   const { formatRecentTime } = useFormatter();
-  const { getName, members } = useMembers();
-  const author = members.find(member => member.id === notice.authorId);
-  const authorName = author ? getFirstName(author.displayName) : getName(notice.authorId);
+  const isLargeText = useIsLargeText();
+  const authorName = getFirstName(useMembers().getName(notice.authorId));
 
   return (
     <View style={styles.summary}>
@@ -46,8 +52,8 @@ export function NoticeSummary({ notice }: { notice: Notice }) {
           </AppText>
         </View>
       </PressableScale>
-      <View style={styles.footer}>
-        <View style={styles.progress}>
+      <View style={[styles.footer, !isLargeText && styles.footerRow]}>
+        <View style={!isLargeText && styles.progress}>
           <NoticeProgress
             notice={notice}
             detail={`${authorName}, ${formatRecentTime(notice.createdAt)}`}
@@ -63,6 +69,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.lg },
   content: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  progress: { flexGrow: 1, flexBasis: 100 },
+  footer: { gap: spacing.md },
+  footerRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  progress: { flexGrow: 1, flexBasis: 120 },
 });

@@ -26,7 +26,7 @@ function NoticesPreview() {
       </ListGroup>
     );
   }
-  // One notice at a time keeps the chats on screen. The next to acknowledge takes its position.
+  // Showing one notice keeps the chats on screen. One that awaits the user takes precedence.
   const notice = notices.find(item => isAwaitingUser(item, user.id)) ?? notices[0];
   const isManager = isManagerRole(user.role);
   return (

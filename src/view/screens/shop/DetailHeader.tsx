@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconTile, spacing, type Tone } from '../../../design-system';
+import { AppText, IconTile, spacing, useIsCompact, type Tone } from '../../../design-system';
 import { Headline } from './Headline';
 
 interface DetailHeaderProps {
@@ -13,10 +13,11 @@ interface DetailHeaderProps {
 }
 
 export function DetailHeader({ icon, tone, label, headline, children }: DetailHeaderProps) {
+  const isCompact = useIsCompact();
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} size={72} />
-      <AppText color="secondary" style={styles.label}>
+      {!isCompact && <IconTile icon={icon} tone={tone} size={72} />}
+      <AppText color="secondary" align="center" style={!isCompact && styles.label}>
         {label}
       </AppText>
       <Headline text={headline} />

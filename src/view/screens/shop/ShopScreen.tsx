@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { ChipGroup } from '../../../design-system';
+import { useAppDispatch } from '../../../shared/redux/hooks';
+import { takingsDateSelected } from '../../../shared/redux/shopSlice';
 import { TabScreen } from '../../elements/TabScreen';
 import { ApprovalsSection } from './approvals/ApprovalsSection';
 import { usePendingApprovalCount } from './approvals/usePendingApprovalCount';
@@ -14,17 +16,27 @@ const SECTIONS = {
   approvals: ApprovalsSection,
 };
 
+type SectionName = keyof typeof SECTIONS;
+
 export function ShopScreen() {
-  const [sectionName, setSectionName] = useState<keyof typeof SECTIONS>('today');
+  const [sectionName, setSectionName] = useState<SectionName>('today');
+  const dispatch = useAppDispatch();
   const pendingCount = usePendingApprovalCount();
   const Section = SECTIONS[sectionName];
+
+  function selectSection(name: SectionName) {
+    setSectionName(name);
+    if (name === 'today') {
+      dispatch(takingsDateSelected(null));
+    }
+  }
 
   return (
     <TabScreen title="Shop">
       <ChipGroup
         label="Section"
         value={sectionName}
-        onChange={setSectionName}
+        onChange={selectSection}
         options={[
           { value: 'today', label: 'Today' },
           { value: 'bookings', label: 'Bookings' },

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { splitSearchWords } from '../../../../contracts/search';
 import { getDirectChannelId } from '../../../../contracts/team/channelIds';
 import { SearchField, spacing, type EmptyStateProps } from '../../../design-system';
 import { useMembers } from '../../../hooks/useMembers';
 import type { ScreenProps } from '../../../navigation/types';
 import { useSession } from '../../../shared/context/SessionContext';
+import { matchesSearch } from '../../../shared/utils/matchesSearch';
 import { ColleagueRow } from '../../elements/ColleagueRow';
 import { GroupedList } from '../../elements/GroupedList';
 import { LoadableView } from '../../elements/LoadableView';
@@ -22,13 +22,6 @@ const NO_MATCH: EmptyStateProps = {
   title: 'No colleague found',
   text: 'Try the start of a first or last name.',
 };
-
-function matchesSearch(displayName: string, searchText: string): boolean {
-  const nameWords = splitSearchWords(displayName);
-  return splitSearchWords(searchText).every(prefix =>
-    nameWords.some(word => word.startsWith(prefix)),
-  );
-}
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>) {
   const { user } = useSession();

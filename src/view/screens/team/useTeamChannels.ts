@@ -3,8 +3,6 @@ import type { Loadable } from '../../../hooks/data/loadable';
 import { useLiveDocument, useLiveQuery } from '../../../hooks/data/useLiveQuery';
 import { getDirectChannelsSource, getShopChannelSource } from '../../../services/backend/team';
 import { useSession } from '../../../shared/context/SessionContext';
-import { countUnreadMessages } from './chatList';
-import { useReadMarkers } from './useReadMarkers';
 
 /** Streams the summary of each of the user's channels that has a message. */
 export function useTeamChannels(): Loadable<TeamChannel[]> {
@@ -17,13 +15,4 @@ export function useTeamChannels(): Loadable<TeamChannel[]> {
     error: shop.error ?? direct.error,
     data: isLoaded ? [...(shop.data ? [shop.data] : []), ...(direct.data ?? [])] : undefined,
   };
-}
-
-export function useUnreadMessageCount(): number {
-  const { user } = useSession();
-  const readMarkers = useReadMarkers();
-  return (useTeamChannels().data ?? []).reduce(
-    (count, channel) => count + countUnreadMessages(channel, user.id, readMarkers),
-    0,
-  );
 }

@@ -7,13 +7,21 @@ import { getApprovalState, type TillApproval } from '../../../../../contracts/sh
 import { Badge, spacing, type BadgeProps } from '../../../../design-system';
 import { formatTimer } from '../../../../shared/utils/formatText';
 
+interface ApprovalBadgesProps {
+  approval: TillApproval;
+  nowMs: number;
+  /** Appended to a decision, as in "Approved by Maya". */
+  deciderName?: string;
+}
+
 /** The countdown or the outcome, and a mark if the requester decided it. */
-export function ApprovalBadges({ approval, nowMs }: { approval: TillApproval; nowMs: number }) {
+export function ApprovalBadges({ approval, nowMs, deciderName }: ApprovalBadgesProps) {
   const countdown = formatTimer(approval.expiresAt - nowMs);
+  const deciderSuffix = deciderName ? ` by ${deciderName}` : '';
   const badgesByState = {
     pending: { label: `Expires in ${countdown}`, tone: 'warning', icon: Timer },
-    approved: { label: 'Approved', tone: 'success', icon: Check },
-    denied: { label: 'Denied', tone: 'error', icon: X },
+    approved: { label: `Approved${deciderSuffix}`, tone: 'success', icon: Check },
+    denied: { label: `Denied${deciderSuffix}`, tone: 'error', icon: X },
     expired: { label: 'Expired', tone: 'neutral', icon: TimerOff },
   } satisfies Record<string, BadgeProps>;
 

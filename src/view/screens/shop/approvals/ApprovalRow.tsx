@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TillApproval } from '../../../../../contracts/shop/approvals';
-import { AppText, IconTile, ListRow } from '../../../../design-system';
+import { IconTile, ListRow } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { getFirstName } from '../../../../shared/utils/formatText';
 import { ApprovalBadges } from './ApprovalBadges';
 import { TYPE_APPEARANCES } from './typeAppearances';
 
@@ -13,23 +14,23 @@ interface ApprovalRowProps {
 
 export function ApprovalRow({ approval, nowMs, getName }: ApprovalRowProps) {
   const navigation = useNavigation();
-  const { formatDateTime, formatMoney } = useFormatter();
+  const { formatMoney, formatRecentTime } = useFormatter();
   const { id, type, amountMinor, currency, tillName, requestedBy, decidedBy } = approval;
   const { label, icon, tone } = TYPE_APPEARANCES[type];
-  const time = formatDateTime(approval.decidedAt ?? approval.createdAt);
 
   return (
     <ListRow
       title={amountMinor === null ? label : `${label} · ${formatMoney(amountMinor, currency)}`}
       subtitle={`${getName(requestedBy)} · ${tillName}`}
       leading={<IconTile icon={icon} tone={tone} />}
-      hasChevron
+      trailing={formatRecentTime(approval.decidedAt ?? approval.createdAt)}
       onPress={() => navigation.navigate('TillApproval', { approvalId: id })}
     >
-      <AppText variant="detail" color="tertiary">
-        {decidedBy ? `Decided by ${getName(decidedBy)} · ${time}` : `Asked ${time}`}
-      </AppText>
-      <ApprovalBadges approval={approval} nowMs={nowMs} />
+      <ApprovalBadges
+        approval={approval}
+        nowMs={nowMs}
+        deciderName={decidedBy === null ? undefined : getFirstName(getName(decidedBy))}
+      />
     </ListRow>
   );
 }

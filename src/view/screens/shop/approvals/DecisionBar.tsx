@@ -1,9 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanFace from 'lucide-react-native/icons/scan-face';
-import { StyleSheet, View } from 'react-native';
 import { getApprovalState, type TillApproval } from '../../../../../contracts/shop/approvals';
-import { AppText, Banner, BottomBar, Button, spacing } from '../../../../design-system';
+import { AppText, Banner, BottomBar, Button, ButtonRow } from '../../../../design-system';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
 import { useDecision } from './useDecision';
@@ -14,10 +13,10 @@ interface DecisionBarProps {
   onDone(): void;
 }
 
-/** Approve and Deny while the request is pending, and afterwards what became of it. */
+/** Approve and Deny while the request is pending, and afterwards its outcome. */
 export function DecisionBar({ approval, nowMs, onDone }: DecisionBarProps) {
   const { user } = useSession();
-  const { decide, decisionInProgress, isRefused, errorMessage } = useDecision(approval);
+  const { submitDecision, decisionInProgress, isRefused, errorMessage } = useDecision(approval);
   const state = getApprovalState(approval, nowMs);
 
   if (state !== 'pending' || isRefused) {
@@ -46,29 +45,22 @@ export function DecisionBar({ approval, nowMs, onDone }: DecisionBarProps) {
           You'll confirm with your face, fingerprint or passcode.
         </AppText>
       )}
-      <View style={styles.buttons}>
+      <ButtonRow hasEqualWidths>
         <Button
           label="Deny"
           variant="dangerOutline"
           isLoading={decisionInProgress === 'denied'}
           isDisabled={decisionInProgress === 'approved'}
-          onPress={() => decide('denied')}
-          style={styles.button}
+          onPress={() => submitDecision('denied')}
         />
         <Button
           label="Approve"
           icon={ScanFace}
           isLoading={decisionInProgress === 'approved'}
           isDisabled={decisionInProgress === 'denied'}
-          onPress={() => decide('approved')}
-          style={styles.button}
+          onPress={() => submitDecision('approved')}
         />
-      </View>
+      </ButtonRow>
     </BottomBar>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: 136 },
-});

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '../../../../../contracts/durations';
 import type { TillApproval } from '../../../../../contracts/shop/approvals';
-import { DetailRow, ListGroup, spacing } from '../../../../design-system';
+import { DetailRow, ListGroup, spacing, type EmptyStateProps } from '../../../../design-system';
+import { useListedDocument } from '../../../../hooks/data/useListedDocument';
 import { PAGE_SIZE } from '../../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useMembers } from '../../../../hooks/useMembers';
@@ -12,10 +13,16 @@ import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
 import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { DetailHeader } from '../DetailHeader';
-import { useListedDocument } from '../useListedDocument';
+import { DetailSkeleton } from '../DetailSkeleton';
 import { ApprovalBadges } from './ApprovalBadges';
 import { DecisionBar } from './DecisionBar';
 import { TYPE_APPEARANCES } from './typeAppearances';
+
+const NOT_FOUND: EmptyStateProps = {
+  illustration: 'search',
+  title: 'Request not found',
+  text: 'It may have been removed.',
+};
 
 function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone(): void }) {
   const { formatDateTime, formatMoney } = useFormatter();
@@ -47,11 +54,11 @@ function ApprovalDetail({ approval, onDone }: { approval: TillApproval; onDone()
 export function TillApprovalScreen({ navigation, route }: ScreenProps<'TillApproval'>) {
   const { business } = useSession();
   const firstPage = { ...getTillApprovalsSource(business.id), limit: PAGE_SIZE };
-  const approval = useListedDocument(firstPage, route.params.approvalId);
+  const loadable = useListedDocument(firstPage, route.params.approvalId);
   return (
     <StackScreen title="Till request">
-      <LoadableView loadable={approval}>
-        {data => <ApprovalDetail approval={data} onDone={navigation.goBack} />}
+      <LoadableView loadable={loadable} empty={NOT_FOUND} skeleton={<DetailSkeleton />}>
+        {approval => <ApprovalDetail approval={approval} onDone={navigation.goBack} />}
       </LoadableView>
     </StackScreen>
   );

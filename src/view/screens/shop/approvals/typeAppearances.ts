@@ -1,7 +1,7 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import Vault from 'lucide-react-native/icons/vault';
 
 export const TYPE_APPEARANCES = {
   refund: { label: 'Refund', icon: Undo2, tone: 'error' },
-  drawer_open: { label: 'Cash drawer', icon: Vault, tone: 'info' },
+  drawer_open: { label: 'Cash drawer', icon: Archive, tone: 'info' },
 } as const;

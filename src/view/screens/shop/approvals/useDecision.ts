@@ -13,8 +13,7 @@ import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
 const PROMPT_MESSAGES = { approved: 'Approve this till request', denied: 'Deny this till request' };
 
 const BIOMETRIC_MESSAGES: Partial<Record<BiometricResult, string>> = {
-  failed:
-    "Your phone couldn't confirm it's you, so nothing was sent. Try again. After too many tries, lock and unlock the phone first.",
+  failed: "Your phone couldn't confirm it's you. Try again, or lock and unlock it first.",
   unavailable:
     "Set up a fingerprint or face unlock, with a screen lock, in your phone's Settings. Then try again.",
 };
@@ -43,7 +42,7 @@ export function useDecision(approval: TillApproval) {
   );
 
   return {
-    decide: submit,
+    submitDecision: submit,
     decisionInProgress: isSubmitting ? attemptedDecision : undefined,
     isRefused: error?.code === 'approval_not_pending',
     errorMessage: error

@@ -6,7 +6,7 @@ import {
   MIN_DURATION_MIN,
   type Booking,
 } from '../../../../../contracts/shop/bookings';
-import { Button, FormScrollView, spacing } from '../../../../design-system';
+import { Button, FormScrollView, spacing, useIsLargeText } from '../../../../design-system';
 import { DateTimeField } from '../../../elements/DateTimeField';
 import { FormField } from '../../../elements/FormField';
 import { ConflictSheet } from './ConflictSheet';
@@ -18,6 +18,7 @@ const START_LABELS = { date: 'Date', time: 'Start time' };
 export function BookingForm({ date, booking }: { date: string; booking?: Booking }) {
   const editor = useBookingForm(date, booking);
   const { control, trigger } = editor.form;
+  const isLargeText = useIsLargeText();
 
   return (
     <>
@@ -47,7 +48,7 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
             )}
           />
         ))}
-        <View style={styles.row}>
+        <View style={isLargeText ? styles.stack : styles.row}>
           <FormField
             control={control}
             name="durationMin"
@@ -55,7 +56,7 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
             hint={`${MIN_DURATION_MIN} to ${MAX_DURATION_MIN} minutes`}
             inputMode="numeric"
             selectTextOnFocus
-            containerStyle={styles.column}
+            containerStyle={!isLargeText && styles.column}
           />
           <FormField
             control={control}
@@ -64,7 +65,7 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
             hint={`1 to ${MAX_PARTY_SIZE} people`}
             inputMode="numeric"
             selectTextOnFocus
-            containerStyle={styles.column}
+            containerStyle={!isLargeText && styles.column}
           />
         </View>
         <FormField
@@ -96,5 +97,6 @@ export function BookingForm({ date, booking }: { date: string; booking?: Booking
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.lg },
   column: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 import type { Booking } from '../../../../../contracts/shop/bookings';
-import { AppText, Badge, Card, spacing } from '../../../../design-system';
+import { AppText, Badge, Card, spacing, useIsLargeText } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { formatPartySize } from './bookingText';
 
@@ -10,26 +10,27 @@ export function BookingRow({ booking }: { booking: Booking }) {
   const navigation = useNavigation();
   const { id, date, customerName, durationMin, partySize, notes } = booking;
   const time = useFormatter().formatClockTime(booking.time);
+  const isLargeText = useIsLargeText();
   const isCancelled = booking.state === 'cancelled';
   const details = [`${durationMin} min`, notes].filter(Boolean).join(' · ');
   const status = isCancelled ? 'Cancelled' : formatPartySize(partySize);
 
   return (
-    <View style={styles.row}>
-      <AppText aria-hidden variant="label" color="secondary" style={styles.time}>
+    <View style={[styles.item, !isLargeText && styles.row]}>
+      <AppText aria-hidden variant="label" color="secondary" style={!isLargeText && styles.time}>
         {time}
       </AppText>
       <Card
         aria-label={`${time}, ${customerName}, ${status}, ${details}`}
         onPress={() => navigation.navigate('Booking', { bookingId: id, date })}
-        style={styles.card}
+        style={[styles.card, !isLargeText && styles.wide]}
       >
         <View style={styles.titleRow}>
           <AppText
             variant="rowTitle"
             color={isCancelled ? 'tertiary' : 'primary'}
             numberOfLines={2}
-            style={[styles.name, isCancelled && styles.cancelled]}
+            style={[styles.wide, isCancelled && styles.cancelled]}
           >
             {customerName}
           </AppText>
@@ -48,10 +49,11 @@ export function BookingRow({ booking }: { booking: Booking }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingBottom: spacing.md },
+  item: { gap: spacing.sm, paddingBottom: spacing.md },
+  row: { flexDirection: 'row' },
   time: { minWidth: 48, paddingTop: 14 },
-  card: { flex: 1, paddingHorizontal: 14, paddingVertical: spacing.md },
+  card: { paddingHorizontal: 14, paddingVertical: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  wide: { flex: 1 },
   cancelled: { textDecorationLine: 'line-through' },
 });

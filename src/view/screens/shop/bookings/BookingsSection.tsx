@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { IconButton, spacing, type EmptyStateProps } from '../../../../design-system';
 import { useLiveQuery } from '../../../../hooks/data/useLiveQuery';
+import { useContentBottomInset } from '../../../../hooks/useContentBottomInset';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { getBookingsSource } from '../../../../services/backend/shop';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { LoadableView } from '../../../elements/LoadableView';
-import { useContentBottomInset } from '../../../../hooks/useContentBottomInset';
+import { VirtualList } from '../../../elements/VirtualList';
 import { LONG_DATE } from '../dateOptions';
 import { DayHeader } from '../DayHeader';
 import { BookingRow } from './BookingRow';
@@ -14,7 +15,6 @@ import { BookingsSkeleton } from './BookingsSkeleton';
 import { summarizeBookings } from './bookingText';
 import { useBookingDate } from './useBookingDate';
 import { WeekStrip } from './WeekStrip';
-import { VirtualList } from '../../../elements/VirtualList';
 
 export function BookingsSection() {
   const navigation = useNavigation();
@@ -29,6 +29,7 @@ export function BookingsSection() {
   const empty: EmptyStateProps = {
     illustration: 'bookings',
     title: 'No bookings on this day',
+    text: isPast ? undefined : 'Add one here, or take it through your booking system.',
     action: isPast
       ? { label: 'Go to today', onPress: () => selectDate(today) }
       : { label: 'Add a booking', onPress: openNewBooking },

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, Skeleton, SkeletonGroup, spacing } from '../../../../design-system';
+import { Card, Skeleton, SkeletonGroup, spacing } from '../../../../design-system';
 
-const ROW_COUNT = 4;
+const NAME_WIDTHS = ['45%', '60%', '38%', '52%'] as const;
 
 export function BookingsSkeleton() {
   return (
     <SkeletonGroup>
-      {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <View key={index} style={styles.row}>
+      {NAME_WIDTHS.map(width => (
+        <View key={width} style={styles.row}>
           <Skeleton width={40} style={styles.time} />
-          <Skeleton width="auto" height={68} borderRadius={radius.card} style={styles.card} />
+          <Card style={styles.card}>
+            <Skeleton width={width} />
+            <Skeleton width="25%" height={12} />
+          </Card>
         </View>
       ))}
     </SkeletonGroup>
@@ -19,5 +22,5 @@ export function BookingsSkeleton() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg, paddingBottom: spacing.md },
   time: { marginTop: spacing.lg },
-  card: { flex: 1 },
+  card: { flex: 1, gap: spacing.sm },
 });

@@ -33,7 +33,7 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps) {
   const scrollRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const monday = getMonday(date);
-  // On a narrow phone the margin gives way, so that each day stays a full touch target.
+  // On a narrow phone the margin shrinks, so that each day stays a full touch target.
   const spareWidth = Math.max(0, width - DAY_OFFSETS.length * sizes.touchTarget);
   const paddingHorizontal = Math.min(spacing.screen - DAY_MARGIN, spareWidth / 2);
 

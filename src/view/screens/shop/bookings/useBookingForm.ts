@@ -85,11 +85,11 @@ export function useBookingForm(date: string, booking?: Booking) {
     leaveScreen();
   }
 
-  const saving = useSubmit((fields: BookingFields) => {
+  const save = useSubmit((fields: BookingFields) => {
     const request = backend.callAction('saveBooking', { ...reference, ...fields });
     return finishRequest(request, fields.date, 'Booking saved');
   });
-  const cancelling = useSubmit(() =>
+  const cancel = useSubmit(() =>
     finishRequest(backend.callAction('cancelBooking', reference), date, 'Booking cancelled'),
   );
 
@@ -102,16 +102,16 @@ export function useBookingForm(date: string, booking?: Booking) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await cancelling.submit();
+      await cancel.submit();
     }
   }
 
   return {
     form,
-    saveBooking: form.handleSubmit(fields => saving.submit(fields)),
-    isSaving: saving.isSubmitting,
+    saveBooking: form.handleSubmit(fields => save.submit(fields)),
+    isSaving: save.isSubmitting,
     cancelBooking,
-    isCancelling: cancelling.isSubmitting,
+    isCancelling: cancel.isSubmitting,
     conflict,
     dismissConflict: () => setConflict(undefined),
     discardChanges() {

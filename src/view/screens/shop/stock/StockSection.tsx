@@ -7,6 +7,7 @@ import { GroupedList } from '../../../elements/GroupedList';
 import { LoadableView } from '../../../elements/LoadableView';
 import { OfflineBanner } from '../../../elements/OfflineBanner';
 import { StockRow } from './StockRow';
+import { StockSkeleton } from './StockSkeleton';
 import { useStockItems } from './useStockItems';
 
 const NO_ITEMS: EmptyStateProps = {
@@ -18,7 +19,7 @@ const NO_ITEMS: EmptyStateProps = {
 const NO_MATCHES: EmptyStateProps = {
   illustration: 'search',
   title: 'No item found',
-  text: 'Try the start of any word in its name, or its SKU.',
+  text: 'Try its SKU, or the start of any word in its name.',
 };
 
 const INCOMPLETE_TEXTS = {
@@ -47,7 +48,12 @@ export function StockSection() {
           </AppText>
         )}
       </View>
-      <LoadableView loadable={stock} hasBanner={false} empty={activeSearch ? NO_MATCHES : NO_ITEMS}>
+      <LoadableView
+        loadable={stock}
+        hasBanner={false}
+        skeleton={<StockSkeleton />}
+        empty={activeSearch ? NO_MATCHES : NO_ITEMS}
+      >
         {items => (
           <GroupedList
             key={activeSearch}

@@ -1,41 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  EmptyState,
-  ListSkeleton,
-  radius,
-  SectionHeader,
-  Skeleton,
-  SkeletonGroup,
-  spacing,
-} from '../../../../design-system';
+import { EmptyState, ListSkeleton, SectionHeader, spacing } from '../../../../design-system';
 import { GroupedList } from '../../../elements/GroupedList';
 import { LoadableView } from '../../../elements/LoadableView';
 import { PaymentSplit } from './PaymentSplit';
 import { ReceiptRow } from './ReceiptRow';
 import { TakingsHero } from './TakingsHero';
+import { TakingsSkeleton } from './TakingsSkeleton';
 import { useDayTakings } from './useDayTakings';
-
-function TakingsSkeleton() {
-  return (
-    <SkeletonGroup style={styles.summary}>
-      <Skeleton height={236} borderRadius={radius.hero} />
-      <Skeleton height={98} borderRadius={radius.card} />
-      <Skeleton height={210} borderRadius={radius.card} style={styles.listSkeleton} />
-    </SkeletonGroup>
-  );
-}
 
 export function DayTakings({ date, isToday }: { date: string; isToday: boolean }) {
   const { takings, receipts } = useDayTakings(date);
-  const [isPulled, setIsPulled] = useState(false);
-  if (isPulled && !takings.isFetching) {
-    setIsPulled(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (isRefreshing && !takings.isFetching) {
+    setIsRefreshing(false);
   }
 
   function refreshTakings() {
     takings.retry();
-    setIsPulled(true);
+    setIsRefreshing(true);
   }
 
   const placeholder =
@@ -59,7 +42,7 @@ export function DayTakings({ date, isToday }: { date: string; isToday: boolean }
           renderRow={receipt => <ReceiptRow receipt={receipt} />}
           hasMore={receipts.hasMore}
           onLoadMore={receipts.loadMore}
-          refreshing={isPulled}
+          refreshing={isRefreshing}
           onRefresh={refreshTakings}
           ListEmptyComponent={placeholder}
           ListHeaderComponent={
@@ -77,7 +60,4 @@ export function DayTakings({ date, isToday }: { date: string; isToday: boolean }
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: spacing.md },
-  listSkeleton: { marginTop: 36 },
-});
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });

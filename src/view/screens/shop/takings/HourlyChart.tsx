@@ -23,7 +23,7 @@ export function HourlyChart({ takings: { totalsByHour, currency } }: { takings: 
   const describeHour = (hour: number) =>
     `${formatHour(hour)}–${formatHour((hour + 1) % 24)} · ${formatMoney(getTotal(hour), currency)}`;
 
-  // The whole chart is one target, because a bar is narrower than a thumb.
+  // The whole chart is one target, because a bar is narrower than the minimum touch target.
   function handlePressIn({ nativeEvent }: GestureResponderEvent) {
     setPressedHour(hours[Math.floor((nativeEvent.locationX / width) * hours.length)]);
   }

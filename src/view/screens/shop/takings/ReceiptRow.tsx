@@ -5,6 +5,7 @@ import { useFormatter } from '../../../../hooks/useFormatter';
 import { formatCount } from '../../../../shared/utils/formatText';
 import { memoizeRow } from '../../../elements/memoizeRow';
 import { getReceiptAppearance } from './paymentTypes';
+import { countItems } from './takingsFigures';
 
 export const ReceiptRow = memoizeRow(function ReceiptRowContent({ receipt }: { receipt: Receipt }) {
   const navigation = useNavigation();
@@ -15,7 +16,7 @@ export const ReceiptRow = memoizeRow(function ReceiptRowContent({ receipt }: { r
   return (
     <ListRow
       title={`#${number}`}
-      subtitle={`${formatTime(createdAt)} · ${label} · ${formatCount(lines.length, 'item')}`}
+      subtitle={`${formatTime(createdAt)} · ${label} · ${formatCount(countItems(lines), 'item')}`}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={
         <AppText variant="bodyStrong" color={totalMinor < 0 ? 'error' : 'primary'}>

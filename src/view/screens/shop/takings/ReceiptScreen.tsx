@@ -1,5 +1,6 @@
 import type { Receipt } from '../../../../../contracts/shop/takings';
 import { AppText, DetailRow, ListGroup, ListRow, spacing } from '../../../../design-system';
+import { useListedDocument } from '../../../../hooks/data/useListedDocument';
 import { PAGE_SIZE } from '../../../../hooks/data/useLiveQuery';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -10,7 +11,7 @@ import { StackScreen } from '../../../elements/StackScreen';
 import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { LONG_DATE } from '../dateOptions';
 import { DetailHeader } from '../DetailHeader';
-import { useListedDocument } from '../useListedDocument';
+import { DetailSkeleton } from '../DetailSkeleton';
 import { getReceiptAppearance, PAYMENT_APPEARANCES } from './paymentTypes';
 
 function ReceiptDetail({ receipt }: { receipt: Receipt }) {
@@ -47,10 +48,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
   const { business } = useSession();
   const { receiptId, date } = route.params;
   const firstPage = { ...getReceiptsSource(business.id, date), limit: PAGE_SIZE };
-  const receipt = useListedDocument(firstPage, receiptId);
+  const loadable = useListedDocument(firstPage, receiptId);
   return (
     <StackScreen title="Receipt">
-      <LoadableView loadable={receipt}>{data => <ReceiptDetail receipt={data} />}</LoadableView>
+      <LoadableView loadable={loadable} skeleton={<DetailSkeleton />}>
+        {receipt => <ReceiptDetail receipt={receipt} />}
+      </LoadableView>
     </StackScreen>
   );
 }

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { addDays } from '../../../../../contracts/wallClock';
 import { IconButton } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
+import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
+import { selectTakingsDate, takingsDateSelected } from '../../../../shared/redux/shopSlice';
 import { DATE_WITH_YEAR } from '../dateOptions';
 import { DayHeader } from '../DayHeader';
 import { useToday } from '../useToday';
@@ -12,10 +13,10 @@ import { DayTakings } from './DayTakings';
 export function TodaySection() {
   const today = useToday();
   const { formatCalendarDate } = useFormatter();
-  // Null follows today past midnight.
-  const [earlierDate, setEarlierDate] = useState<string | null>(null);
-  const date = earlierDate ?? today;
-  const selectDate = (nextDate: string) => setEarlierDate(nextDate < today ? nextDate : null);
+  const dispatch = useAppDispatch();
+  const date = useAppSelector(selectTakingsDate) ?? today;
+  const selectDate = (nextDate: string) =>
+    dispatch(takingsDateSelected(nextDate < today ? nextDate : null));
 
   return (
     <>

@@ -1,3 +1,6 @@
+import { fromQuantityMilli } from '../../../../../contracts/quantity';
+import type { Receipt } from '../../../../../contracts/shop/takings';
+
 const DEFAULT_FIRST_HOUR = 8;
 const DEFAULT_LAST_HOUR = 17;
 
@@ -29,4 +32,11 @@ export function listChartHours(totalsByHour: readonly number[]): number[] {
   const firstHour = Math.min(DEFAULT_FIRST_HOUR, ...activeHours);
   const lastHour = Math.max(DEFAULT_LAST_HOUR, ...activeHours);
   return Array.from({ length: lastHour - firstHour + 1 }, (_, index) => firstHour + index);
+}
+
+/** Sums the quantities of `lines`. A fractional quantity is a weight or a volume, and counts as 1. */
+export function countItems(lines: Receipt['lines']): number {
+  return lines
+    .map(({ quantityMilli }) => Math.abs(fromQuantityMilli(quantityMilli)))
+    .reduce((sum, quantity) => sum + (Number.isInteger(quantity) ? quantity : 1), 0);
 }

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.solidDanger,
   },
-  timer: { minWidth: 36 },
+  timer: { flexShrink: 0, minWidth: 36 },
   hintText: { flexShrink: 1 },
-  hint: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  hint: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 }));

@@ -1,6 +1,6 @@
-import type { Loadable } from '../../../hooks/data/loadable';
-import { useLiveDocument, useLiveQuery } from '../../../hooks/data/useLiveQuery';
-import type { QuerySource } from '../../../services/backend/backend';
+import type { QuerySource } from '../../services/backend/backend';
+import type { Loadable } from './loadable';
+import { useLiveDocument, useLiveQuery } from './useLiveQuery';
 
 /**
  * Streams one document of the collection of `listSource`. Until the server has answered, it uses
