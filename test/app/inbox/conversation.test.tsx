@@ -44,7 +44,7 @@ it("updates the open thread after a colleague's take-over", async () => {
   expect(await screen.findByText('With Priya Shah')).toBeOnTheScreen();
 });
 
-it('refuses a take-over offline and does not send it later', async () => {
+it('does not send an offline take-over after reconnecting', async () => {
   const app = await openConversation();
   await app.setOnline(false);
   await pressControl('Take over');
@@ -55,9 +55,44 @@ it('refuses a take-over offline and does not send it later', async () => {
 
 it('hands back to the AI', async () => {
   const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  await pressControl('Hand back to AI');
+  expect(backend.getActionInputs('handBackConversation')).toEqual([conversationInput]);
+});
+
+it.each([
+  ['the assignee', ASSIGNED_TO_STAFF, staff],
+  ['a manager who is not the assignee', assignedToColleague, manager],
+  ['staff while it is unassigned', { status: 'ai' }, staff],
+] as const)('closes with one tap by %s', async (_description, fields, user) => {
+  const { backend } = await openConversation(fields, user);
+  await pressControl('Close');
+  expect(backend.getActionInputs('closeConversation')).toEqual([conversationInput]);
+});
+
+it("lets a manager hand back a colleague's conversation", async () => {
+  const { backend } = await openConversation(assignedToColleague, manager);
   await pressControl('More actions');
   await pressControl('Hand back to AI');
   expect(backend.getActionInputs('handBackConversation')).toEqual([conversationInput]);
+});
+
+it("lets a manager transfer a colleague's conversation to themselves", async () => {
+  const { backend } = await openConversation(assignedToColleague, manager);
+  await pressControl('More actions');
+  await pressControl('Transfer to me');
+  expect(backend.getActionInputs('transferConversation')).toEqual([
+    { ...conversationInput, assigneeId: manager.id },
+  ]);
+});
+
+it('lists colleagues on duty first for a transfer', async () => {
+  const { backend } = await openConversation(ASSIGNED_TO_STAFF);
+  const onDutyColleague = { ...colleague, onDuty: true };
+  await applyChange(() => backend.putDocuments('users', onDutyColleague));
+  await pressControl('More actions');
+  await pressControl('Transfer to a colleague');
+  const names = screen.getAllByText(/^(Dan Cole|Priya Shah)$/).map(text => text.props.children);
+  expect(names).toEqual(['Priya Shah', 'Dan Cole']);
 });
 
 it("lets a manager transfer a colleague's conversation", async () => {
@@ -76,7 +111,7 @@ it("offers staff no Close on a colleague's conversation", async () => {
   expect(screen.queryByRole('button', { name: /Close|More actions/ })).toBeNull();
 });
 
-it('asks before it closes on a waiting customer', async () => {
+it('closes a needs_person conversation only after a confirmation', async () => {
   const { backend } = await openConversation();
   await pressControl('Close');
   expect(backend.getActionInputs('closeConversation')).toEqual([]);

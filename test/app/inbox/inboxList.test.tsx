@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { MAX_DISPLAYED_COUNT } from '../../../src/design-system';
 import { PAGE_SIZE } from '../../../src/hooks/data/useLiveQuery';
 import { ASSIGNED_TO_STAFF, CONVERSATIONS_PATH, createConversation } from '../../support/app/inbox';
 import { staff } from '../../support/app/members';
@@ -10,8 +11,8 @@ import {
   type TestApp,
 } from '../../support/app/testApp';
 
-const waiting = createConversation();
-const assigned = createConversation({
+const waitingConversation = createConversation();
+const assignedConversation = createConversation({
   id: 'zoe',
   customerName: 'Zoë Müller',
   customerHandle: 'zoe@example.com',
@@ -35,15 +36,30 @@ it('shows the empty state without conversations', async () => {
 });
 
 it('shows how long a customer has waited', async () => {
-  await launchWithConversations(waiting);
+  await launchWithConversations(waitingConversation);
   expect(await screen.findByText('Needs person · 4 min')).toBeOnTheScreen();
+});
+
+it.each([
+  [PAGE_SIZE + 1, '31'],
+  [MAX_DISPLAYED_COUNT + 2, '99+'],
+])('counts %d waiting customers as %s', async (count, expectedText) => {
+  await launchWithConversations(
+    ...Array.from({ length: count }, (_, index) => createConversation({ id: `waiting-${index}` })),
+  );
+  expect(await screen.findByText(`Needs person · ${expectedText}`)).toBeOnTheScreen();
+});
+
+it('does not shorten "Former colleague" to a first name', async () => {
+  await launchWithConversations(createConversation({ lastMessageStaffId: 'erased' }));
+  expect(await screen.findByText(/^Former colleague: /)).toBeOnTheScreen();
 });
 
 it.each([
   [/Needs person/, 'Hannah Webb'],
   [/Mine/, 'Zoë Müller'],
 ])('filters by %s', async (filter, expectedName) => {
-  await launchWithConversations(waiting, assigned);
+  await launchWithConversations(waitingConversation, assignedConversation);
   await pressControl(filter, 'radio');
   await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
 });
@@ -53,7 +69,7 @@ it.each([
   ['ZOE@example', 'Zoë Müller'],
   ['07700 900123', 'Hannah Webb'],
 ])('finds a customer by "%s"', async (searchText, expectedName) => {
-  await launchWithConversations(waiting, assigned);
+  await launchWithConversations(waitingConversation, assignedConversation);
   await enterText('Search customers', searchText);
   await waitFor(() => expect(getListedNames()).toEqual([expectedName]));
 });
@@ -61,18 +77,18 @@ it.each([
 it('finds a customer beyond the first page of matches for the longest word', async () => {
   const sameNameConversations = Array.from({ length: PAGE_SIZE + 1 }, (_, index) =>
     createConversation({
-      id: `namesake-${index}`,
+      id: `hannah-jones-${index}`,
       customerName: 'Hannah Jones',
       lastMessageAt: Date.now(),
     }),
   );
-  await launchWithConversations(waiting, ...sameNameConversations);
+  await launchWithConversations(waitingConversation, ...sameNameConversations);
   await enterText('Search customers', 'hannah w');
   expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
 });
 
 it('shows the mirrored list with a banner after an offline restart', async () => {
-  const app = await launchWithConversations(waiting);
+  const app = await launchWithConversations(waitingConversation);
   await screen.findByText('Hannah Webb');
   await app.setOnline(false);
   await app.launchApp();
@@ -85,7 +101,7 @@ it('resumes a failed listener when the app returns from the background', async (
   await applyChange(() => device.appState.setForeground(false));
   await applyChange(() => backend.setListenerError(CONVERSATIONS_PATH, { code: 'unavailable' }));
   backend.setListenerError(CONVERSATIONS_PATH, undefined);
-  backend.putDocuments(CONVERSATIONS_PATH, waiting);
+  backend.putDocuments(CONVERSATIONS_PATH, waitingConversation);
   await applyChange(() => device.appState.setForeground(true));
   expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
 });
@@ -101,7 +117,7 @@ it('loads the list on Retry after an error', async () => {
 });
 
 it('hides the list when the server denies access', async () => {
-  const { backend } = await launchWithConversations(waiting);
+  const { backend } = await launchWithConversations(waitingConversation);
   await applyChange(() => backend.setListenerError(CONVERSATIONS_PATH, { code: 'forbidden' }));
   await screen.findByText('No access');
   expect(getListedNames()).toEqual([]);

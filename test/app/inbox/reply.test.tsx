@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DAY_MS } from '../../../contracts/durations';
 import { getFaqsPath } from '../../../contracts/inbox/models';
 import { FileTransferError } from '../../../src/services/device/files';
+import { sampleImage } from '../../support/app/device/pickers';
 import { ASSIGNED_TO_STAFF, openConversation } from '../../support/app/inbox';
 import { business } from '../../support/app/members';
 import {
@@ -13,16 +14,8 @@ import {
 } from '../../support/app/testApp';
 
 const uploadTarget = { url: 'https://media.example/upload', headers: {} };
-const photo = {
-  uri: 'file:///cake.jpg',
-  name: 'cake.jpg',
-  contentType: 'image/jpeg',
-  byteCount: 900,
-  width: 2048,
-  height: 1536,
-};
 
-async function attachPhoto({ backend, device }: TestApp, image = photo) {
+async function attachPhoto({ backend, device }: TestApp, image = sampleImage) {
   backend.handleAction('createAttachmentUpload', () => uploadTarget);
   device.imagePicker.pickImage.mockResolvedValue(image);
   await pressControl('Attach');
@@ -47,7 +40,7 @@ it('keeps text that is typed while a reply is in flight', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Second');
 });
 
-it('keeps the draft of a reply that is typed inside the window and sent outside it', async () => {
+it('keeps the draft when the server rejects it with reply_window_closed', async () => {
   const { backend } = await openConversation(ASSIGNED_TO_STAFF);
   backend.rejectAction('sendReply', { code: 'reply_window_closed' });
   await sendText('Sorry for the wait');
@@ -88,11 +81,19 @@ it('disables Send offline', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-it('explains a closed reply window and disables Send', async () => {
-  await openConversation({ ...ASSIGNED_TO_STAFF, lastCustomerMessageAt: Date.now() - DAY_MS });
-  await enterText('Message', 'Hello');
-  expect(screen.getByText(/only allows replies within 24 hours/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+describe('after the reply window has closed', () => {
+  beforeEach(() =>
+    openConversation({ ...ASSIGNED_TO_STAFF, lastCustomerMessageAt: Date.now() - DAY_MS }),
+  );
+
+  it('explains the 24-hour limit', async () => {
+    expect(await screen.findByText(/only allows replies within 24 hours/)).toBeOnTheScreen();
+  });
+
+  it('disables Send', async () => {
+    await enterText('Message', 'Hello');
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
 });
 
 it('inserts the saved reply that matches a search', async () => {
@@ -108,7 +109,7 @@ it('inserts the saved reply that matches a search', async () => {
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Dogs are welcome.');
 });
 
-it('uploads a photo and sends it', async () => {
+it('sends a reply with its uploaded photo', async () => {
   const app = await openConversation(ASSIGNED_TO_STAFF);
   await attachPhoto(app);
   await pressControl('Send');
@@ -125,7 +126,10 @@ it('keeps the photo in the draft when its upload fails', async () => {
   expect(screen.getByText('Photo attached')).toBeOnTheScreen();
 });
 
-it('refuses an oversized photo and names the limit', async () => {
-  await attachPhoto(await openConversation(ASSIGNED_TO_STAFF), { ...photo, byteCount: 11_000_000 });
+it('names the limit for a photo over 10 MB', async () => {
+  await attachPhoto(await openConversation(ASSIGNED_TO_STAFF), {
+    ...sampleImage,
+    byteCount: 11_000_000,
+  });
   expect(await screen.findByText('A photo can be up to 10 MB.')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ async function openFilledForm() {
   return app;
 }
 
-it('shows how many recipients got it', async () => {
+it('shows the acknowledgement count', async () => {
   await openTeam(staff);
   expect(await screen.findByText('1/2 got it')).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ it('counts an unacknowledged notice on the Team tab', async () => {
   expect(await screen.findByRole('tab', { name: /^Team.*1/ })).toBeOnTheScreen();
 });
 
-it('acknowledges the notice that awaits the user before showing a newer one', async () => {
+it('prefers a notice that awaits the user to a newer one', async () => {
   const newer = { ...NOTICE, id: 'newer', ackUserIds: [staff.id], createdAt: Date.now() + 1 };
   const app = await openTeam(staff, [NOTICE, newer]);
   await pressControl('Got it');
@@ -89,7 +89,7 @@ it('names the limit as soon as a title exceeds it', async () => {
   expect(await screen.findByText('A title can have up to 80 characters.')).toBeOnTheScreen();
 });
 
-it('retries a failed post with the same id and text', async () => {
+it('repeats the same request when a failed post is retried', async () => {
   const app = await openFilledForm();
   app.backend.rejectAction('createNotice', { code: 'unavailable' });
   await pressControl('Post notice');

@@ -9,6 +9,7 @@ import { createShopApp, openShopSection } from '../../support/app/shop';
 import { applyChange, pressControl } from '../../support/app/testApp';
 
 const APPROVALS_PATH = getTillApprovalsPath(business.id);
+const demotedManager = { ...manager, role: 'staff' };
 
 function createApproval(fields: Partial<TillApproval> = {}): TillApproval {
   return {
@@ -47,6 +48,11 @@ afterEach(() => jest.restoreAllMocks());
 it('counts a pending request on the tab', async () => {
   await openList();
   expect(screen.getByRole('tab', { name: /Shop.*1/ })).toBeOnTheScreen();
+});
+
+it('names who decided a request', async () => {
+  await openList(createApproval({ state: 'denied', decidedBy: owner.id, decidedAt: Date.now() }));
+  expect(await screen.findByText('Denied by Maya')).toBeOnTheScreen();
 });
 
 it('marks a request that its requester decided', async () => {
@@ -107,7 +113,7 @@ it("replaces the buttons when a colleague's decision arrives", async () => {
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
-it('opens offline from the list and refuses a decision without a prompt', async () => {
+it('refuses an offline decision without a biometric prompt', async () => {
   const app = await openList();
   await app.setOnline(false);
   await pressControl(/Refund · £12.00/);
@@ -116,10 +122,14 @@ it('opens offline from the list and refuses a decision without a prompt', async 
   expect(app.device.biometrics.verifyUser).not.toHaveBeenCalled();
 });
 
-it('closes the request and removes the tab when the user is demoted', async () => {
+it('removes the Shop tab when the user is demoted', async () => {
+  const { backend } = await openList();
+  await applyChange(() => backend.putDocuments('users', demotedManager));
+  await waitFor(() => expect(screen.queryByRole('tab', { name: /Shop/ })).toBeNull());
+});
+
+it('closes the request when the user is demoted', async () => {
   const { backend } = await openRequest();
-  const demoted = { ...manager, role: 'staff' };
-  await applyChange(() => backend.putDocuments('users', demoted));
+  await applyChange(() => backend.putDocuments('users', demotedManager));
   await waitFor(() => expect(screen.queryByText('Till request')).toBeNull());
-  expect(screen.queryByRole('tab', { name: /Shop/ })).toBeNull();
 });

@@ -39,7 +39,7 @@ async function saveOverNewerEdit() {
   return app;
 }
 
-it('blocks a start of yesterday', async () => {
+it('rejects a start date of yesterday', async () => {
   const { backend } = await openBooking();
   await pressControl(/^Date/);
   await enterText('Date picker', addDays(today, -1));
@@ -81,13 +81,13 @@ it('shows only the newer edit after a discard', async () => {
   expect(screen.getByLabelText('Party size')).toHaveDisplayValue('6');
 });
 
-it("follows a colleague's edit while the form is unchanged", async () => {
+it("shows a colleague's edit while the form is unchanged", async () => {
   const { backend } = await openBooking();
   await applyChange(() => backend.putDocuments(BOOKINGS_PATH, newerBooking));
   expect(screen.getByLabelText('Party size')).toHaveDisplayValue('6');
 });
 
-it("keeps the version that the user saw when a colleague's edit arrives during theirs", async () => {
+it("keeps the version that the user saw when a colleague's edit arrives while the form has changes", async () => {
   const { backend } = await openBooking();
   await enterText('Notes', 'High chair');
   await applyChange(() => backend.putDocuments(BOOKINGS_PATH, newerBooking));

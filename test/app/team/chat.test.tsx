@@ -164,6 +164,13 @@ describe('attachments', () => {
     return app;
   }
 
+  async function deleteRefusedFile(): Promise<TestApp> {
+    const app = await sendRefusedFile();
+    await pressControl('Delete');
+    await pressControl('Delete message');
+    return app;
+  }
+
   it('sends a photo with its caption', async () => {
     const app = await launchInShopChat();
     await pressControl('Attach');
@@ -173,7 +180,7 @@ describe('attachments', () => {
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'photo', text: 'New display' }]);
   });
 
-  it('lands a slow upload in the chat where it was attached', async () => {
+  it('sends a slow upload to the chat where it was attached', async () => {
     const app = await launchInShopChat();
     let finishUpload = () => {};
     app.device.files.uploadFile.mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
@@ -199,15 +206,17 @@ describe('attachments', () => {
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'file' }]);
   });
 
-  it('deletes a failed message and its copy of the file', async () => {
-    const { device } = await sendRefusedFile();
-    await pressControl('Delete');
-    await pressControl('Delete message');
+  it('removes a deleted message from the thread', async () => {
+    await deleteRefusedFile();
     expect(screen.queryByText(sampleDocument.name)).not.toBeOnTheScreen();
+  });
+
+  it("removes a deleted message's copy of its file", async () => {
+    const { device } = await deleteRefusedFile();
     expect(device.files.sourcesByPath.size).toBe(0);
   });
 
-  it("downloads a colleague's file and opens it under its name", async () => {
+  it('opens a downloaded file under its original name', async () => {
     const { device } = await launchInShopChat({
       ...createTextMessage('', nowMs, { id: 'rota' }),
       kind: 'file',

@@ -31,16 +31,16 @@ const fileMessage = {
 } as const;
 
 let app: TestApp;
-let running: ReturnType<typeof startApp>;
+let runningApp: ReturnType<typeof startApp>;
 
 /** Starts the store and the session tasks without rendering a screen. */
 async function launchApp() {
-  running = startApp(app);
-  await waitFor(() => expect(selectUserId(running.store.getState())).toBe(staff.id));
+  runningApp = startApp(app);
+  await waitFor(() => expect(selectUserId(runningApp.store.getState())).toBe(staff.id));
 }
 
 async function restartApp() {
-  running.stop();
+  runningApp.stop();
   await launchApp();
 }
 
@@ -51,13 +51,13 @@ function setOnline(isOnline: boolean) {
 
 function queueText(id: string, channelId = 'shop') {
   const message: NewTeamMessage = { id, channelId, authorId: staff.id, kind: 'text', text: id };
-  return running.store.dispatch(queueMessage(message));
+  return runningApp.store.dispatch(queueMessage(message));
 }
 
 async function queueFile() {
   const relativePath = getMediaPath(staff.id, getTeamMedia(fileMessage));
   await app.device.files.keepFile('file:///cache/rota.pdf', relativePath);
-  await running.store.dispatch(queueMessage(fileMessage));
+  await runningApp.store.dispatch(queueMessage(fileMessage));
 }
 
 function waitForStoredIds(expectedIds: string[], channelId?: string) {
@@ -67,7 +67,7 @@ function waitForStoredIds(expectedIds: string[], channelId?: string) {
   );
 }
 
-const listEntries = () => selectOutboxEntries(running.store.getState());
+const listEntries = () => selectOutboxEntries(runningApp.store.getState());
 
 beforeEach(async () => {
   app = createTeamApp();
@@ -76,7 +76,7 @@ beforeEach(async () => {
   await launchApp();
 });
 
-afterEach(() => running.stop());
+afterEach(() => runningApp.stop());
 
 it('delivers 200 offline messages once each and in order, across a restart and a dropped connection', async () => {
   const ids = Array.from({ length: 200 }, (_, index) => `message-${index}`);
@@ -100,10 +100,10 @@ it('delivers 200 offline messages once each and in order, across a restart and a
   setOnline(true);
 
   await waitForStoredIds(ids);
-  expect(listUnsentWork(running.store.getState())).toEqual([]);
+  expect(listUnsentWork(runningApp.store.getState())).toEqual([]);
 });
 
-it('retries by itself when the server is unreachable but the phone is online', async () => {
+it('retries automatically when the server is unreachable but the phone is online', async () => {
   jest
     .spyOn(app.backend, 'createDocument')
     .mockRejectedValueOnce(new AppError({ code: 'unavailable' }));
@@ -144,7 +144,7 @@ it('sends the messages that follow a refused upload', async () => {
   await waitForStoredIds(['after']);
 });
 
-it('keeps a message that the rules refuse as failed, also after a restart', async () => {
+it('restores the failed state of a refused message after a restart', async () => {
   jest
     .spyOn(app.backend, 'createDocument')
     .mockRejectedValueOnce(new AppError({ code: 'forbidden' }));
@@ -170,7 +170,7 @@ it('names unsent messages for the sign-out warning', async () => {
   setOnline(false);
   await queueText('first');
   await queueText('second');
-  expect(listUnsentWork(running.store.getState())).toEqual(['2 team messages']);
+  expect(listUnsentWork(runningApp.store.getState())).toEqual(['2 team messages']);
 });
 
 it('creates no message for an upload that finishes after sign-out', async () => {
@@ -179,7 +179,7 @@ it('creates no message for an upload that finishes after sign-out', async () => 
   app.device.files.uploadFile.mockReturnValue(upload);
   await queueFile();
   await waitFor(() => expect(app.device.files.uploadFile).toHaveBeenCalled());
-  const signOut = running.store.dispatch(closeSession());
+  const signOut = runningApp.store.dispatch(closeSession());
   finishUpload();
   await signOut;
   expect(listStoredMessages(app)).toEqual([]);
@@ -190,26 +190,27 @@ describe('the media cache', () => {
     ...getTeamMedia({ ...fileMessage, mediaKey: key }),
     byteCount: MAX_CACHE_BYTES,
   });
-  const load = (key: string) => running.store.dispatch(loadMedia(staff.id, createMedia(key)));
+  const loadFile = (key: string) =>
+    runningApp.store.dispatch(loadMedia(staff.id, createMedia(key)));
   const hasFile = (key: string) =>
     app.device.files.sourcesByPath.has(getMediaPath(staff.id, createMedia(key)));
 
   it('serves a downloaded file offline', async () => {
-    const uri = await load('photo');
+    const uri = await loadFile('photo');
     setOnline(false);
-    expect(await load('photo')).toBe(uri);
+    expect(await loadFile('photo')).toBe(uri);
   });
 
   it('evicts the oldest file beyond MAX_CACHE_BYTES', async () => {
-    await load('older');
-    await load('newer');
+    await loadFile('older');
+    await loadFile('newer');
     expect([hasFile('older'), hasFile('newer')]).toEqual([false, true]);
   });
 
   it('never evicts the attachment of an unsent message', async () => {
     app.device.files.uploadFile.mockReturnValue(new Promise(() => {}));
     await queueFile();
-    await load('large');
+    await loadFile('large');
     expect(hasFile(fileMessage.mediaKey)).toBe(true);
   });
 });

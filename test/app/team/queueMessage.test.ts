@@ -10,7 +10,7 @@ function createText(id: string) {
   return { id, channelId: 'shop', authorId: staff.id, kind: 'text', text: id } as const;
 }
 
-it('queues behind a stored entry that is not restored yet and is ahead of the clock', async () => {
+it('queues after an unrestored entry whose queuedAtMs is in the future', async () => {
   const device = createFakeDevice();
   const queuedAtMs = Date.now() + HOUR_MS;
   await writeOutboxEntry(device.storage, {

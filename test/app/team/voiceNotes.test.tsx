@@ -21,9 +21,12 @@ function fireRecordEvent(eventName: string, nativeEvent: object) {
   return applyChange(() => fireEvent(button, eventName, { nativeEvent }));
 }
 
-const touchDown = () => fireRecordEvent('responderGrant', { pageX: BUTTON_X, timestamp: 0 });
-const release = (timestamp: number) => fireRecordEvent('responderRelease', { timestamp });
-const activate = () => fireRecordEvent('accessibilityAction', { actionName: 'activate' });
+const pressRecordButton = () =>
+  fireRecordEvent('responderGrant', { pageX: BUTTON_X, timestamp: 0 });
+const releaseRecordButton = (timestamp: number) =>
+  fireRecordEvent('responderRelease', { timestamp });
+const activateRecordButton = () =>
+  fireRecordEvent('accessibilityAction', { actionName: 'activate' });
 
 async function launchWithMicrophone(...messages: TeamMessage[]): Promise<TestApp> {
   const app = await launchInShopChat(...messages);
@@ -33,7 +36,7 @@ async function launchWithMicrophone(...messages: TeamMessage[]): Promise<TestApp
 
 async function holdRecordButton(durationMs: number): Promise<TestApp> {
   const app = await launchWithMicrophone();
-  await touchDown();
+  await pressRecordButton();
   await applyChange(() => app.device.audioRecorder.emitProgress(durationMs));
   return app;
 }
@@ -45,40 +48,44 @@ function startMeetingRecording({ device }: TestApp) {
 describe('recording', () => {
   it('sends a note on release', async () => {
     const app = await holdRecordButton(3200);
-    await release(3200);
+    await releaseRecordButton(3200);
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 3 }]);
   });
 
   it('cancels a note on a slide to the left', async () => {
     const app = await holdRecordButton(3200);
     await fireRecordEvent('responderMove', { pageX: BUTTON_X - 120 });
-    await release(3200);
+    await releaseRecordButton(3200);
     expect(app.device.audioRecorder.isBusy()).toBe(false);
     expect(listStoredMessages(app)).toEqual([]);
   });
 
   it('continues after a tap', async () => {
     await holdRecordButton(100);
-    await release(100);
+    await releaseRecordButton(100);
     expect(screen.getByRole('button', { name: 'Cancel recording' })).toBeOnTheScreen();
   });
 
-  it("starts and stops on a screen reader's activation", async () => {
+  it('sends a note after two screen reader activations', async () => {
     const app = await launchWithMicrophone();
-    await activate();
+    await activateRecordButton();
     await applyChange(() => app.device.audioRecorder.emitProgress(2000));
-    await activate();
+    await activateRecordButton();
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 2 }]);
   });
 
-  it('stops at 5 minutes and keeps the note for Send', async () => {
+  it('stops at 5 minutes', async () => {
     const app = await holdRecordButton(5 * MINUTE_MS + 80);
     expect(app.device.audioRecorder.isBusy()).toBe(false);
+  });
+
+  it('keeps a note that reached 5 minutes for Send', async () => {
+    const app = await holdRecordButton(5 * MINUTE_MS + 80);
     await pressControl('Send');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 300 }]);
   });
 
-  it('keeps a note that the background interrupts, also after a restart', async () => {
+  it('restores an interrupted note after a restart', async () => {
     const app = await holdRecordButton(12_000);
     await applyChange(() => app.device.appState.setForeground(false));
     await app.launchApp();
@@ -95,22 +102,22 @@ describe('recording', () => {
   it('keeps a note whose copy fails for a second attempt', async () => {
     const app = await holdRecordButton(3000);
     app.device.files.keepFile.mockRejectedValueOnce(new Error('Disk is full'));
-    await release(3000);
+    await releaseRecordButton(3000);
     await pressControl('Send');
     expect(listStoredMessages(app)).toMatchObject([{ kind: 'voice', durationSec: 3 }]);
   });
 
   it('explains the microphone permission first', async () => {
     await launchInShopChat();
-    await touchDown();
+    await pressRecordButton();
     expect(await screen.findByRole('heading', { name: /your microphone/ })).toBeOnTheScreen();
   });
 
   it("leaves a meeting's recording running", async () => {
     const app = await launchWithMicrophone();
     await startMeetingRecording(app);
-    await touchDown();
-    await release(3000);
+    await pressRecordButton();
+    await releaseRecordButton(3000);
     expect(await screen.findByText(/while a meeting is recorded/)).toBeOnTheScreen();
     expect(app.device.audioRecorder.isBusy()).toBe(true);
   });

@@ -1,5 +1,5 @@
 import type { Takings } from '../../../contracts/shop/takings';
-import { manager } from './members';
+import { business, manager } from './members';
 import { createTestApp, pressControl, type TestApp } from './testApp';
 
 export function createTakings(fields: Partial<Takings> = {}): Takings {
@@ -29,5 +29,5 @@ export async function openShopSection(app: TestApp, sectionName: RegExp): Promis
 }
 
 export function getBusinessToday(): string {
-  return new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
+  return new Date().toLocaleDateString('en-CA', { timeZone: business.timeZone });
 }

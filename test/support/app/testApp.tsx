@@ -8,18 +8,10 @@ import { startApp } from '../../../src/startApp';
 import { createFakeBackend } from './backend';
 import { createFakeDevice } from './device';
 import { business, colleague, manager, owner, staff } from './members';
+import { quitApp, setRunningApp } from './runningApp';
 
 // A first render also loads the screen's modules, which can exceed the default of 1 s.
 configure({ asyncUtilTimeout: 15_000 });
-
-let quitRunningApp: (() => Promise<void>) | undefined;
-
-async function quitApp(): Promise<void> {
-  await quitRunningApp?.();
-  quitRunningApp = undefined;
-}
-
-afterEach(quitApp);
 
 export type TestApp = ReturnType<typeof createTestApp>;
 
@@ -36,11 +28,11 @@ export function createTestApp() {
     const services = { backend, device };
     const { store, stop } = startApp(services);
     const { unmount } = render(<App services={services} store={store} />);
-    quitRunningApp = async () => {
+    setRunningApp(async () => {
       unmount();
       stop();
       await act(async () => store.dispatch(serverApi.util.resetApiState()));
-    };
+    });
     await act(async () => {});
   }
 
@@ -63,6 +55,12 @@ export function createTestApp() {
         device.connectivity.setOnline(isOnline);
       }),
   };
+}
+
+export async function launchTestApp(user = staff): Promise<TestApp> {
+  const app = createTestApp();
+  await app.launchAppAs(user);
+  return app;
 }
 
 /** Waits for a control, presses it, and lets the promises that it starts resolve. */

@@ -14,7 +14,7 @@ interface ActiveListener {
   onError(error: ErrorDetails): void;
 }
 
-/** An in-memory Database, with controls that play the server. */
+/** An in-memory Database, with methods that simulate the server. */
 export function createFakeDatabase() {
   const documentsByPath = new Map<string, Fields>();
   const errorsByPath = new Map<string, ErrorDetails>();
@@ -35,11 +35,11 @@ export function createFakeDatabase() {
     }
   }
 
-  function watch<Value>(path: string, read: () => Value, observer: Observer<Value>) {
+  function addListener<Value>(path: string, readValue: () => Value, observer: Observer<Value>) {
     return restartableListeners.add<Value>(({ onValue, onError }) => {
       let previousJson: string | undefined;
       function emitIfChanged() {
-        const json = JSON.stringify(read());
+        const json = JSON.stringify(readValue());
         if (json !== previousJson) {
           previousJson = json;
           onValue(JSON.parse(json));
@@ -62,8 +62,9 @@ export function createFakeDatabase() {
 
   const database: Database = {
     watchQuery: <Model>(source: QuerySource<Model>, observer: Observer<Model[]>) =>
-      watch(source.path, () => evaluateQuery(documentsByPath, source) as Model[], observer),
-    watchDocument: (source, observer) => watch(source.path, () => readDocument(source), observer),
+      addListener(source.path, () => evaluateQuery(documentsByPath, source) as Model[], observer),
+    watchDocument: (source, observer) =>
+      addListener(source.path, () => readDocument(source), observer),
     getDocument: async source => readDocument(source),
     async updateDocument(path, fields) {
       const document = { ...documentsByPath.get(path) };
@@ -106,7 +107,7 @@ export function createFakeDatabase() {
       documentsByPath.delete(path);
       notifyListeners();
     },
-    /** Ends each listener of `path` with `error`, now and in future. Undefined lifts the failure. */
+    /** Ends each listener of `path` with `error`, now and in future. Undefined clears the error. */
     setListenerError(path: string, error: ErrorDetails | undefined) {
       if (error) {
         errorsByPath.set(path, error);

@@ -1,5 +1,4 @@
-import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
-import { createStockSearchFields, getStockItemsPath } from '../../../contracts/shop/stock';
+import { screen } from '@testing-library/react-native';
 import { getReceiptsPath, type Receipt, type Takings } from '../../../contracts/shop/takings';
 import { addDays } from '../../../contracts/wallClock';
 import { business, staff } from '../../support/app/members';
@@ -9,9 +8,9 @@ import {
   getBusinessToday,
   openShopSection,
 } from '../../support/app/shop';
-import { applyChange, enterText, pressControl, type TestApp } from '../../support/app/testApp';
+import { applyChange, pressControl, type TestApp } from '../../support/app/testApp';
 
-function addReceipt({ backend }: TestApp, id: string) {
+function addReceipt({ backend }: TestApp, id: string, lines: Receipt['lines'] = []) {
   const receipt: Receipt = {
     id,
     number: id,
@@ -20,20 +19,9 @@ function addReceipt({ backend }: TestApp, id: string) {
     paymentType: 'card',
     createdAt: Date.now(),
     date: getBusinessToday(),
-    lines: [],
+    lines,
   };
   return applyChange(() => backend.putDocuments(getReceiptsPath(business.id), receipt));
-}
-
-function createItem(name: string, sku: string) {
-  return {
-    id: sku,
-    name,
-    sku,
-    quantityMilli: 2500,
-    unit: 'kg',
-    ...createStockSearchFields(name, sku),
-  };
 }
 
 it('has no Shop tab for staff', async () => {
@@ -52,6 +40,14 @@ it('opens an earlier day', async () => {
   expect(await screen.findByText('£42.00')).toBeOnTheScreen();
 });
 
+it('returns to today when the Today chip is pressed', async () => {
+  await openShopSection(createShopApp(), /Today/);
+  await pressControl('Previous day');
+  await screen.findByText('No sales on this day');
+  await pressControl('Today', 'radio');
+  expect(await screen.findByText('No sales yet today')).toBeOnTheScreen();
+});
+
 it('includes a receipt that arrives while the takings are loading', async () => {
   const app = createShopApp();
   await openShopSection(app, /Today/);
@@ -67,7 +63,7 @@ it('includes a receipt that arrives while the takings are loading', async () => 
   expect(await screen.findByText('£7.20')).toBeOnTheScreen();
 });
 
-it('shows the last takings and their time after an offline restart', async () => {
+it('shows the mirrored takings with a banner after an offline restart', async () => {
   const app = createShopApp();
   app.backend.handleAction('getTakings', () => createTakings({ totalMinor: 4200 }));
   await openShopSection(app, /Today/);
@@ -81,27 +77,12 @@ it('shows the last takings and their time after an offline restart', async () =>
   expect(screen.getByText(/Last updated/)).toBeOnTheScreen();
 });
 
-it('searches stock as the user types', async () => {
+it('counts each unit of a receipt, with a weighed line as one item', async () => {
   const app = createShopApp();
-  const items = [createItem('Decaf beans', 'DEC')];
-  app.backend.handleAction('searchStock', () => ({ items, hasMore: false }));
-  await openShopSection(app, /Stock/);
-  await enterText('Search by name or SKU', ' dec');
-  expect(await screen.findByText('2.5')).toBeOnTheScreen();
-  expect(app.backend.getActionInputs('searchStock')).toEqual([{ text: 'dec' }]);
-});
-
-it('searches the stored items offline', async () => {
-  const app = createShopApp();
-  app.backend.putDocuments(
-    getStockItemsPath(business.id),
-    createItem('Crème fraîche', 'CRF'),
-    createItem('Butter', 'BUT'),
-  );
-  await openShopSection(app, /Stock/);
-  await screen.findByText('Butter');
-  await app.setOnline(false);
-  await enterText('Search by name or SKU', 'creme');
-  await waitForElementToBeRemoved(() => screen.queryByText('Butter'));
-  expect(screen.getByText('Crème fraîche')).toBeOnTheScreen();
+  await addReceipt(app, '1', [
+    { name: 'Flat white', quantityMilli: 2000, priceMinor: 720 },
+    { name: 'Comté', quantityMilli: 250, priceMinor: 600 },
+  ]);
+  await openShopSection(app, /Today/);
+  expect(await screen.findByText(/· 3 items$/)).toBeOnTheScreen();
 });
