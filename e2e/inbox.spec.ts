@@ -18,13 +18,13 @@ async function listStaffMessages(shop: TestShop): Promise<OutgoingMessage[]> {
   return messages.filter(message => message.sender === 'staff');
 }
 
-async function takeOver(page: Page): Promise<void> {
+async function takeOverConversation(page: Page): Promise<void> {
   await getButton(page, /Hannah Webb/).click();
   await getButton(page, 'Take over').click();
   await expect(getTextbox(page, 'Message')).toBeVisible();
 }
 
-test('acceptance check 2: the first take-over wins and the second is told who', async ({
+test("acceptance check 2: a second take-over is refused with the assignee's name", async ({
   shop,
   openApp,
 }) => {
@@ -33,7 +33,7 @@ test('acceptance check 2: the first take-over wins and the second is told who', 
   const [benPage, priyaPage] = await Promise.all([openApp(ben), openApp(priya)]);
   await getButton(priyaPage, /Hannah Webb/).click();
 
-  await takeOver(benPage);
+  await takeOverConversation(benPage);
   expect(await shop.getConversation(conversationId)).toMatchObject({
     status: 'staff',
     assigneeId: ben.id,
@@ -43,10 +43,7 @@ test('acceptance check 2: the first take-over wins and the second is told who', 
   await expect(priyaPage.getByText('Taken by Ben Okafor')).toBeVisible();
 });
 
-test('the AI answers, a person takes over, and the reply reaches the customer', async ({
-  shop,
-  openApp,
-}) => {
+test('a staff reply reaches a customer whom the AI answered first', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
   await shop.sendCustomerMessage('Hi! Are you open on Sunday?');
   await expect
@@ -54,7 +51,7 @@ test('the AI answers, a person takes over, and the reply reaches the customer', 
     .toMatchObject([{ sender: 'ai', text: expect.stringContaining('Sunday') }]);
   await shop.requestPerson();
 
-  await takeOver(page);
+  await takeOverConversation(page);
   await getTextbox(page, 'Message').fill('Hello Hannah, how can I help?');
   await getButton(page, 'Send').click();
   await expect
@@ -65,7 +62,7 @@ test('the AI answers, a person takes over, and the reply reaches the customer', 
 test('a photo reaches the customer at 2048 px', async ({ shop, openApp }) => {
   await shop.requestPerson();
   const page = await openApp(shop.ben);
-  await takeOver(page);
+  await takeOverConversation(page);
 
   await getButton(page, 'Attach').click();
   const fileChooser = page.waitForEvent('filechooser');
@@ -79,13 +76,10 @@ test('a photo reaches the customer at 2048 px', async ({ shop, openApp }) => {
   expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({ width: 2048 });
 });
 
-test('a failed delivery shows Retry, which delivers the message once', async ({
-  shop,
-  openApp,
-}) => {
+test('Retry delivers a failed message once', async ({ shop, openApp }) => {
   await shop.requestPerson();
   const page = await openApp(shop.ben);
-  await takeOver(page);
+  await takeOverConversation(page);
 
   await setFaults({ ...NO_FAULTS, isPlatformDown: true });
   await getTextbox(page, 'Message').fill('Are you still there?');

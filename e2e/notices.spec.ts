@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getNotificationButton } from './support/notifications';
 
 const TITLE = 'Card reader 2 is out of order';
 
@@ -34,7 +35,7 @@ test('acceptance check 5: a notice stays on the tills until all three staff got 
   await expect(manager.getByText(TITLE)).toBeHidden();
 });
 
-test('notifies a user who went on duty and opens the conversation on a tap', async ({
+test('the notification of a user who went on duty opens its conversation', async ({
   shop,
   openApp,
 }) => {
@@ -47,6 +48,6 @@ test('notifies a user who went on duty and opens the conversation on a tap', asy
   await expect(phone.getByRole('switch', { name: 'On duty' })).toBeChecked();
 
   await shop.sendCustomerMessage('Can I talk to a person, please?');
-  await phone.getByRole('region', { name: 'Notification' }).getByRole('button').click();
+  await getNotificationButton(phone).click();
   await expect(phone.getByRole('heading', { name: 'Hannah Webb' })).toBeVisible();
 });

@@ -65,7 +65,7 @@ test('acceptance check 10: a booking cannot be moved to yesterday', async ({ sho
   expect(stored.data()).toMatchObject({ date: getCafeDate(1), version: 1 });
 });
 
-test('a new booking appears on its day and reaches the platform', async ({ shop, openApp }) => {
+test('a new booking reaches the platform', async ({ shop, openApp }) => {
   const page = await openApp(shop.owner);
   await openShopSection(page, 'Bookings');
   await getButton(page, 'New booking').click();

@@ -109,7 +109,7 @@ test('a colleague receives a photo, a voice note and a file whose first upload w
   expect(await readFile(await (await download).path())).toEqual(rota.buffer);
 });
 
-test('a long thread opens at its first unread message and pages back to its start', async ({
+test('a thread that opens at its first unread message loads older pages', async ({
   shop,
   openApp,
 }) => {

@@ -1,65 +1,99 @@
-import { captureScreen } from '../support/captureScreen';
-import { getButton, getTextbox, getVisibleText } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { expireListeners, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
+import type { Page } from '@playwright/test';
+import {
+  captureDenied,
+  captureLoadingAndError,
+  captureNotificationTarget,
+  restartWithoutMirror,
+} from '../support/captureLoadStates';
+import { captureLargeText, captureOffline, captureWithText } from '../support/captureScreen';
+import { getButton, getTextbox } from '../support/controls';
+import { test } from '../support/fixtures';
+import { LONG_NAME, NARROW_VIEWPORT } from '../support/states';
 
-test('inbox and conversation with data', async ({ cafe, openApp }) => {
+const NOTIFICATIONS_GRANTED = { permissions: { notifications: 'granted' } } as const;
+
+async function captureConversation(page: Page, name: RegExp, text: RegExp, state: string) {
+  await getButton(page, name).click();
+  await captureWithText(page, text, 'conversation', state);
+  await getButton(page, 'Back').click();
+}
+
+test('inbox with data', async ({ cafe, openApp }) => {
+  const page = await openApp(cafe.owner, NOTIFICATIONS_GRANTED);
+  await captureWithText(page, 'Hannah Webb', 'inbox', 'content');
+  await captureLargeText(page, 'inbox');
+  await captureOffline(page, 'inbox');
+  await captureDenied(page, 'inbox', 'conversations');
+
+  await captureConversation(page, /Dan Hughes/, /^Missed call/, 'missed-call');
+  await captureConversation(page, /Grace Miller/, /^Priya Shah answered/, 'answered-call');
+  await captureConversation(page, /Tom Reilly/, /^The AI is replying$/, 'ai');
+  await captureConversation(page, /Sofía Márquez/, /^Not delivered$/, 'not-delivered');
+  await page.getByRole('searchbox').fill('aisha');
+  await captureConversation(page, /Aisha Noor/, /^Closed by/, 'closed');
+  await page.getByRole('searchbox').fill('marcus');
+  await captureConversation(page, /Marcus Bell/, /^The reply window has closed.$/, 'window-closed');
+  await getButton(page, /Marcus Bell/).click();
+  await captureLargeText(page, 'conversation', 'window-closed-large-text');
+  await getButton(page, 'Back').click();
+  await page.getByRole('searchbox').fill('zebedee');
+  await captureWithText(page, 'No customer found', 'inbox', 'no-match');
+});
+
+test('conversation with data', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
-  await expect(getVisibleText(page, 'Hannah Webb')).toBeVisible();
-  await captureScreen(page, 'inbox', 'content');
-  await setOffline(page);
-  await captureScreen(page, 'inbox', 'offline');
-  await setOffline(page, false);
-
   await getButton(page, /Hannah Webb/).click();
-  await expect(getVisibleText(page, /Asked for a person/)).toBeVisible();
-  await captureScreen(page, 'conversation', 'content');
+  await captureWithText(page, /Asked for a person/, 'conversation', 'content');
+  await captureLargeText(page, 'conversation');
   await getButton(page, 'Take over').click();
   await getButton(page, 'Saved replies').click();
-  await captureScreen(page, 'saved-replies', 'content');
-  await getButton(page, /open/).first().click();
+  await captureWithText(page, 'Do you deliver?', 'saved-replies', 'content');
+  await captureLargeText(page, 'saved-replies');
+  await getButton(page, /Do you deliver/).click();
   await getButton(page, 'Send').click();
-  await getButton(page, 'More actions').click();
-  await captureScreen(page, 'conversation-menu', 'content');
-  await getButton(page, 'Transfer to a colleague').click();
-  await captureScreen(page, 'transfer', 'content');
-  await getButton(page, 'Dismiss').last().click();
+  await page.getByRole('img', { name: 'Sent' }).waitFor();
+  await captureWithText(page, 'Hand back to AI', 'conversation', 'replying');
   await getTextbox(page, 'Message').fill('What flavour would you like?');
-  await setOffline(page);
-  await captureScreen(page, 'conversation', 'offline');
+  await captureOffline(page, 'conversation');
+  await captureLargeText(page, 'conversation', 'replying-large-text');
 
-  await getButton(page, 'Attach').click();
-  await getButton(page, 'Take a photo').click();
-  await expect(page.getByText('Use your camera')).toBeVisible();
-  await captureScreen(page, 'permission', 'content');
+  await getButton(page, 'More actions').click();
+  await captureWithText(page, 'Close conversation', 'conversation-menu', 'content');
+  await captureLargeText(page, 'conversation-menu');
+  await getButton(page, 'Transfer to a colleague').click();
+  await captureWithText(page, 'Ben Okafor', 'transfer', 'content');
+  await captureLargeText(page, 'transfer');
+  await getButton(page, 'Dismiss').last().click();
+  await captureDenied(page, 'conversation', 'conversations');
 });
 
 test('inbox without data', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
-  await expect(page.getByText('No conversations yet')).toBeVisible();
-  await captureScreen(page, 'inbox', 'empty');
-  await stallBackend(page);
-  await page.getByRole('radio', { name: 'Mine' }).click();
-  await captureScreen(page, 'inbox', 'loading');
-  await expireListeners(page);
-  await expect(page.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(page, 'inbox', 'error');
+  await captureWithText(page, 'No conversations yet', 'inbox', 'empty');
+  await captureLargeText(page, 'inbox', 'empty-large-text');
+  await captureNotificationTarget(page, shop.ben, 'conversation', 'conversation');
+  await restartWithoutMirror(page);
+  await captureLoadingAndError(page, 'inbox');
+});
+
+test('saved replies without data', async ({ shop, openApp }) => {
+  await shop.requestPerson();
+  await shop.callPlatform('faqs.replace', { faqs: [] });
+  const page = await openApp(shop.ben);
+  await getButton(page, /Hannah Webb/).click();
+  await getButton(page, 'Take over').click();
+  await getButton(page, 'Saved replies').click();
+  await captureWithText(page, 'No saved replies', 'saved-replies', 'empty');
 });
 
 test('inbox on a narrow phone', async ({ shop, openApp }) => {
-  await shop.requestPerson({ customerName: 'Alexandra Featherstonehaugh-Montgomery' });
-  const page = await openApp(shop.owner, {
-    viewport: NARROW_VIEWPORT,
-    permissions: { camera: 'blocked' },
-  });
-  await expect(getButton(page, /Alexandra/)).toBeVisible();
-  await captureScreen(page, 'inbox', 'narrow');
+  await shop.requestPerson({ customerName: LONG_NAME });
+  const page = await openApp(shop.owner, { viewport: NARROW_VIEWPORT });
+  await captureWithText(page, LONG_NAME, 'inbox', 'narrow');
   await getButton(page, /Alexandra/).click();
-  await expect(getVisibleText(page, /Asked for a person/)).toBeVisible();
-  await captureScreen(page, 'conversation', 'narrow');
+  await captureWithText(page, /Asked for a person/, 'conversation', 'narrow');
   await getButton(page, 'Take over').click();
-  await getButton(page, 'Attach').click();
-  await getButton(page, 'Take a photo').click();
-  await expect(getButton(page, 'Enable in Settings')).toBeVisible();
-  await captureScreen(page, 'permission', 'denied');
+  await captureWithText(page, 'Hand back to AI', 'conversation', 'replying-narrow');
+  await getButton(page, 'Saved replies').click();
+  await captureWithText(page, 'Are dogs allowed?', 'saved-replies', 'narrow');
 });

@@ -1,85 +1,93 @@
 import type { Page } from '@playwright/test';
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureDenied,
+  captureLoadingAndError,
+  captureNotificationTarget,
+} from '../support/captureLoadStates';
+import {
+  captureLargeText,
+  captureOffline,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
+import { getButton, getTextbox, getVisibleText, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { expireListeners, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
+import { NARROW_VIEWPORT, setOffline } from '../support/states';
 
 async function openNotices(page: Page) {
-  await page.getByRole('tab', { name: /^Team/ }).click();
-  await pressButton(page, 'See all');
+  await openTab(page, 'Team');
+  await getButton(page, 'See all').click();
 }
 
 test('notices of a staff member', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.ben);
-  await expect(page.getByText('Turn on notifications')).toBeVisible();
-  await captureScreen(page, 'inbox', 'notification-prompt');
-  await page.getByRole('tab', { name: /^Team/ }).click();
-  await expect(page.getByText('4/7 got it')).toBeVisible();
-  await captureScreen(page, 'notices-section', 'staff');
-  await pressButton(page, 'See all');
+  await captureWithText(page, 'Turn on notifications', 'inbox', 'notification-prompt');
+  await openTab(page, 'Team');
+  await captureWithText(page, '4/7 got it', 'team', 'staff');
+  await captureLargeText(page, 'team', 'staff-large-text');
+  await getButton(page, 'See all').click();
+  await captureOffline(page, 'notices');
   await page.getByRole('radio', { name: 'History' }).click();
-  await expect(page.getByText('New allergen sheet')).toBeVisible();
-  await captureScreen(page, 'notices', 'history');
+  await captureWithText(page, 'New allergen sheet', 'notices', 'history');
+  await captureLargeText(page, 'notices');
+  await captureDenied(page, 'notices', 'notices');
   await page.getByRole('radio', { name: /^Active/ }).click();
-  await setOffline(page);
-  await captureScreen(page, 'notices', 'offline');
-  await pressButton(page, /Card reader/);
-  await captureScreen(page, 'notice', 'offline');
+  await getButton(page, /Card reader/).click();
+  await captureOffline(page, 'notice');
+  await captureDenied(page, 'notice', 'notices');
 });
 
-test('notices of a manager', async ({ cafe, openApp, openSimulator }) => {
+test('notices of a manager', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.manager);
   await openNotices(page);
-  await expect(page.getByRole('radio', { name: 'Active · 1' })).toBeVisible();
-  await captureScreen(page, 'notices', 'content');
-  await pressButton(page, /Card reader/);
-  await expect(page.getByText('Waiting for · 3')).toBeVisible();
-  await captureScreen(page, 'notice', 'content');
-
-  const simulator = await openSimulator(cafe);
-  await simulator.getByRole('tab', { name: 'Till notices' }).click();
-  await expect(simulator.getByText('4/7 got it')).toHaveCount(2);
-  await captureScreen(simulator, 'simulator', 'till-notices');
+  await captureWithText(page, 'Active · 1', 'notices', 'content');
+  await getButton(page, /Card reader/).click();
+  await captureWithText(page, 'Waiting for · 3', 'notice', 'content');
+  await captureLargeText(page, 'notice');
 });
 
-test('notices without content', async ({ shop, openApp }) => {
+test('notices without data', async ({ shop, openApp }) => {
   const page = await openApp(shop.manager);
   await openNotices(page);
-  await expect(page.getByText('Nothing on the tills')).toBeVisible();
-  await captureScreen(page, 'notices', 'empty');
-  await pressButton(page, 'New notice');
-  await captureScreen(page, 'new-notice', 'empty');
-  await pressButton(page, 'Post notice');
-  await expect(page.getByText('Enter a title.')).toBeVisible();
-  await captureScreen(page, 'new-notice', 'invalid');
-  await pressButton(page, 'Back');
-
-  await stallBackend(page);
+  await captureWithText(page, 'Nothing on the tills', 'notices', 'empty');
+  await captureNotificationTarget(page, shop.manager, 'notice', 'notice');
+  await getButton(page, 'Back').click();
   await page.getByRole('radio', { name: 'History' }).click();
-  await captureScreen(page, 'notices', 'loading');
-  await expireListeners(page);
-  await expect(page.getByRole('heading', { name: "Couldn't load this" })).toBeVisible();
-  await captureScreen(page, 'notices', 'error');
+  await captureLoadingAndError(page, 'notices');
+});
+
+test('new notice', async ({ shop, openApp }) => {
+  const page = await openApp(shop.manager);
+  await openTab(page, 'Team');
+  await getButton(page, 'New notice').click();
+  await captureWithText(page, 'For 3 staff members.', 'new-notice', 'empty');
+  await getButton(page, 'Post notice').click();
+  await captureWithText(page, 'Enter a title.', 'new-notice', 'invalid');
+  await getTextbox(page, 'Title').fill('Fridge door');
+  await getTextbox(page, 'Details').fill('The seal is loose, so push it shut until Friday.');
+  await captureScreen(page, 'new-notice', 'content');
+  await captureLargeText(page, 'new-notice');
+  await setOffline(page);
+  await getButton(page, 'Post notice').click();
+  await captureWithText(page, "You're offline", 'new-notice', 'offline');
 });
 
 test('notices on a narrow phone', async ({ shop, openApp }) => {
   const title = 'The walk-in refrigerator thermostat is being replaced on Wednesday afternoon';
   const page = await openApp(shop.manager, { viewport: NARROW_VIEWPORT });
-  await captureScreen(page, 'inbox', 'narrow-off-duty');
   await openNotices(page);
-  await pressButton(page, 'New notice');
-  await page.getByLabel('Title', { exact: true }).fill(title);
-  await page.getByLabel('Details', { exact: true }).fill('Move the milk upstairs. '.repeat(12));
+  await getButton(page, 'New notice').click();
+  await getTextbox(page, 'Title').fill(title);
+  await getTextbox(page, 'Details').fill('Move the milk upstairs. '.repeat(12));
   await captureScreen(page, 'new-notice', 'narrow');
-  await pressButton(page, 'Post notice');
-  await pressButton(page, title);
-  await captureScreen(page, 'notice', 'narrow');
+  await getButton(page, 'Post notice').click();
+  await expect(getVisibleText(page, 'Notice posted')).toBeVisible();
 
   const staffPage = await openApp(shop.ben, { viewport: NARROW_VIEWPORT });
-  await staffPage.getByRole('tab', { name: /^Team/ }).click();
-  await expect(staffPage.getByText('0/3 got it')).toBeVisible();
-  await captureScreen(staffPage, 'notices-section', 'narrow');
+  await openTab(staffPage, 'Team');
+  await captureWithText(staffPage, '0/3 got it', 'team', 'notice-narrow');
+  await getButton(staffPage, 'See all').click();
+  await captureWithText(staffPage, 'Active · 1', 'notices', 'narrow');
+  await getButton(staffPage, /thermostat/).click();
+  await captureWithText(staffPage, 'On the tills', 'notice', 'narrow');
 });

@@ -1,6 +1,17 @@
-import { captureOffline, captureScreen, captureWithText } from '../support/captureScreen';
-import { getButton, getTextbox, openTab } from '../support/controls';
-import { test } from '../support/fixtures';
+import {
+  captureDenied,
+  captureLoadingAndError,
+  captureNotificationTarget,
+  restartWithoutMirror,
+} from '../support/captureLoadStates';
+import {
+  captureLargeText,
+  captureOffline,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
+import { getButton, getTextbox, getVisibleText, openTab } from '../support/controls';
+import { expect, test } from '../support/fixtures';
 import {
   answerBiometricPrompt,
   createBooking,
@@ -9,22 +20,46 @@ import {
   pickValue,
   requestRefund,
 } from '../support/shopTab';
-import { expireListeners, failActions, NARROW_VIEWPORT, stallBackend } from '../support/states';
+import {
+  denyActions,
+  failActions,
+  LONG_NAME,
+  NARROW_VIEWPORT,
+  stallBackend,
+} from '../support/states';
 
-const LONG_NAME = 'Alexandra Featherstonehaugh-Montgomery';
-
-test('takings and stock', async ({ cafe, openApp }) => {
+test('takings', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
   await openTab(page, 'Shop');
   await captureWithText(page, '#10486', 'shop-today', 'content');
+  await captureLargeText(page, 'shop-today');
   await captureOffline(page, 'shop-today');
   await getButton(page, /#10486/).click();
   await captureWithText(page, 'Total', 'shop-receipt', 'content');
+  await captureLargeText(page, 'shop-receipt');
+  await captureOffline(page, 'shop-receipt');
+  await captureDenied(page, 'shop-receipt', 'receipts');
   await getButton(page, 'Back').click();
 
+  // Only a receipt beyond the list's first page has to load.
+  const olderReceipt = getButton(page, /#104[0-4]\d/).first();
+  await getVisibleText(page, 'Receipts').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(olderReceipt).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await stallBackend(page);
+  await olderReceipt.click();
+  await captureLoadingAndError(page, 'shop-receipt');
+});
+
+test('stock', async ({ cafe, openApp }) => {
+  const page = await openApp(cafe.owner);
   await openShopSection(page, 'Stock');
   await captureWithText(page, 'Almond croissant', 'shop-stock', 'content');
+  await captureLargeText(page, 'shop-stock');
   await captureOffline(page, 'shop-stock');
+  await captureDenied(page, 'shop-stock', 'stockItems');
   await page.getByRole('searchbox', { name: 'Search by name or SKU' }).fill('saffron');
   await captureWithText(page, 'No item found', 'shop-stock', 'no-match');
 });
@@ -33,12 +68,20 @@ test('bookings', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
   await openShopSection(page, 'Bookings');
   await captureWithText(page, 'Lucy Chen', 'shop-bookings', 'content');
+  await captureLargeText(page, 'shop-bookings');
   await captureOffline(page, 'shop-bookings');
+  await captureDenied(page, 'shop-bookings', 'bookings');
+  await getButton(page, 'New booking').click();
+  await captureWithText(page, 'Party size', 'shop-booking', 'empty');
+  await getButton(page, 'Back').click();
   await getButton(page, /Nina Rossi/).click();
   await captureWithText(page, 'Party size', 'shop-booking', 'cancelled');
   await getButton(page, 'Back').click();
   await getButton(page, /Lucy Chen/).click();
   await captureWithText(page, 'Party size', 'shop-booking', 'content');
+  await captureLargeText(page, 'shop-booking');
+  await captureOffline(page, 'shop-booking');
+  await captureDenied(page, 'shop-booking', 'bookings');
 
   await getTextbox(page, 'Party size').fill('51');
   await pickValue(page, /^Date/, getCafeDate(-1));
@@ -49,30 +92,31 @@ test('bookings', async ({ cafe, openApp }) => {
   await pickValue(page, /^Start time/, '12:30');
   await getButton(page, 'Save booking').click();
   await captureWithText(page, 'That time is taken', 'shop-booking', 'clash');
+  await captureLargeText(page, 'shop-booking', 'clash-large-text');
 });
 
-test('approvals', async ({ cafe, openApp, openSimulator }) => {
+test('approvals', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
   await openShopSection(page, 'Approvals');
   await captureWithText(page, 'History', 'shop-approvals', 'content');
+  await captureLargeText(page, 'shop-approvals');
   await captureOffline(page, 'shop-approvals');
+  await captureDenied(page, 'shop-approvals', 'tillApprovals');
   await getButton(page, /Refund · £12.00/).click();
   await captureWithText(page, 'Asked by', 'shop-approval', 'content');
+  await captureLargeText(page, 'shop-approval');
+  await captureOffline(page, 'shop-approval');
+  await captureDenied(page, 'shop-approval', 'tillApprovals');
   await getButton(page, 'Approve').click();
   await answerBiometricPrompt(page, 'No match');
   await captureWithText(page, /couldn't confirm/, 'shop-approval', 'biometric-failed');
+  await captureLargeText(page, 'shop-approval', 'biometric-failed-large-text');
   await getButton(page, 'Approve').click();
   await answerBiometricPrompt(page, 'Match');
   await captureWithText(page, 'You approved this request', 'shop-approval', 'approved');
   await getButton(page, 'Done').click();
   await getButton(page, /Expired/).click();
   await captureWithText(page, 'No longer pending', 'shop-approval', 'expired');
-
-  const simulator = await openSimulator(cafe);
-  await simulator.getByRole('tab', { name: 'Till', exact: true }).click();
-  await getButton(simulator, 'Flat white').click();
-  await getButton(simulator, 'Send request').click();
-  await captureWithText(simulator, 'waiting', 'simulator-till', 'content');
 });
 
 test('shop without data', async ({ shop, openApp }) => {
@@ -86,17 +130,22 @@ test('shop without data', async ({ shop, openApp }) => {
   await openShopSection(page, 'Bookings');
   await captureWithText(page, 'No bookings on this day', 'shop-bookings', 'empty');
 
-  await stallBackend(page);
-  await pickValue(page, 'Choose a day', getCafeDate(2));
-  await captureScreen(page, 'shop-bookings', 'loading');
-  await expireListeners(page);
-  await captureWithText(page, "Couldn't load this", 'shop-bookings', 'error');
+  await captureNotificationTarget(page, shop.owner, 'tillApproval', 'shop-approval');
+  await restartWithoutMirror(page);
+  for (const section of ['Approvals', 'Bookings', 'Stock']) {
+    await openShopSection(page, section);
+    await captureLoadingAndError(page, `shop-${section.toLowerCase()}`);
+  }
+
   await openShopSection(page, 'Today');
   await getButton(page, 'Previous day').click();
   await captureScreen(page, 'shop-today', 'loading');
   await failActions(page);
   await getButton(page, 'Previous day').click();
   await captureWithText(page, "Couldn't load this", 'shop-today', 'error');
+  await denyActions(page);
+  await getButton(page, 'Retry').click();
+  await captureWithText(page, 'No access', 'shop-today', 'permission-denied');
 });
 
 test('shop on a narrow phone', async ({ shop, openApp }) => {

@@ -3,6 +3,7 @@ import { LOOPBACK_HOST, PORTS } from '../../dev/environment';
 import { FONT_SCALE_EVENT } from '../../dev/preview/device/controls';
 
 export const NARROW_VIEWPORT = { width: 320, height: 568 };
+export const LONG_NAME = 'Alexandra Featherstonehaugh-Montgomery';
 
 const FIRESTORE_URL = `http://${LOOPBACK_HOST}:${PORTS.firestore}/**`;
 const LISTEN_URL = `${FIRESTORE_URL}/Listen/channel*`;
