@@ -1,5 +1,6 @@
 import { getButton, getVisibleText } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openSetting } from './support/settings';
 import { signIn, submitSignInForm } from './support/signIn';
 import { stallBackend } from './support/states';
 
@@ -52,8 +53,7 @@ test("after A signs out and B signs in, A's notifications target no phone", asyn
   const page = await openApp(ben);
   await expect.poll(listTokenOwners).toEqual([ben.id]);
 
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Sign out').click();
+  await openSetting(page, 'Sign out');
   await getButton(page, 'Yes, sign out').click();
   await signIn(page, priya);
   await expect.poll(listTokenOwners).toEqual([priya.id]);

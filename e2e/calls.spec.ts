@@ -77,11 +77,15 @@ test.describe('in a call', () => {
     expect(await getMicrophoneState(phone)).toBe('muted');
   });
 
-  test('the bar leads back from the conversation, and hanging up ends both sides', async () => {
+  test('the bar reopens the call from its conversation', async () => {
     await getButton(phone, 'Open conversation').click();
     await expect(getVisibleText(phone, /answered · /)).toBeVisible();
     await getButton(phone, /^Return to call/).click();
 
+    await expect(getButton(phone, 'Hang up')).toBeVisible();
+  });
+
+  test('hanging up ends both sides', async () => {
     await getButton(phone, 'Hang up').click();
 
     await expect(customer.getByRole('heading', { name: 'The shop hung up' })).toBeVisible();

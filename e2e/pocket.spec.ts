@@ -6,7 +6,7 @@ import { getDocuments } from '../functions/src/pocket/collections';
 import { readDocxParagraphs } from '../test/support/readDocx';
 import { getButton, getTextbox, getVisibleText, openTab } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { captureHandwriting, OCR_TIMEOUT_MS, readQuantities, scanDocument } from './support/pocket';
+import { scanHandwriting, OCR_TIMEOUT_MS, readQuantities, scanDocument } from './support/pocket';
 import { openShopSection } from './support/shopTab';
 
 test.use({ actionTimeout: OCR_TIMEOUT_MS });
@@ -44,7 +44,7 @@ async function dropNextPostResponse(page: Page): Promise<void> {
 
 async function openEditor(page: Page): Promise<void> {
   await openTab(page, 'Pocket');
-  await captureHandwriting(page, await renderText(['Spring menu', 'Lemon cake on Fridays']));
+  await scanHandwriting(page, await renderText(['Spring menu', 'Lemon cake on Fridays']));
   await expect(getTextbox(page, 'Text')).toHaveValue('Lemon cake on Fridays', {
     timeout: OCR_TIMEOUT_MS,
   });

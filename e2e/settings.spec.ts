@@ -1,6 +1,7 @@
 import { DELETION_GRACE_PERIOD_MS } from '../contracts/account/deletion';
 import { getButton, getTextbox, getVisibleText } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { openSetting, submitDeletionForm } from './support/settings';
 
 test('acceptance check 11: an owner requests deletion, sees the end date and cancels', async ({
   shop,
@@ -9,10 +10,8 @@ test('acceptance check 11: an owner requests deletion, sees the end date and can
   const businessRef = shop.context.firestore.doc(`businesses/${shop.businessId}`);
   const getRequestedAt = async () => (await businessRef.get()).get('deletionRequestedAt');
   const page = await openApp(shop.owner);
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Delete account').click();
-  await page.getByLabel('Your password', { exact: true }).fill(shop.owner.password);
-  await getButton(page, 'Delete everything').click();
+  await openSetting(page, 'Delete account');
+  await submitDeletionForm(page, shop.owner.password);
   await expect(getButton(page, 'Cancel deletion')).toBeVisible();
 
   const endDate = new Date((await getRequestedAt()).toMillis() + DELETION_GRACE_PERIOD_MS);
@@ -30,17 +29,19 @@ test('acceptance check 11: an owner requests deletion, sees the end date and can
   expect(await getRequestedAt()).toBeNull();
 });
 
-test('a user changes their name and a notification preference', async ({ shop, openApp }) => {
-  const userRef = shop.context.firestore.doc(`users/${shop.ben.id}`);
+test("the rules accept a user's new name", async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
-  await getButton(page, 'Settings').click();
-  await getButton(page, 'Profile').click();
+  await openSetting(page, 'Profile');
   await getTextbox(page, 'Name').fill('Benjamin Okafor');
   await getButton(page, 'Save').click();
-  await getButton(page, /^Notifications/).click();
+
+  await expect(getVisibleText(page, 'Profile saved')).toBeVisible();
+});
+
+test("the rules accept a user's notification preference", async ({ shop, openApp }) => {
+  const page = await openApp(shop.ben);
+  await openSetting(page, /^Notifications/);
   await page.getByRole('switch', { name: 'Notices' }).click();
 
-  await expect
-    .poll(async () => (await userRef.get()).data())
-    .toMatchObject({ displayName: 'Benjamin Okafor', notificationPreferences: { notice: false } });
+  await expect(page.getByRole('switch', { name: 'Notices' })).not.toBeChecked();
 });

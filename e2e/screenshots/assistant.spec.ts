@@ -1,22 +1,20 @@
-import type { Page } from '@playwright/test';
-import { askAssistant } from '../support/assistant';
-import { captureScreen } from '../support/captureScreen';
+import { askAssistant, openTaskApprovals } from '../support/assistant';
+import {
+  captureContent,
+  captureLargeText,
+  captureLoadStates,
+  captureOffline,
+  captureScreen,
+} from '../support/captureScreen';
+import { openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { expireListeners, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
-
-function openTab(page: Page) {
-  return page.getByRole('tab', { name: /^Assistant/ }).click();
-}
-
-function openTasks(page: Page) {
-  return page.getByRole('button', { name: /Task approvals/ }).click();
-}
+import { NARROW_VIEWPORT } from '../support/states';
 
 test('assistant with content', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
-  await openTab(page);
-  await expect(page.getByText('Cheapest')).toBeVisible();
-  await captureScreen(page, 'assistant', 'content');
+  await openTab(page, 'Assistant');
+  await captureContent(page, 'Cheapest', 'assistant');
+  await captureOffline(page, 'assistant');
 
   for (const [state, text, expectedText] of [
     ['question', 'Leeds to Portland tomorrow', 'Portland, Maine'],
@@ -28,43 +26,35 @@ test('assistant with content', async ({ cafe, openApp }) => {
     await captureScreen(page, 'assistant', state);
   }
 
-  await openTasks(page);
-  await expect(page.getByText('Tidy the Downloads folder')).toBeVisible();
-  await captureScreen(page, 'assistant-tasks', 'content');
+  await openTaskApprovals(page);
+  await captureContent(page, 'Tidy the Downloads folder', 'assistant-tasks');
+  await captureOffline(page, 'assistant-tasks');
   await page.getByRole('button', { name: 'Reject' }).last().click();
   await page.getByRole('radio', { name: 'History' }).click();
   await expect(page.getByText('Rejected', { exact: true })).toBeVisible();
   await captureScreen(page, 'assistant-tasks', 'history');
-  await setOffline(page);
-  await captureScreen(page, 'assistant-tasks', 'offline');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await captureScreen(page, 'assistant', 'offline');
 });
 
 test('assistant without content', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
-  await openTab(page);
+  await openTab(page, 'Assistant');
   await expect(page.getByText('Where to?')).toBeVisible();
   await captureScreen(page, 'assistant', 'empty');
-  await openTasks(page);
+  await captureLargeText(page, 'assistant', 'empty-large-text');
+  await openTaskApprovals(page);
   await expect(page.getByRole('heading', { name: 'Nothing waiting' })).toBeVisible();
   await captureScreen(page, 'assistant-tasks', 'empty');
 });
 
 test('assistant without a backend', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
-  await stallBackend(page);
-  await openTab(page);
-  await captureScreen(page, 'assistant', 'loading');
-  await expireListeners(page);
-  await expect(page.getByText("Couldn't load this")).toBeVisible();
-  await captureScreen(page, 'assistant', 'error');
-  await openTasks(page);
-  await page.getByRole('radio', { name: 'History' }).click();
-  await captureScreen(page, 'assistant-tasks', 'loading');
-  await expireListeners(page);
-  await expect(page.getByRole('heading', { name: "Couldn't load this" })).toBeVisible();
-  await captureScreen(page, 'assistant-tasks', 'error');
+  await captureLoadStates(page, { screen: 'assistant', collectionId: 'assistantMessages' }, () =>
+    openTab(page, 'Assistant'),
+  );
+  await openTaskApprovals(page);
+  await captureLoadStates(page, { screen: 'assistant-tasks', collectionId: 'assistantTasks' }, () =>
+    page.getByRole('radio', { name: 'History' }).click(),
+  );
 });
 
 test('assistant on a narrow phone', async ({ shop, openApp }) => {
@@ -76,13 +66,13 @@ test('assistant on a narrow phone', async ({ shop, openApp }) => {
     action: `Move 1,284 files to Documents/${'supplier-statements-'.repeat(3)}archive`,
   });
   const page = await openApp(shop.ben, { viewport: NARROW_VIEWPORT });
-  await openTab(page);
+  await openTab(page, 'Assistant');
   await expect(page.getByText('Where to?')).toBeVisible();
   await captureScreen(page, 'assistant', 'narrow-empty');
   await askAssistant(page, 'Heathrow to Sydney in two weeks');
   await page.getByText('£12,486.00').scrollIntoViewIfNeeded();
   await captureScreen(page, 'assistant', 'narrow');
-  await openTasks(page);
+  await openTaskApprovals(page);
   await captureScreen(page, 'assistant-tasks', 'narrow');
 });
 

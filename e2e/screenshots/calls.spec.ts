@@ -1,55 +1,15 @@
-import type { Page } from '@playwright/test';
-import { Timestamp } from 'firebase-admin/firestore';
-import { RECONNECT_TIMEOUT_MS } from '../../contracts/calls/models';
-import { HOUR_MS } from '../../contracts/durations';
-import { getCallSessions, type StoredCall } from '../../functions/src/calls/collections';
-import { OUTCOME_DISPLAY_MS } from '../../src/shared/redux/calls/callOutcome';
 import { answerCall, openOnDutyPhone, placeCall } from '../support/calls';
-import { captureScreen, captureWithText } from '../support/captureScreen';
+import {
+  captureContent,
+  captureLargeText,
+  captureNarrow,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { failActions, NARROW_VIEWPORT, setOffline } from '../support/states';
-import type { TestShop } from '../support/testShop';
-
-/** Keeps "Reconnecting…" and a call's outcome on screen for as long as a capture takes. */
-function suspendCallTimeouts(page: Page): Promise<void> {
-  return page.evaluate(
-    suspendedDelaysMs => {
-      const startTimer = window.setTimeout.bind(window);
-      Object.assign(window, {
-        setTimeout: (handler: TimerHandler, delayMs = 0, ...rest: unknown[]) =>
-          suspendedDelaysMs.includes(delayMs) ? 0 : startTimer(handler, delayMs, ...rest),
-      });
-    },
-    [OUTCOME_DISPLAY_MS, RECONNECT_TIMEOUT_MS],
-  );
-}
-
-/** Writes a call directly, so that it rings for as long as a capture takes. */
-async function putRingingCall(shop: TestShop, id: string, fields: Partial<StoredCall> = {}) {
-  const callRef = getCallSessions(shop.context).doc(id);
-  await callRef.set({
-    id,
-    conversationId: id,
-    roomName: id,
-    channel: 'web',
-    customerName: 'Omar Diallo',
-    summary: 'Says his card was charged twice yesterday, for £18.40. Wants one payment back.',
-    state: 'ringing',
-    recipientIds: shop.staff.map(member => member.id),
-    declinedUserIds: [],
-    answeredBy: null,
-    peerId: null,
-    offer: null,
-    answer: null,
-    startedAt: Timestamp.now(),
-    expiresAt: Timestamp.fromMillis(Date.now() + HOUR_MS),
-    endedAt: null,
-    endReason: null,
-    ...fields,
-  });
-  return callRef;
-}
+import { putRingingCall, suspendCallTimeouts } from '../support/staticCalls';
 
 test('incoming call', async ({ shop, openApp }) => {
   const phone = await openOnDutyPhone(openApp, shop.ben, {
@@ -57,14 +17,16 @@ test('incoming call', async ({ shop, openApp }) => {
   });
   await suspendCallTimeouts(phone);
   const firstCall = await putRingingCall(shop, 'first');
-  await captureWithText(phone, 'So far', 'incoming-call', 'content');
+  await captureContent(phone, 'So far', 'incoming-call');
 
   await getButton(phone, 'Answer').click();
   await captureWithText(phone, 'Enable in Settings', 'incoming-call', 'permission-denied');
+  await captureNarrow(phone, 'incoming-call', 'narrow-permission-denied');
   await getButton(phone, 'Enable in Settings').click();
 
   await firstCall.update({ state: 'active', answeredBy: shop.priya.id, peerId: 'other' });
   await captureWithText(phone, 'Priya Shah took the call.', 'call-ended', 'answered-by-colleague');
+  await captureLargeText(phone, 'call-ended');
 
   const secondCall = await putRingingCall(shop, 'second');
   await secondCall.update({ summary: '' });
@@ -105,11 +67,11 @@ test('call', async ({ shop, openApp, openSimulator }) => {
   await suspendCallTimeouts(phone);
   await placeCall(customer);
   await answerCall(phone);
-  await captureScreen(phone, 'call', 'content');
+  await captureContent(phone, 'So far', 'call');
   await captureScreen(customer, 'simulator', 'call');
 
   await getButton(phone, 'Open conversation').click();
-  await captureWithText(phone, /answered · /, 'call-bar', 'content');
+  await captureContent(phone, /answered · /, 'call-bar');
   await getButton(phone, /^Return to call/).click();
 
   await phone.getByRole('switch', { name: 'Mute' }).click();
@@ -118,4 +80,5 @@ test('call', async ({ shop, openApp, openSimulator }) => {
 
   await getButton(phone, 'Hang up').click();
   await captureWithText(phone, 'Call ended', 'call-ended', 'content');
+  await captureNarrow(phone, 'call-ended');
 });

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '../../contracts/durations';
 import { INTERRUPT_RECORDING_EVENT } from '../../dev/preview/device/controls';
 import { SEEDED_MINUTES_ID, seedMinutes } from '../../dev/seed/minutes';
@@ -9,33 +8,42 @@ import {
   getTranscripts,
   type StoredMinutes,
 } from '../../functions/src/pocket/minutes/collections';
-import { captureScreen, captureWithText } from '../support/captureScreen';
-import { getButton, openTab } from '../support/controls';
+import {
+  captureContent,
+  captureLargeText,
+  captureLoadStates,
+  captureNarrow,
+  captureOffline,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
+import { getButton, goBack, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { MICROPHONE_GRANTED, openRecorder, startRecording } from '../support/minutes';
-import { expireListeners, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
+import {
+  MICROPHONE_GRANTED,
+  openRecorder,
+  openSeededMinutes,
+  startRecording,
+} from '../support/minutes';
+import { NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
 import type { TestShop } from '../support/testShop';
 
 function updateMinutes(shop: TestShop, fields: Partial<StoredMinutes>) {
   return getMinutesRef(shop.context, SEEDED_MINUTES_ID).update(fields);
 }
 
-async function openSeededMinutes(page: Page) {
-  await openTab(page, 'Pocket');
-  await getButton(page, /team meeting/).click();
-}
-
 test('meeting recorder', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben, MICROPHONE_GRANTED);
   await openRecorder(page);
   await captureWithText(page, 'Say who and when', 'recorder', 'empty');
+  await captureLargeText(page, 'recorder', 'empty-large-text');
+  await captureNarrow(page, 'recorder', 'narrow-empty');
   await startRecording(page);
   await getButton(page, 'Mark action').click();
-  await captureScreen(page, 'recorder', 'content');
+  await captureContent(page, '1 action marked', 'recorder');
   await page.evaluate(name => window.dispatchEvent(new Event(name)), INTERRUPT_RECORDING_EVENT);
   await captureWithText(page, 'Paused', 'recorder', 'error');
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureScreen(page, 'recorder', 'narrow');
+  await captureNarrow(page, 'recorder');
 });
 
 test('meeting upload', async ({ shop, openApp }) => {
@@ -51,32 +59,41 @@ test('meeting upload', async ({ shop, openApp }) => {
   await captureWithText(page, /didn't finish/, 'minutes-upload', 'error');
   await stallBackend(page);
   await getButton(page, 'Retry').click();
-  await captureWithText(page, 'Uploading your recording', 'minutes-upload', 'content');
+  await captureContent(page, 'Uploading your recording', 'minutes-upload');
+  await captureNarrow(page, 'minutes-upload');
 });
 
 test('minutes and transcript', async ({ shop, openApp }) => {
   await seedMinutes(shop);
   const page = await openApp(shop.owner);
   await openSeededMinutes(page);
-  await captureWithText(page, 'Priya', 'minutes', 'content');
+  await captureContent(page, 'Priya', 'minutes');
   await getButton(page, /Ring Valley Dairy/).click();
-  await captureWithText(page, 'What needs doing', 'minutes-action', 'content');
+  await captureContent(page, 'What needs doing', 'minutes-action');
   await getButton(page, 'Done').click();
   await getButton(page, 'Edit').click();
-  await captureWithText(page, 'Title and summary', 'minutes-summary', 'content');
+  await captureContent(page, 'Title and summary', 'minutes-summary');
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Double the oat milk order').click();
+  await captureWithText(page, 'What was decided', 'minutes-decision', 'content');
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Transcript and audio').click();
   await getButton(page, /Saturday mornings are short of one person$/).click();
   await captureWithText(page, /^1:3[5-9] \/ 24:00$/, 'transcript', 'content');
+  await getButton(page, 'Stop playing').click();
+  await captureLargeText(page, 'transcript');
+  await captureNarrow(page, 'transcript');
+  await captureOffline(page, 'transcript');
+  await page.getByRole('searchbox').fill('saffron');
+  await captureWithText(page, 'No line has those words', 'transcript', 'no-match');
   await getTranscripts(shop.context, SEEDED_MINUTES_ID).doc('0').delete();
   await captureWithText(page, 'No transcript', 'transcript', 'empty');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await updateMinutes(shop, { state: 'saved' });
   await captureWithText(page, 'Share', 'minutes', 'saved');
-  await setOffline(page);
-  await captureScreen(page, 'minutes', 'offline');
+  await captureOffline(page, 'minutes');
 });
 
 test('minutes without a draft', async ({ shop, openApp }) => {
@@ -103,11 +120,20 @@ test('minutes that do not load', async ({ shop, openApp }) => {
   const page = await openApp(shop.owner);
   await openTab(page, 'Pocket');
   await expect(getButton(page, /team meeting/)).toBeVisible();
-  await stallBackend(page);
-  await getButton(page, /team meeting/).click();
-  await captureScreen(page, 'minutes', 'loading');
-  await expireListeners(page);
-  await captureWithText(page, "Couldn't load this", 'minutes', 'error');
+  await captureLoadStates(page, { screen: 'minutes', collectionId: 'minutes' }, () =>
+    openSeededMinutes(page),
+  );
+});
+
+test('a transcript that does not load', async ({ shop, openApp }) => {
+  await seedMinutes(shop);
+  const page = await openApp(shop.owner);
+  await openSeededMinutes(page);
+  const transcriptButton = getButton(page, 'Transcript and audio');
+  await expect(transcriptButton).toBeVisible();
+  await captureLoadStates(page, { screen: 'transcript', collectionId: 'transcripts' }, () =>
+    transcriptButton.click(),
+  );
 });
 
 test('minutes on a narrow phone', async ({ shop, openApp }) => {

@@ -1,18 +1,32 @@
-import type { Page } from '@playwright/test';
 import { renderText, type SampleDocument } from '../../dev/samples/renderDocument';
-import { captureScreen } from '../support/captureScreen';
-import { getButton, getTextbox, getVisibleText, openTab } from '../support/controls';
-import { expect, test } from '../support/fixtures';
-import { captureHandwriting, OCR_TIMEOUT_MS, pickPhoto, scanDocument } from '../support/pocket';
+import { seedPocket } from '../../dev/seed/pocket';
+import { getDocuments } from '../../functions/src/pocket/collections';
 import {
-  expireListeners,
+  captureContent,
+  captureLoadStates,
+  captureNarrow,
+  captureOffline,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
+import { getButton, getTextbox, getVisibleText, goBack, openTab } from '../support/controls';
+import { expect, test } from '../support/fixtures';
+import {
+  scanHandwriting,
+  OCR_TIMEOUT_MS,
+  openSavedItem,
+  pickPhoto,
+  scanDocument,
+  stubOcrOutput,
+} from '../support/pocket';
+import {
+  failActions,
   NARROW_VIEWPORT,
   restoreBackend,
   setOffline,
   stallBackend,
 } from '../support/states';
 
-const OCR_URL = '**/handleOcrAction';
 const MENU_LINES = ['Spring menu ideas', 'Lemon and polenta cake', 'Iced matcha with oat milk'];
 
 test.use({ actionTimeout: OCR_TIMEOUT_MS });
@@ -28,49 +42,56 @@ const DELIVERY_NOTE: SampleDocument = {
   ],
 };
 
-/** Answers in place of the engine, which finds nothing uncertain in a rendered page. */
-async function answerOcr(page: Page, output: object): Promise<void> {
-  await page.route(OCR_URL, route =>
-    route.fulfill({
-      json: { result: { output, serverTimeMs: Date.now() } },
-      headers: { 'access-control-allow-origin': '*' },
-    }),
-  );
-}
-
 test('pocket with data', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.owner);
   await openTab(page, 'Pocket');
-  await expect(getButton(page, /^Spring menu ideas/)).toBeVisible();
-  await captureScreen(page, 'pocket', 'content');
-  await setOffline(page);
-  await captureScreen(page, 'pocket', 'offline');
-  await setOffline(page, false);
+  await captureContent(page, 'Spring menu ideas', 'pocket');
+  await captureOffline(page, 'pocket');
 
   await getButton(page, /^Spring menu ideas/).click();
-  await expect(getButton(page, 'Share')).toBeVisible();
-  await captureScreen(page, 'document', 'content');
-  await getButton(page, 'Back').click();
+  await captureContent(page, 'Share', 'document');
+  await captureOffline(page, 'document');
+  const documentRef = getDocuments(cafe.context).doc('spring-menu');
+  await documentRef.update({
+    title: 'Allergen changes for the Featherstonehaugh-Montgomery wedding',
+  });
+  await expect(getVisibleText(page, /^Allergen changes/)).toBeVisible();
+  await captureNarrow(page, 'document');
+  await documentRef.delete();
+  await captureWithText(page, 'Document not found', 'document', 'empty');
+  await goBack(page);
 
   await scanDocument(page, DELIVERY_NOTE);
   await getButton(page, /^Match Natural/).waitFor();
-  await captureScreen(page, 'intake-review', 'content');
+  await captureContent(page, 'Add to stock', 'intake-review');
   await getButton(page, /^Clotted cream/).click();
+  await captureContent(page, 'Edit line', 'intake-line');
   await getTextbox(page, 'Quantity').fill('1,500');
   await getButton(page, 'Save line').click();
   await captureScreen(page, 'intake-line', 'error');
   await getTextbox(page, 'Quantity').fill('24');
   await getButton(page, 'Save line').click();
   await getButton(page, /^Match Natural/).click();
-  await page.getByRole('searchbox', { name: 'Search by name or SKU' }).fill('vd');
-  await expect(getButton(page, /^Greek yoghurt 2 kg/)).toBeVisible();
-  await captureScreen(page, 'intake-match', 'content');
+  const searchField = page.getByRole('searchbox', { name: 'Search by name or SKU' });
+  await searchField.fill('saffron');
+  await captureWithText(page, 'No item found', 'intake-match', 'empty');
+  await page.route('**/handlePocketAction', () => {});
+  await searchField.fill('cream');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'intake-match', 'loading');
+  await failActions(page);
+  await searchField.fill('milk');
+  await captureWithText(page, "Couldn't load this", 'intake-match', 'error');
+  await restoreBackend(page);
+  await searchField.fill('vd');
+  await captureContent(page, 'Greek yoghurt 2 kg', 'intake-match');
+  await captureNarrow(page, 'intake-match');
   await getButton(page, /^Greek yoghurt 2 kg/).click();
   await getButton(page, 'Add to stock').click();
-  await expect(getVisibleText(page, /^Added to stock by/)).toBeVisible();
-  await captureScreen(page, 'intake', 'content');
+  await captureContent(page, /^Added to stock by/, 'intake');
+  await captureOffline(page, 'intake');
 
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await scanDocument(page, DELIVERY_NOTE);
   await getButton(page, 'Add to stock').click();
   await expect(page.getByText('Already added?')).toBeVisible();
@@ -84,46 +105,66 @@ test('pocket without data', async ({ shop, openApp }) => {
   await captureScreen(page, 'pocket', 'empty');
 
   const blankPhoto = await renderText([]);
-  await captureHandwriting(page, blankPhoto);
+  await pickPhoto(page, 'Scan a saved photo', blankPhoto);
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'intake-review', 'error');
+  await goBack(page);
+  await scanHandwriting(page, blankPhoto);
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'handwriting', 'error');
-  await answerOcr(page, { text: MENU_LINES.join('\n'), uncertainWords: ['polenta', 'matcha'] });
+  await stubOcrOutput(page, { text: MENU_LINES.join('\n'), uncertainWords: ['polenta', 'matcha'] });
   await getButton(page, 'Retry').click();
   await pickPhoto(page, 'Choose a photo', await renderText([...MENU_LINES, '', '', '', '', '']));
-  await expect(page.getByText(/2 words to check/)).toBeVisible();
-  await captureScreen(page, 'handwriting', 'content');
-  await page.setViewportSize(NARROW_VIEWPORT);
-  await captureScreen(page, 'handwriting', 'narrow');
+  await captureContent(page, /2 words to check/, 'handwriting');
+  await captureNarrow(page, 'handwriting');
   await restoreBackend(page);
 });
 
-test('pocket while loading', async ({ shop, openApp }) => {
+test('pocket without a backend', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben);
-  await stallBackend(page);
-  await openTab(page, 'Pocket');
-  await captureScreen(page, 'pocket', 'loading');
-  await expireListeners(page);
-  await expect(getVisibleText(page, "Couldn't load this")).toBeVisible();
-  await captureScreen(page, 'pocket', 'error');
+  await captureLoadStates(page, { screen: 'pocket', collectionId: 'stockIntakes' }, () =>
+    openTab(page, 'Pocket'),
+  );
+});
 
+test('photos that are being read', async ({ shop, openApp }) => {
+  const page = await openApp(shop.ben);
+  await openTab(page, 'Pocket');
+  await stallBackend(page);
   await scanDocument(page, DELIVERY_NOTE);
   await expect(page.getByText('Reading the photo…')).toBeVisible();
   await captureScreen(page, 'intake-review', 'loading');
-  await getButton(page, 'Back').click();
-  await captureHandwriting(page, await renderText(MENU_LINES));
+  await goBack(page);
+  await scanHandwriting(page, await renderText(MENU_LINES));
   await expect(page.getByText('Reading the page…')).toBeVisible();
   await captureScreen(page, 'handwriting', 'loading');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await setOffline(page);
   await scanDocument(page, DELIVERY_NOTE);
   await expect(page.getByText("Couldn't read the photo")).toBeVisible();
   await captureScreen(page, 'intake-review', 'offline');
+  await goBack(page);
+  await scanHandwriting(page, await renderText(MENU_LINES));
+  await captureWithText(page, "Couldn't read the page", 'handwriting', 'offline');
 });
+
+for (const [screen, collectionId, title] of [
+  ['intake', 'stockIntakes', /^Valley Dairy/],
+  ['document', 'documents', /^Spring menu/],
+] as const) {
+  test(`a saved ${screen} that does not load`, async ({ shop, openApp }) => {
+    await seedPocket(shop);
+    const page = await openApp(shop.owner);
+    await openTab(page, 'Pocket');
+    await expect(getButton(page, title)).toBeVisible();
+    await captureLoadStates(page, { screen, collectionId }, () => openSavedItem(page, title));
+  });
+}
 
 test('pocket on a narrow phone', async ({ shop, openApp }) => {
   const page = await openApp(shop.ben, { viewport: NARROW_VIEWPORT });
-  await answerOcr(page, {
+  await stubOcrOutput(page, {
     supplierName: 'Featherstonehaugh-Montgomery Wholesale Provisions',
     totalMinor: 123_456_789,
     lines: [
@@ -147,6 +188,6 @@ test('pocket on a narrow phone', async ({ shop, openApp }) => {
   await getButton(page, 'Add to stock').click();
   await expect(getVisibleText(page, /^Added to stock by/)).toBeVisible();
   await captureScreen(page, 'intake', 'narrow');
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await captureScreen(page, 'pocket', 'narrow');
 });

@@ -1,25 +1,41 @@
-import { captureScreen } from '../support/captureScreen';
+import {
+  captureContent,
+  captureNarrow,
+  captureScreen,
+  captureWithText,
+} from '../support/captureScreen';
 import { getButton } from '../support/controls';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
 import { submitSignInForm } from '../support/signIn';
-import { NARROW_VIEWPORT } from '../support/states';
+import { setOffline } from '../support/states';
 
-test('sign-in and password reset', async ({ shop, openApp }) => {
+test('sign-in', async ({ shop, openApp }) => {
   const page = await openApp();
-  await expect(getButton(page, 'Sign in')).toBeVisible();
-  await captureScreen(page, 'sign-in', 'content');
+  await captureContent(page, 'Forgot password?', 'sign-in');
+  await captureNarrow(page, 'sign-in');
+  await getButton(page, 'Sign in').click();
+  await captureWithText(page, 'Enter your password.', 'sign-in', 'invalid');
   await submitSignInForm(page, { ...shop.ben, password: 'incorrect' });
-  await expect(page.getByText(/doesn't match/)).toBeVisible();
-  await captureScreen(page, 'sign-in', 'error');
-  await getButton(page, 'Forgot password?').click();
-  await captureScreen(page, 'forgot-password', 'content');
-  await getButton(page, 'Send link').click();
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await captureScreen(page, 'forgot-password', 'sent');
+  await captureWithText(page, /doesn't match/, 'sign-in', 'error');
+  await setOffline(page);
+  await getButton(page, 'Sign in').click();
+  await captureWithText(page, "You're offline", 'sign-in', 'offline');
+  await setOffline(page, false);
+  await page.route('**/accounts:signInWithPassword*', () => {});
+  await getButton(page, 'Sign in').click();
+  await captureScreen(page, 'sign-in', 'loading');
 });
 
-test('sign-in on a narrow phone', async ({ openApp }) => {
-  const page = await openApp(undefined, { viewport: NARROW_VIEWPORT });
-  await expect(getButton(page, 'Sign in')).toBeVisible();
-  await captureScreen(page, 'sign-in', 'narrow');
+test('password reset', async ({ openApp }) => {
+  const page = await openApp();
+  await page.getByLabel('E-mail', { exact: true }).fill('alexandra.featherstonehaugh@example.com');
+  await getButton(page, 'Forgot password?').click();
+  await captureContent(page, 'Send link', 'forgot-password');
+  await setOffline(page);
+  await getButton(page, 'Send link').click();
+  await captureWithText(page, "You're offline", 'forgot-password', 'offline');
+  await setOffline(page, false);
+  await getButton(page, 'Send link').click();
+  await captureWithText(page, 'Check your e-mail', 'forgot-password', 'sent');
+  await captureNarrow(page, 'forgot-password');
 });

@@ -1,7 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { expectNoViolations } from './accessibility';
 import { getVisibleText } from './controls';
-import { setFontScale, setOffline } from './states';
+import {
+  denyReads,
+  expireListeners,
+  NARROW_VIEWPORT,
+  restoreBackend,
+  setFontScale,
+  setOffline,
+  stallBackend,
+} from './states';
 
 const LARGE_FONT_SCALE = 2;
 
@@ -52,4 +60,44 @@ export async function captureOffline(page: Page, screen: string): Promise<void> 
   await setOffline(page);
   await captureWithText(page, /Last updated/, screen, 'offline');
   await setOffline(page, false);
+}
+
+/** Captures the current screen at NARROW_VIEWPORT, then restores the viewport. */
+export async function captureNarrow(page: Page, screen: string, state = 'narrow'): Promise<void> {
+  const viewport = page.viewportSize() ?? NARROW_VIEWPORT;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await captureScreen(page, screen, state);
+  await page.setViewportSize(viewport);
+}
+
+/** Waits for `text`, then captures the `content` and `large-text` states. */
+export async function captureContent(
+  page: Page,
+  text: string | RegExp,
+  screen: string,
+): Promise<void> {
+  await captureWithText(page, text, screen, 'content');
+  await captureLargeText(page, screen);
+}
+
+/**
+ * Captures the states of a screen that has no data: `loading`, `error`, `offline-empty` and
+ * `permission-denied`. `openScreen` must start the phone's first listener on that data.
+ */
+export async function captureLoadStates(
+  page: Page,
+  { screen, collectionId }: { screen: string; collectionId: string },
+  openScreen: () => Promise<void>,
+): Promise<void> {
+  await stallBackend(page);
+  await openScreen();
+  await captureScreen(page, screen, 'loading');
+  await expireListeners(page);
+  await captureWithText(page, "Couldn't load this", screen, 'error');
+  await setOffline(page);
+  await captureWithText(page, /as soon as you're back online/, screen, 'offline-empty');
+  await restoreBackend(page);
+  await denyReads(page, collectionId);
+  await captureWithText(page, 'No access', screen, 'permission-denied');
+  await restoreBackend(page);
 }

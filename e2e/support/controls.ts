@@ -16,3 +16,7 @@ export function getVisibleText(page: Page, text: string | RegExp): Locator {
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name }).click();
 }
+
+export async function goBack(page: Page): Promise<void> {
+  await getButton(page, 'Back').click();
+}

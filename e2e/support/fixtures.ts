@@ -87,6 +87,10 @@ export const test = base.extend<Fixtures>({
     await provide(async (login, { permissions, ...options } = {}) => {
       const storageState = permissions && createStorageState(permissions);
       const page = await openPage(PREVIEW_URL, { ...options, storageState });
+      // A phone has every font installed. A page loads one at its first use, which fails offline.
+      await page.evaluate(() =>
+        Promise.all([...document.fonts].map(font => font.load())).then(() => {}),
+      );
       if (login) {
         await signIn(page, login);
       }

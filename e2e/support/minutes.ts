@@ -4,6 +4,7 @@ import { getCollection, listData } from '../../functions/src/database/documents'
 import type { StoredMinutes } from '../../functions/src/pocket/minutes/collections';
 import { MEETING_AUDIO } from '../../test/support/fixtures/meeting';
 import { getButton, getVisibleText, openTab } from './controls';
+import { openSavedItem } from './pocket';
 import type { TestShop } from './testShop';
 
 export const MICROPHONE_GRANTED = { permissions: { microphone: 'granted' } } as const;
@@ -11,6 +12,10 @@ export const MICROPHONE_GRANTED = { permissions: { microphone: 'granted' } } as 
 export async function openRecorder(page: Page): Promise<void> {
   await openTab(page, 'Pocket');
   await getButton(page, /Meeting minutes/).click();
+}
+
+export async function openSeededMinutes(page: Page): Promise<void> {
+  await openSavedItem(page, /team meeting/);
 }
 
 /** Starts a recording and resolves once it holds a second of audio. */

@@ -33,7 +33,9 @@ export async function failActions(page: Page): Promise<void> {
  * pointing it at another business or user. Reconnects, so that running listeners are refused too.
  */
 export async function denyReads(page: Page, collectionId: string): Promise<void> {
-  const collectionPattern = new RegExp(`["/]${collectionId}["/]`);
+  const collectionPattern = new RegExp(
+    `"collectionId":"${collectionId}"|/documents/.*/${collectionId}/`,
+  );
   await page.route(LISTEN_URL, route => {
     const fields = new URLSearchParams(route.request().postData() ?? '');
     const deniedFields = [...fields].filter(([, value]) => collectionPattern.test(value));

@@ -54,7 +54,7 @@ async function startRecording(listeners: RecordingListeners): Promise<FinishReco
 export function createBrowserAudioRecorder(): AudioRecorder {
   let session: Promise<FinishRecording> | undefined;
 
-  async function stop(): Promise<Recording> {
+  async function stopRecording(): Promise<Recording> {
     if (!session) {
       throw new Error('No recording is in progress');
     }
@@ -78,10 +78,10 @@ export function createBrowserAudioRecorder(): AudioRecorder {
         throw error;
       }
     },
-    stop,
+    stop: stopRecording,
     async cancel() {
       if (session) {
-        await stop();
+        await stopRecording();
       }
     },
   };

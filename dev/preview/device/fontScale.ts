@@ -63,13 +63,23 @@ function scaleTexts(fontScale: number): void {
  */
 export function emulateFontScale(): void {
   let fontScale = 1;
-  const observer = new MutationObserver(() => scaleTexts(fontScale));
+  const observer = new MutationObserver(applyFontScale);
+
+  function applyFontScale() {
+    // scaleTexts writes styles, which must not notify the observer.
+    observer.disconnect();
+    scaleTexts(fontScale);
+    observer.observe(document.body, {
+      childList: true,
+      subtree: true,
+      attributeFilter: ['style', 'class'],
+    });
+  }
 
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
   window.addEventListener(FONT_SCALE_EVENT, event => {
     fontScale = (event as CustomEvent<number>).detail;
-    observer.observe(document.body, { childList: true, subtree: true });
     window.visualViewport?.dispatchEvent(new Event('resize'));
-    scaleTexts(fontScale);
+    applyFontScale();
   });
 }

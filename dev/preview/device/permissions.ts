@@ -25,6 +25,8 @@ export const browserPermissions: Permissions = {
     return getStatus(permission);
   },
   requestHeadsetAccess: async () => {},
+  isFullScreenRingBlocked: async () => false,
+  openFullScreenRingSettings: async () => {},
   /** Simulates a user who grants each blocked permission in system settings and returns. */
   async openSettings() {
     PERMISSIONS.map(getPermissionStatusKey)

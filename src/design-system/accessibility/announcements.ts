@@ -14,18 +14,18 @@ function useAnnounce(): (text: string | undefined) => void {
 
 /** Announces `text` to screen readers on mount and on each change. iOS ignores `aria-live`. */
 export function useAnnouncement(text: string | undefined): void {
-  const announce = useEffectEvent(useAnnounce());
-  useEffect(() => announce(text), [text]);
+  const announceText = useEffectEvent(useAnnounce());
+  useEffect(() => announceText(text), [text]);
 }
 
 /** Announces `text` each time that `changeKey` changes, and not on mount. */
 export function useChangeAnnouncement(text: string | undefined, changeKey = text): void {
-  const announce = useEffectEvent(useAnnounce());
+  const announceText = useEffectEvent(useAnnounce());
   const previousKeyRef = useRef(changeKey);
   useEffect(() => {
     if (changeKey !== previousKeyRef.current) {
       previousKeyRef.current = changeKey;
-      announce(text);
+      announceText(text);
     }
   }, [changeKey, text]);
 }

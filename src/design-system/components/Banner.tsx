@@ -13,14 +13,23 @@ interface BannerProps {
   title?: string;
   text?: string;
   action?: ButtonAction;
+  /** Puts title above text, where they otherwise share a paragraph. The default with an action. */
+  isCard?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** title and text share one paragraph; with an action they stack above its button. */
-export function Banner({ tone = 'info', icon, title, text, action, style }: BannerProps) {
+export function Banner({
+  tone = 'info',
+  icon,
+  title,
+  text,
+  action,
+  isCard = Boolean(action),
+  style,
+}: BannerProps) {
   const { colors } = useTheme();
   useAnnouncement(tone === 'info' ? undefined : [title, text].filter(Boolean).join(' '));
-  const message = action ? (
+  const message = isCard ? (
     <>
       {Boolean(title) && <AppText variant="rowTitle">{title}</AppText>}
       {Boolean(text) && (
@@ -42,12 +51,7 @@ export function Banner({ tone = 'info', icon, title, text, action, style }: Bann
 
   return (
     <View
-      style={[
-        styles.banner,
-        action && styles.withAction,
-        { backgroundColor: colors.fill[tone] },
-        style,
-      ]}
+      style={[styles.banner, isCard && styles.card, { backgroundColor: colors.fill[tone] }, style]}
     >
       <View accessible role={tone === 'error' ? 'alert' : 'status'} style={styles.row}>
         {icon && <Icon icon={icon} color={tone} />}
@@ -60,7 +64,7 @@ export function Banner({ tone = 'info', icon, title, text, action, style }: Bann
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radius.tile },
-  withAction: { gap: spacing.md, paddingVertical: 14, borderRadius: radius.card },
+  card: { gap: spacing.md, paddingVertical: 14, borderRadius: radius.card },
   row: { flexDirection: 'row', gap: 10 },
   message: { flex: 1, gap: 2 },
 });

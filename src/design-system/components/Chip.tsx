@@ -35,7 +35,12 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -45,7 +50,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: 6,
     borderWidth: 1,
     borderColor: colors.border,
-    borderRadius: radius.pill,
+    borderRadius: radius.hero,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.action, backgroundColor: colors.action },

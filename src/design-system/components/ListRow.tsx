@@ -3,9 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../accessibility/textScale';
-import { sizes, spacing } from '../tokens';
+import { sizes, spacing, type Tone } from '../tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
 
 interface ListRowProps {
@@ -15,9 +16,13 @@ interface ListRowProps {
   subtitleLineCount?: number;
   /** Shorthand for a plain leading icon in the colour of title. */
   icon?: LucideIcon;
+  /** Draws icon on a tile of this tone. Large text needs the width, so it gets the plain icon. */
+  iconTone?: Tone;
   leading?: ReactNode;
-  /** A string renders as a tertiary value. */
+  /** A string renders as a tertiary value. With large text, it moves below the texts. */
   trailing?: ReactNode;
+  /** A small control or icon that stays at the trailing edge. */
+  accessory?: ReactNode;
   /** Rendered below subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -31,8 +36,10 @@ export function ListRow({
   subtitle,
   subtitleLineCount,
   icon,
+  iconTone,
   leading,
   trailing,
+  accessory,
   children,
   onPress,
   hasChevron = false,
@@ -51,7 +58,12 @@ export function ListRow({
     );
   const content = (
     <>
-      {icon && <Icon icon={icon} color={color} />}
+      {icon &&
+        (iconTone && !isLargeText ? (
+          <IconTile icon={icon} tone={iconTone} />
+        ) : (
+          <Icon icon={icon} color={iconTone ?? color} />
+        ))}
       {leading}
       <View style={styles.texts}>
         <AppText variant={subtitle ? 'rowTitle' : 'bodyMedium'} color={color}>
@@ -68,6 +80,7 @@ export function ListRow({
         )}
       </View>
       {!isLargeText && trailingContent}
+      {accessory}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="tertiary" />}
     </>
   );

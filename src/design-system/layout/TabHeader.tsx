@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../accessibility/textScale';
 import { AppText } from '../components/AppText';
 import { headerStyles } from './headerStyles';
 
@@ -11,18 +12,19 @@ interface TabHeaderProps {
 
 /** The actions wrap below a title that leaves no room for them. */
 export function TabHeader({ title, children }: TabHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={[headerStyles.header, headerStyles.row, headerStyles.wrapping]}>
       <AppText
         role="heading"
-        variant="title"
+        variant={isLargeText ? 'section' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={headerStyles.tabTitle}
       >
         {title}
       </AppText>
-      <View style={headerStyles.row}>{children}</View>
+      <View style={[headerStyles.row, headerStyles.tabActions]}>{children}</View>
     </View>
   );
 }

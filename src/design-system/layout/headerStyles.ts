@@ -12,5 +12,6 @@ export const headerStyles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   stackTitles: { flex: 1 },
   tabTitle: { flexGrow: 1, flexShrink: 1 },
+  tabActions: { marginLeft: 'auto' },
   backButton: { marginRight: spacing.xs },
 });

@@ -1,10 +1,15 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useIsLargeText } from '../accessibility/textScale';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
-/** Returns true if a short window or large text leaves little height for decoration. */
+/** Provide true around content that has only a part of the screen, as in a sheet. */
+export const CompactContext = createContext(false);
+
+/** Returns true if CompactContext, a short window or large text leaves little height for decoration. */
 export function useIsCompact(): boolean {
   const isLargeText = useIsLargeText();
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT || isLargeText;
+  const isShortWindow = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  return use(CompactContext) || isShortWindow || isLargeText;
 }

@@ -29,7 +29,7 @@ export function ActionSheet({ options, ...sheetProps }: ActionSheetProps) {
             aria-label={isSelected ? `${label}, selected` : label}
             icon={icon}
             isDestructive={isDestructive}
-            trailing={isSelected && <Icon icon={Check} color="action" />}
+            accessory={isSelected && <Icon icon={Check} color="action" />}
             onPress={() => {
               sheetProps.onClose();
               onPress();

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
 import { useBottomInset } from '../layout/insets';
+import { CompactContext } from '../layout/useIsCompact';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { motion, radius, spacing } from '../tokens';
 import { ClosingBackdrop, Handle, ModalContainer, StaticBackdrop } from './sheetParts';
@@ -114,7 +115,7 @@ function PresentedSheet({
             </AppText>
             <IconButton icon={X} label="Dismiss" onPress={() => onClose()} />
           </View>
-          {children}
+          <CompactContext value>{children}</CompactContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -5,17 +5,18 @@ import { Skeleton, SkeletonGroup } from './Skeleton';
 
 interface ListSkeletonProps {
   rowCount?: number;
+  hasAvatars?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The shape of a ListGroup. Like ListGroup, it has no outer margin. */
-export function ListSkeleton({ rowCount = 5, style }: ListSkeletonProps) {
+export function ListSkeleton({ rowCount = 5, hasAvatars = true, style }: ListSkeletonProps) {
   return (
     <SkeletonGroup style={style}>
       <ListGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
-            <Skeleton width={46} height={46} borderRadius={radius.pill} />
+            {hasAvatars && <Skeleton width={46} height={46} borderRadius={radius.pill} />}
             <View style={styles.lines}>
               <Skeleton width={index % 2 === 0 ? '45%' : '58%'} />
               <Skeleton width={index % 2 === 0 ? '85%' : '70%'} height={12} />
@@ -35,5 +36,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  lines: { flex: 1, gap: spacing.sm },
+  lines: { flex: 1, justifyContent: 'center', minHeight: 46, gap: spacing.sm },
 });

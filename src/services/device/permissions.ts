@@ -10,4 +10,8 @@ export interface Permissions {
   /** Asks to route calls to Bluetooth headsets, where the system requires that. Calls work without it. */
   requestHeadsetAccess(): Promise<void>;
   openSettings(): Promise<void>;
+  /** True if Android 14 or later withholds the permission to show a call over the lock screen. */
+  isFullScreenRingBlocked(): Promise<boolean>;
+  /** Opens the only system page that can grant that permission. */
+  openFullScreenRingSettings(): Promise<void>;
 }

@@ -88,6 +88,11 @@ describe('deletion', () => {
     expect(backend.getActionInputs('requestDeletion')).toEqual([]);
   });
 
+  it('shows a wrong password as an error of its field', async () => {
+    await submitDeletion('incorrect');
+    expect(screen.getByRole('alert')).toHaveTextContent("That isn't your password.");
+  });
+
   it('offers staff no "Delete business"', async () => {
     await openSettings(staff);
     await screen.findByText('Delete account');

@@ -22,9 +22,14 @@ it('accepts an e-mail with capitals and a trailing space', async () => {
   expect(app.backend.auth.signIn).toHaveBeenCalledWith('ben@example.com', PASSWORD);
 });
 
-it('rejects a user without a membership and signs them out of Auth', async () => {
+it('rejects a user without a membership', async () => {
   await submitSignIn(getEmail('visitor'));
   expect(await screen.findByText('This app needs a business account')).toBeOnTheScreen();
+});
+
+it('signs a user without a membership out of Auth', async () => {
+  await submitSignIn(getEmail('visitor'));
+  await screen.findByText('This app needs a business account');
   expect(app.backend.auth.getUserId()).toBeNull();
 });
 

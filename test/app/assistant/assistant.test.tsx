@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   getAssistantMessagesPath,
   getAssistantTasksPath,
@@ -30,6 +31,9 @@ const TASK: AssistantTask = {
 };
 
 let app: TestApp;
+
+// The Jest preset's fontScale of 2 would select the shorter labels of the large text layout.
+beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
 
 beforeEach(async () => {
   app = createTestApp();

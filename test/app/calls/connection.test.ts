@@ -33,7 +33,7 @@ beforeEach(async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   phone = createHeadlessPhone();
   app = await phone.launchApp();
-  phone.server.ring();
+  phone.server.placeCall();
 });
 
 describe('while connecting', () => {
@@ -74,7 +74,7 @@ describe('in a call', () => {
   });
 
   it('does not ring for another call', () => {
-    phone.server.ring({ id: 'call-2' });
+    phone.server.placeCall({ id: 'call-2' });
 
     expect(phone.device.callAudio.state.isRinging).toBe(false);
   });
@@ -138,7 +138,7 @@ describe('in a call', () => {
     expect(app.getCall().phase).toBe('active');
   });
 
-  it('ends a failed reconnect at 20 s and releases the microphone', async () => {
+  it('ends a failed reconnect at 20 s', async () => {
     phone.device.webRtc.state.canConnect = false;
     phone.device.connectivity.switchNetwork();
     await advanceTime(RECONNECT_TIMEOUT_MS - 1);
@@ -147,7 +147,6 @@ describe('in a call', () => {
     await advanceTime(1);
 
     expect(app.getCall().outcome).toBe('dropped');
-    expect(phone.device.webRtc.state.isMicrophoneOpen).toBe(false);
   });
 
   it('reports a failed reconnect to the server', async () => {
@@ -164,26 +163,36 @@ describe('in a call', () => {
     expect(phone.backend.getActionInputs('sendCallHeartbeat')).toHaveLength(1);
   });
 
-  it.each<[string, () => unknown]>([
+  describe.each<[string, () => unknown]>([
     ['a hang-up', () => app.dispatch(callEnded('hung_up'))],
     ["the customer's hang-up", () => phone.server.updateCall({ state: 'ended' })],
     ['a failed reconnect', failToReconnect],
     ['a refused heartbeat', rejectHeartbeat],
-  ])('releases the microphone and stays on duty after %s', async (_, endCall) => {
-    await endCall();
+  ])('after %s', (_, endCall) => {
+    beforeEach(async () => {
+      await endCall();
+    });
 
-    expect(phone.device.webRtc.state.isMicrophoneOpen).toBe(false);
-    expect(phone.device.callAudio.state.isInCall).toBe(false);
-    expect([...phone.device.foregroundService.activeReasons]).toEqual(['onDuty']);
-    expect(phone.backend.getActionInputs('setOnDuty')).toEqual([]);
+    it('releases the microphone', () => {
+      expect(phone.device.webRtc.state.isMicrophoneOpen).toBe(false);
+    });
+
+    it('releases the audio route', () => {
+      expect(phone.device.callAudio.state.isInCall).toBe(false);
+    });
+
+    it('keeps the user on duty', () => {
+      expect([...phone.device.foregroundService.activeReasons]).toEqual(['onDuty']);
+      expect(phone.backend.getActionInputs('setOnDuty')).toEqual([]);
+    });
   });
 
   it.each<[string, () => unknown]>([
     ['going off duty', () => phone.backend.putDocuments('users', staff)],
     ['sign-out', () => app.dispatch(signOut())],
     ['removal', () => phone.backend.removeDocument(`users/${staff.id}`)],
-  ])('releases the microphone and the foreground service after %s', async (_, leave) => {
-    await leave();
+  ])('releases the microphone and the foreground service after %s', async (_, endDuty) => {
+    await endDuty();
 
     expect(phone.device.webRtc.state.isMicrophoneOpen).toBe(false);
     expect(phone.device.foregroundService.activeReasons.size).toBe(0);

@@ -41,7 +41,7 @@ describe('at launch', () => {
   });
 
   it('answers a call whose notification started the app', async () => {
-    phone.server.ring();
+    phone.server.placeCall();
     pressNotification('answer');
 
     await phone.launchApp();
@@ -50,14 +50,14 @@ describe('at launch', () => {
   });
 
   it('shows the outcome of a pressed call that no longer rings', async () => {
-    phone.server.ring({ state: 'missed', endReason: 'no_answer' });
+    phone.server.placeCall({ state: 'missed', endReason: 'no_answer' });
     pressNotification('answer');
 
     expect((await phone.launchApp()).getCall().outcome).toBe('missed');
   });
 
   it('does not ring for an expired call', async () => {
-    phone.server.ring({ expiresAt: Date.now() });
+    phone.server.placeCall({ expiresAt: Date.now() });
 
     expect((await phone.launchApp()).getCall().phase).toBe('idle');
   });
@@ -66,7 +66,7 @@ describe('at launch', () => {
 describe('in the foreground', () => {
   beforeEach(async () => {
     app = await phone.launchApp();
-    phone.server.ring();
+    phone.server.placeCall();
     await advanceTime();
   });
 
@@ -94,13 +94,13 @@ describe('in the foreground', () => {
     expect(phone.device.foregroundService.activeReasons.size).toBe(0);
   });
 
-  it('misses the call at its deadline without word from the server', async () => {
+  it('misses the call at its deadline without an update from the server', async () => {
     await advanceTime(RING_TIMEOUT_MS);
 
     expect(app.getCall().outcome).toBe('missed');
   });
 
-  it('dismisses the outcome by itself', async () => {
+  it('dismisses the outcome after OUTCOME_DISPLAY_MS', async () => {
     phone.server.updateCall({ state: 'active', answeredBy: colleague.id, peerId: 'other' });
 
     await advanceTime(OUTCOME_DISPLAY_MS);
@@ -109,7 +109,7 @@ describe('in the foreground', () => {
   });
 
   it('rings for a waiting call after the first is declined', async () => {
-    phone.server.ring({ id: 'call-2' });
+    phone.server.placeCall({ id: 'call-2' });
 
     await app.dispatch(declineCall());
 
@@ -135,11 +135,37 @@ describe('in the foreground', () => {
   });
 });
 
+describe('a second call while the first rings', () => {
+  beforeEach(async () => {
+    app = await phone.launchApp();
+    phone.server.placeCall();
+    phone.server.placeCall({ id: 'call-2', customerName: 'Lucy Chen' });
+    await advanceTime();
+  });
+
+  it('gives a silent notification', () => {
+    expect(phone.device.notifier.getDisplayed()).toMatchObject([
+      { title: 'Lucy Chen is also calling', isSilent: true },
+    ]);
+  });
+
+  it.each<[string, () => unknown]>([
+    ['it starts to ring', () => app.dispatch(declineCall())],
+    ['its caller hangs up', () => phone.server.updateCall({ state: 'missed' }, 'call-2')],
+    ['the user goes off duty', () => phone.backend.putDocuments('users', staff)],
+  ])('has its notification cancelled when %s', async (_, endWait) => {
+    await endWait();
+    await advanceTime();
+
+    expect(phone.device.notifier.getDisplayed()).toEqual([]);
+  });
+});
+
 describe('in the background', () => {
   beforeEach(async () => {
     app = await phone.launchApp();
     phone.device.appState.setForeground(false);
-    phone.server.ring();
+    phone.server.placeCall();
     await advanceTime();
   });
 

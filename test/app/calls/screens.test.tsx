@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { IN_CALL_MESSAGE } from '../../../src/view/screens/team/messages/VoiceNote';
 import { listAnnouncements } from '../../support/app/announcements';
 import { createFakeCallServer, type FakeCallServer } from '../../support/app/calls';
 import { colleague, staff } from '../../support/app/members';
+import { openShopChat } from '../../support/app/team';
 import { applyChange, createTestApp, pressControl, type TestApp } from '../../support/app/testApp';
 
 let app: TestApp;
@@ -16,7 +18,7 @@ beforeEach(async () => {
   app = createTestApp();
   server = createFakeCallServer(app.backend);
   await app.launchAppAs({ ...staff, onDuty: true });
-  await applyChange(() => server.ring());
+  await applyChange(() => server.placeCall());
 });
 
 it('shows the caller, the channel and the summary', () => {
@@ -94,17 +96,38 @@ it('shows "Reconnecting…" after a network change', async () => {
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
 });
 
-it('leads back to a minimised call from the bar', async () => {
+it('hides the controls of a minimised call', async () => {
+  await answerCall();
+
+  await pressControl('Minimise call');
+
+  expect(screen.queryByRole('button', { name: 'Hang up' })).toBeNull();
+});
+
+it('reopens a minimised call from the bar', async () => {
   await answerCall();
   await pressControl('Minimise call');
-  expect(screen.queryByRole('button', { name: 'Hang up' })).toBeNull();
 
   await pressControl(/^Return to call/);
 
   expect(screen.getByRole('button', { name: 'Hang up' })).toBeOnTheScreen();
 });
 
-it('tells the server about a hang-up', async () => {
+it('refuses to record a voice note during a call', async () => {
+  await answerCall();
+  await pressControl('Minimise call');
+  await openShopChat();
+
+  const button = await screen.findByRole('button', { name: 'Record a voice note' });
+  await applyChange(() =>
+    fireEvent(button, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } }),
+  );
+
+  expect(screen.getByText(IN_CALL_MESSAGE)).toBeOnTheScreen();
+  expect(app.device.audioRecorder.isBusy()).toBe(false);
+});
+
+it('sends endCall on a hang-up', async () => {
   await answerCall();
 
   await pressControl('Hang up');

@@ -137,7 +137,7 @@ describe('export', () => {
     );
   });
 
-  it('shares a copy in the cache and accepts cancellation', async () => {
+  it('passes a copy in the cache to the share sheet', async () => {
     await files.shareFile(file);
     expect(Share.open).toHaveBeenCalledWith({
       url: 'file:///cache/export/Price%20list.pdf',

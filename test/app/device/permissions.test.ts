@@ -1,5 +1,11 @@
 import { Platform } from 'react-native';
-import { check, request, requestNotifications } from 'react-native-permissions';
+import {
+  canUseFullScreenIntent,
+  check,
+  openSettings,
+  request,
+  requestNotifications,
+} from 'react-native-permissions';
 import { createNativePermissions } from '../../../src/services/device/native/permissions';
 
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
@@ -52,4 +58,22 @@ it.each([
   jest.mocked(request).mockClear();
   await createNativePermissions().requestHeadsetAccess();
   expect(jest.mocked(request).mock.calls).toEqual(expectedCalls);
+});
+
+it.each([
+  ['android', false, true],
+  ['android', true, false],
+  ['ios', false, false],
+] as const)(
+  'on %s maps canUseFullScreenIntent %s to isFullScreenRingBlocked %s',
+  async (platform, canUse, expectedResult) => {
+    Platform.OS = platform;
+    jest.mocked(canUseFullScreenIntent).mockResolvedValue(canUse);
+    expect(await createNativePermissions().isFullScreenRingBlocked()).toBe(expectedResult);
+  },
+);
+
+it('opens the system page for full-screen notifications', async () => {
+  await createNativePermissions().openFullScreenRingSettings();
+  expect(openSettings).toHaveBeenLastCalledWith('fullscreen');
 });

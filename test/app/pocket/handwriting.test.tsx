@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentsPath, type HandwrittenDocument } from '../../../contracts/pocket/models';
+import { getButtonAboveKeyboard } from '../../support/app/keyboard';
 import { business, staff } from '../../support/app/members';
 import { createTestApp, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
@@ -42,6 +43,11 @@ describe('the editor', () => {
     expect(screen.getByLabelText('Text')).toHaveDisplayValue('Iced matoha');
   });
 
+  it('keeps "Save as document" above the keyboard', async () => {
+    await capturePage();
+    expect(getButtonAboveKeyboard('Save as document')).toBeOnTheScreen();
+  });
+
   it('asks before leaving unsaved text', async () => {
     await capturePage();
     await pressControl('Back');
@@ -53,11 +59,17 @@ describe('the editor', () => {
     expect(app.device.files.sourcesByPath.size).toBe(0);
   });
 
-  it('says that a photo is blank and offers Retry', async () => {
+  it('says that a photo is blank', async () => {
     app.backend.rejectAction('extractHandwriting', { code: 'no_text_found' });
     await capturePage();
     expect(screen.getByText(/There is no writing in that photo/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
+  });
+
+  it('asks for another photo on Retry after a blank one', async () => {
+    app.backend.rejectAction('extractHandwriting', { code: 'no_text_found' });
+    await capturePage();
+    await pressControl('Retry');
+    expect(screen.getByText('Try another photo')).toBeOnTheScreen();
   });
 
   it('keeps text that is typed between a failure and Retry', async () => {

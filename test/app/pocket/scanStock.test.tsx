@@ -7,6 +7,7 @@ import {
   type ScannedPage,
 } from '../../../contracts/pocket/models';
 import { sampleImage } from '../../support/app/device/pickers';
+import { getButtonAboveKeyboard } from '../../support/app/keyboard';
 import { business, colleague, staff } from '../../support/app/members';
 import { createTestApp, enterText, pressControl, type TestApp } from '../../support/app/testApp';
 
@@ -51,6 +52,11 @@ describe('the review table', () => {
     expect(screen.getByRole('button', { name: 'Add to stock' })).toBeDisabled();
   });
 
+  it('keeps "Add to stock" above the keyboard', async () => {
+    await scanLines([oatLine]);
+    expect(getButtonAboveKeyboard('Add to stock')).toBeOnTheScreen();
+  });
+
   it('does not post a skipped line', async () => {
     await scanLines([oatLine, syrupLine]);
     await pressControl('Skip Syrup');
@@ -63,6 +69,14 @@ describe('the review table', () => {
     await pressControl('Match Syrup');
     await pressControl(/OAT-1L/);
     expect(await postAndGetLines()).toMatchObject([{ name: 'Syrup', stockItemId: 'oat' }]);
+  });
+
+  it('adds a line as a new item when the search finds no match', async () => {
+    app.backend.handleAction('searchStockMatches', () => []);
+    await scanLines([syrupLine]);
+    await pressControl('Match Syrup');
+    await pressControl('Add as a new item');
+    expect(screen.getByText('New item')).toBeOnTheScreen();
   });
 
   it('posts a wrongly matched line as a new item', async () => {
@@ -125,11 +139,16 @@ describe('the review table', () => {
   });
 });
 
-describe('a failed reading', () => {
-  it('says that a photo is blank and offers Retry with another photo', async () => {
+describe('a failed extraction', () => {
+  it('says that a photo is blank', async () => {
     app.backend.rejectAction('extractLineItems', { code: 'no_text_found' });
     await startScan();
     expect(screen.getByText(/There is no writing in that photo/)).toBeOnTheScreen();
+  });
+
+  it('replaces a blank photo on Retry', async () => {
+    app.backend.rejectAction('extractLineItems', { code: 'no_text_found' });
+    await startScan();
     app.backend.handleAction('extractLineItems', () => ({ lines: [oatLine] }));
     await pressControl('Retry');
     await pressControl('Choose a photo');
@@ -143,6 +162,13 @@ describe('a failed reading', () => {
     app.backend.handleAction('extractLineItems', () => ({ lines: [oatLine] }));
     await pressControl('Retry');
     expect(screen.getByText('Oat milk')).toBeOnTheScreen();
+  });
+
+  it('lists the scan as not read yet', async () => {
+    app.backend.rejectAction('extractLineItems', { code: 'internal' });
+    await startScan();
+    await pressControl('Back');
+    expect(await screen.findByText(/^Not read yet/)).toBeOnTheScreen();
   });
 
   it('lets the user type a line, which is then matched', async () => {
@@ -174,10 +200,16 @@ describe('posting', () => {
     expect(second).toMatchObject({ intakeId: first?.intakeId });
   });
 
-  it("says that it's offline and sends nothing", async () => {
+  it('sends nothing while offline', async () => {
     await scanLines([oatLine]);
     await app.setOnline(false);
     expect(await postAndGetLines()).toBeUndefined();
+  });
+
+  it(`says "You're offline" while offline`, async () => {
+    await scanLines([oatLine]);
+    await app.setOnline(false);
+    await pressControl('Add to stock');
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
   });
 
@@ -196,7 +228,7 @@ describe('posting', () => {
   it.each([
     ['Add again', [false, true]],
     ["Don't add", [false]],
-  ])('asks "Already added?" and obeys "%s"', async (answer, expectedConfirmations) => {
+  ])('applies the answer "%s" to "Already added?"', async (answer, expectedConfirmations) => {
     await scanLines([oatLine]);
     app.backend.handleAction('postIntake', ({ isDuplicateConfirmed }) => {
       if (!isDuplicateConfirmed) {

@@ -10,7 +10,7 @@ export const CALL_ID = 'call-1';
 
 export type FakeCallServer = ReturnType<typeof createFakeCallServer>;
 
-/** Plays the server and the customer: `staff` wins every answer, and each offer is answered at once. */
+/** Simulates the server and the customer: `staff` wins every answer, and each offer is answered at once. */
 export function createFakeCallServer(backend: FakeBackend) {
   const sessionsById = new Map<string, CallSession>();
 
@@ -40,7 +40,7 @@ export function createFakeCallServer(backend: FakeBackend) {
   return {
     updateCall,
     /** Rings `staff` and `colleague`, if they are on duty. */
-    ring(fields: Partial<CallSession> = {}) {
+    placeCall(fields: Partial<CallSession> = {}) {
       putCall({
         id: CALL_ID,
         conversationId: 'omar',

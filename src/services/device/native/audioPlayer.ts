@@ -18,7 +18,7 @@ async function releaseSound(sound: Playback['sound']): Promise<void> {
 export function createNativeAudioPlayer(recorder: AudioRecorder): AudioPlayer {
   let playback: Playback | undefined;
 
-  async function stop(): Promise<void> {
+  async function stopPlayback(): Promise<void> {
     if (playback) {
       const { sound, onEnd } = playback;
       playback = undefined;
@@ -33,7 +33,7 @@ export function createNativeAudioPlayer(recorder: AudioRecorder): AudioPlayer {
       if (recorder.isBusy()) {
         throw new RecorderBusyError();
       }
-      void stop();
+      void stopPlayback();
       // Each playback has its own instance, so a slow load cannot affect the one that replaced it.
       const sound = createSound();
       playback = { sound, onEnd };
@@ -43,7 +43,7 @@ export function createNativeAudioPlayer(recorder: AudioRecorder): AudioPlayer {
       );
       sound.addPlaybackEndListener(() => {
         if (playback?.sound === sound) {
-          void stop();
+          void stopPlayback();
         }
       });
       try {
@@ -69,6 +69,6 @@ export function createNativeAudioPlayer(recorder: AudioRecorder): AudioPlayer {
     async resume() {
       await playback?.sound.resumePlayer();
     },
-    stop,
+    stop: stopPlayback,
   };
 }

@@ -70,7 +70,7 @@ export function createNativeAudioRecorder(): AudioRecorder {
     session = undefined;
   }
 
-  async function start({ onProgress, onInterrupted }: RecordingListeners): Promise<void> {
+  async function startRecording({ onProgress, onInterrupted }: RecordingListeners): Promise<void> {
     if (session) {
       throw new RecorderBusyError();
     }
@@ -98,13 +98,13 @@ export function createNativeAudioRecorder(): AudioRecorder {
     }
   }
 
-  async function stop(): Promise<Recording> {
+  async function stopRecording(): Promise<Recording> {
     if (!session) {
       throw new Error('No recording is in progress');
     }
     const { name, path, durationMs, startPromise } = session;
     try {
-      // A stop that overtakes startRecorder would leave the microphone open.
+      // A stop before startRecorder resolves would leave the microphone open.
       await startPromise;
       await sound.stopRecorder();
     } finally {
@@ -114,14 +114,19 @@ export function createNativeAudioRecorder(): AudioRecorder {
     return { uri: convertPathToUri(path), name, contentType: 'audio/mp4', byteCount, durationMs };
   }
 
-  async function cancel(): Promise<void> {
+  async function cancelRecording(): Promise<void> {
     if (session) {
       const { path } = session;
       // Android rejects a stop that precedes the first audio frame, yet releases the microphone.
-      await Promise.allSettled([stop()]);
+      await Promise.allSettled([stopRecording()]);
       await removeIfExists(path);
     }
   }
 
-  return { isBusy: () => session !== undefined, start, stop, cancel };
+  return {
+    isBusy: () => session !== undefined,
+    start: startRecording,
+    stop: stopRecording,
+    cancel: cancelRecording,
+  };
 }

@@ -70,7 +70,7 @@ export function createNativeForegroundService(): ForegroundService {
       } else {
         activeReasons.delete(reason);
       }
-      // Updates run in sequence, so that a stop cannot overtake the start that preceded it.
+      // Updates run in sequence, so that a stop never completes before an earlier start.
       const runUpdate = () => updateService(activeReasons);
       lastUpdate = lastUpdate.then(runUpdate, runUpdate);
       return lastUpdate;

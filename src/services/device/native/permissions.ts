@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  canUseFullScreenIntent,
   check,
   checkNotifications,
   openSettings,
@@ -61,5 +62,8 @@ export function createNativePermissions(): Permissions {
       }
     },
     openSettings: () => openSettings('application'),
+    isFullScreenRingBlocked: async () =>
+      Platform.OS === 'android' && !(await canUseFullScreenIntent()),
+    openFullScreenRingSettings: () => openSettings('fullscreen'),
   };
 }

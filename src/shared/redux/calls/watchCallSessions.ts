@@ -21,11 +21,13 @@ import {
 } from './callSlice';
 import { answerCall, declineCall } from './callThunks';
 import { selectIsOnDuty } from './runDutyService';
+import { createWaitingCallNotifier } from './waitingCallNotifications';
 
 /** Turns the server's call sessions, the duty state and notification presses into call events. */
 export function watchCallSessions(context: SessionContext, peerId: string): Unsubscribe {
   const { backend, businessId, store, userId } = context;
   const getCall = () => selectCall(store.getState());
+  const notifyWaitingCalls = createWaitingCallNotifier(context);
   /** A call rings once, even if the server has not received this phone's decline. */
   const rungCallIds = new Set<string>();
   let sessions: CallSession[] = [];
@@ -53,15 +55,20 @@ export function watchCallSessions(context: SessionContext, peerId: string): Unsu
     return session.declinedUserIds.includes(userId);
   }
 
-  function ringOldestCall() {
-    const session = sessions
+  /** Lists the calls that are due to ring on this phone, newest first. */
+  function listWaitingCalls(): CallSession[] {
+    return (selectIsOnDuty(store.getState()) ? sessions : [])
       .filter(({ id, expiresAt }) => !rungCallIds.has(id) && expiresAt > backend.getServerTimeMs())
-      .filter(candidate => listRingingUserIds(candidate).includes(userId))
-      .pop();
-    if (session && selectIsOnDuty(store.getState()) && getNextPhase(getCall().phase, 'ring')) {
+      .filter(session => listRingingUserIds(session).includes(userId));
+  }
+
+  function ringOldestCall() {
+    const session = listWaitingCalls().pop();
+    if (session && getNextPhase(getCall().phase, 'ring')) {
       rungCallIds.add(session.id);
       store.dispatch(ringStarted(session));
     }
+    notifyWaitingCalls(listWaitingCalls());
   }
 
   function applyPendingPress() {
@@ -114,5 +121,8 @@ export function watchCallSessions(context: SessionContext, peerId: string): Unsu
       }),
     ),
   ];
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  return () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    notifyWaitingCalls([]);
+  };
 }

@@ -19,9 +19,9 @@ export function pollAudio(
     previousByteCount = byteCount;
   }
 
-  const poll = () => compareByteCount().catch(handleError);
-  const timer = setInterval(poll, intervalMs);
-  void poll();
+  const pollByteCount = () => compareByteCount().catch(handleError);
+  const timer = setInterval(pollByteCount, intervalMs);
+  void pollByteCount();
   return () => {
     isStopped = true;
     clearInterval(timer);

@@ -7,7 +7,8 @@ import User from 'lucide-react-native/icons/user';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { isOnlyOwner } from '../../../../contracts/account/deletion';
-import { Button, FormScrollView, IconTile, ListGroup, ListRow } from '../../../design-system';
+import { hasErrorCode } from '../../../../contracts/errors';
+import { Button, FormScrollView, ListGroup, ListRow } from '../../../design-system';
 import { useMembers } from '../../../hooks/useMembers';
 import { useSubmit } from '../../../hooks/useSubmit';
 import type { ScreenProps } from '../../../navigation/types';
@@ -26,13 +27,21 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
   const { business, user } = useSession();
   const { members } = useMembers();
   const formatDeletionDate = useFormatDeletionDate();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { password: '' },
   });
   const { submit, isSubmitting, error } = useSubmit(
     async (password: string) => {
-      await backend.auth.confirmPassword(password);
+      try {
+        await backend.auth.confirmPassword(password);
+      } catch (thrown) {
+        if (!hasErrorCode(thrown, 'wrong_credentials')) {
+          throw thrown;
+        }
+        setError('password', { message: "That isn't your password." }, { shouldFocus: true });
+        return;
+      }
       await backend.callAction('requestDeletion', { scope });
       navigation.goBack();
     },
@@ -55,14 +64,16 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
         <ListGroup>
           {scope === 'account' && (
             <ListRow
-              leading={<IconTile icon={User} tone="error" />}
+              icon={User}
+              iconTone="error"
               title="Your account is erased"
               subtitle="Your sign-in, name, team messages, minutes, documents and assistant chat."
             />
           )}
           {includesBusiness ? (
             <ListRow
-              leading={<IconTile icon={Store} tone="error" />}
+              icon={Store}
+              iconTone="error"
               title={
                 scope === 'account'
                   ? `You're the only owner, so ${business.name} goes too`
@@ -72,13 +83,15 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
             />
           ) : (
             <ListRow
-              leading={<IconTile icon={FileText} tone="neutral" />}
+              icon={FileText}
+              iconTone="neutral"
               title="The shop keeps its records"
               subtitle="Replies to customers and till decisions show “Former colleague”."
             />
           )}
           <ListRow
-            leading={<IconTile icon={Clock} tone="warning" />}
+            icon={Clock}
+            iconTone="warning"
             title={`This happens on ${formatDeletionDate(backend.getServerTimeMs())}`}
             subtitle="You have 14 days to cancel in Settings. After that it can't be undone."
           />

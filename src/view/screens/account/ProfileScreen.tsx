@@ -31,11 +31,11 @@ export function ProfileScreen() {
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName: user.displayName },
   });
-  const leave = useConfirmLeave(formState.isDirty);
+  const leaveScreen = useConfirmLeave(formState.isDirty);
   const save = useSubmit(async (profile: z.output<typeof profileSchema>) => {
     await backend.updateDocument(getUserPath(user.id), profile);
     showToast('Profile saved', 'success');
-    leave();
+    leaveScreen();
   });
   const submitForm = () => handleSubmit(profile => save.submit(profile))();
 

@@ -8,16 +8,17 @@ import {
   AppText,
   Avatar,
   Badge,
-  FormScrollView,
   ListGroup,
   ListRow,
   SectionHeader,
+  spacing,
   Spinner,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { useSession } from '../../../shared/context/SessionContext';
 import { ROLE_LABELS } from '../../elements/ColleagueRow';
+import { ScreenScrollView } from '../../elements/ScreenScrollView';
 import { StackScreen } from '../../elements/StackScreen';
 import { AppearanceRow } from './AppearanceRow';
 import { DeletionCard } from './DeletionCard';
@@ -33,7 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <StackScreen title="Settings">
-      <FormScrollView>
+      <ScreenScrollView gap={spacing.sm}>
         <ListGroup>
           <ListRow
             leading={<Avatar name={user.displayName} />}
@@ -73,7 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
               icon={LogOut}
               title="Sign out"
               hasChevron
-              trailing={signOut.isSubmitting && <Spinner />}
+              accessory={signOut.isSubmitting && <Spinner />}
               onPress={() => signOut.submit()}
             />
             {user.deletionRequestedAt === null && (
@@ -99,7 +100,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <AppText variant="detail" color="tertiary" align="center">
           Tillside {appInfo.version}
         </AppText>
-      </FormScrollView>
+      </ScreenScrollView>
     </StackScreen>
   );
 }

@@ -4,7 +4,12 @@ import {
   MAX_ASSISTANT_MESSAGE_LENGTH,
   SUGGESTED_PROMPTS,
 } from '../../../../contracts/assistant/models';
-import { IconButton, ThreadSkeleton, useIsKeyboardVisible } from '../../../design-system';
+import {
+  IconButton,
+  ThreadSkeleton,
+  useIsKeyboardVisible,
+  useIsLargeText,
+} from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { selectIsOnline } from '../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../shared/redux/hooks';
@@ -24,6 +29,7 @@ export function AssistantScreen() {
   const { messages, clear, sendSuggestion, ...chat } = useAssistantChat();
   const { formatDay } = useFormatter();
   const isOnline = useAppSelector(selectIsOnline);
+  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
   const clearButton = Boolean(messages.data?.length) && (
     <IconButton
@@ -82,7 +88,7 @@ export function AssistantScreen() {
         </BottomTabBarHeightContext>
         <Composer
           isAboveTabBar
-          placeholder="Ask about flights"
+          placeholder={isLargeText ? 'Ask here' : 'Ask about flights'}
           text={chat.draftText}
           maxLength={MAX_ASSISTANT_MESSAGE_LENGTH}
           isSendDisabled={!isOnline}

@@ -1,7 +1,15 @@
 import Plane from 'lucide-react-native/icons/plane';
 import { View } from 'react-native';
 import type { FlightCard } from '../../../../contracts/assistant/models';
-import { AppText, Badge, Card, createThemedStyles, Icon, spacing } from '../../../design-system';
+import {
+  AppText,
+  Badge,
+  Card,
+  createThemedStyles,
+  Icon,
+  spacing,
+  useIsLargeText,
+} from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
 import {
   formatDayOffset,
@@ -15,8 +23,18 @@ interface FlightOptionCardProps {
   distinctions: FlightDistinction[];
 }
 
+function renderDetail(text: string) {
+  return (
+    <AppText variant="detail" color="tertiary" align="center">
+      {text}
+    </AppText>
+  );
+}
+
 export function FlightOptionCard({ flight, distinctions }: FlightOptionCardProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const timeVariant = isLargeText ? 'rowTitle' : 'section';
   const { formatDate, formatMoney } = useFormatter();
   const formatLocalTime = (timeMs: number, timeZone: string) =>
     formatDate(timeMs, { timeZone, hour: '2-digit', minute: '2-digit' });
@@ -33,28 +51,22 @@ export function FlightOptionCard({ flight, distinctions }: FlightOptionCardProps
     <Card accessible role="group" aria-label={summary.join(', ')} style={styles.card}>
       <View style={styles.row}>
         <View style={styles.endpoint}>
-          <AppText variant="section" maxFontSizeMultiplier={1.5}>
-            {departure}
-          </AppText>
+          <AppText variant={timeVariant}>{departure}</AppText>
           <AppText variant="detail" color="tertiary">
             {flight.origin}
           </AppText>
         </View>
-        <View style={styles.path}>
-          <AppText variant="detail" color="tertiary" align="center">
-            {duration}
-          </AppText>
+        <View style={[styles.path, !isLargeText && styles.labelledPath]}>
+          {!isLargeText && renderDetail(duration)}
           <View style={styles.row}>
             <View style={styles.line} />
             <Icon icon={Plane} size={14} color="tertiary" />
             <View style={styles.line} />
           </View>
-          <AppText variant="detail" color="tertiary" align="center">
-            {stops}
-          </AppText>
+          {!isLargeText && renderDetail(stops)}
         </View>
         <View style={styles.endpoint}>
-          <AppText variant="section" align="right" maxFontSizeMultiplier={1.5}>
+          <AppText variant={timeVariant} align="right">
             {arrival}
           </AppText>
           <AppText variant="detail" color="tertiary" align="right">
@@ -65,6 +77,7 @@ export function FlightOptionCard({ flight, distinctions }: FlightOptionCardProps
           </AppText>
         </View>
       </View>
+      {isLargeText && renderDetail(`${duration} · ${stops}`)}
       <View style={[styles.row, styles.footer]}>
         {distinctions.map(label => (
           <Badge key={label} label={label} tone={label === 'Cheapest' ? 'success' : 'info'} />
@@ -81,7 +94,8 @@ const useStyles = createThemedStyles(colors => ({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   endpoint: { flexShrink: 1 },
-  path: { flex: 1, minWidth: 64 },
+  path: { flex: 1, minWidth: 30 },
+  labelledPath: { minWidth: 64 },
   line: { flex: 1, height: 1, backgroundColor: colors.border },
   footer: { flexWrap: 'wrap' },
   price: { flexGrow: 1 },

@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Laptop from 'lucide-react-native/icons/laptop';
 import { StyleSheet } from 'react-native';
-import { formatCappedCount, IconTile, ListGroup, ListRow, spacing } from '../../../design-system';
+import {
+  formatCappedCount,
+  ListGroup,
+  ListRow,
+  spacing,
+  useIsCompact,
+} from '../../../design-system';
 import { usePendingTaskCount } from './usePendingTaskCount';
 
 function describePendingCount(pendingCount: number | undefined): string {
@@ -13,17 +19,25 @@ function describePendingCount(pendingCount: number | undefined): string {
     : `${formatCappedCount(pendingCount)} waiting for you`;
 }
 
+/** The link does not scroll, so it takes one line where the chat is short of height. */
 export function TaskApprovalsLink() {
   const navigation = useNavigation();
   const pendingCount = usePendingTaskCount();
+  const isCompact = useIsCompact();
+  const countSuffix = pendingCount ? ` · ${formatCappedCount(pendingCount)}` : '';
   return (
     <ListGroup style={styles.link}>
       <ListRow
-        leading={<IconTile icon={Laptop} tone={pendingCount ? 'warning' : 'neutral'} />}
-        title="Task approvals"
-        subtitle={describePendingCount(pendingCount)}
+        icon={Laptop}
         hasChevron
         onPress={() => navigation.navigate('AssistantTasks')}
+        {...(isCompact
+          ? { title: `Task approvals${countSuffix}` }
+          : {
+              title: 'Task approvals',
+              subtitle: describePendingCount(pendingCount),
+              iconTone: pendingCount ? 'warning' : 'neutral',
+            })}
       />
     </ListGroup>
   );

@@ -9,10 +9,12 @@ import {
   AppText,
   Badge,
   Button,
+  ButtonRow,
   createThemedStyles,
   IconTile,
   radius,
   spacing,
+  useIsLargeText,
   useToast,
   type BadgeProps,
 } from '../../../design-system';
@@ -28,7 +30,6 @@ const BADGES: Record<Exclude<AssistantTaskState, 'pending'>, BadgeProps> = {
 };
 
 function DecisionButtons({ taskId }: { taskId: string }) {
-  const styles = useStyles();
   const showToast = useToast();
   const { submit, isSubmitting } = useAction('decideAssistantTask');
   const [chosenDecision, setChosenDecision] = useState<Decision>();
@@ -36,7 +37,6 @@ function DecisionButtons({ taskId }: { taskId: string }) {
   function getButtonProps(decision: Decision) {
     return {
       size: 'small' as const,
-      style: styles.button,
       isLoading: isSubmitting && chosenDecision === decision,
       isDisabled: isSubmitting && chosenDecision !== decision,
       async onPress() {
@@ -49,23 +49,26 @@ function DecisionButtons({ taskId }: { taskId: string }) {
   }
 
   return (
-    <View style={[styles.row, styles.buttons]}>
+    <ButtonRow hasEqualWidths>
       <Button label="Reject" variant="dangerOutline" {...getButtonProps('rejected')} />
       <Button label="Approve" {...getButtonProps('approved')} />
-    </View>
+    </ButtonRow>
   );
 }
 
 /** A task as a row of a grouped list. Its action is never shortened. */
 export function TaskSummary({ task }: { task: AssistantTask }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { formatDateTime } = useFormatter();
   const time = formatDateTime(task.completedAt ?? task.decidedAt ?? task.createdAt);
 
   return (
     <View role="group" aria-label={task.description} style={styles.summary}>
       <View style={styles.row}>
-        <IconTile icon={Laptop} tone={task.state === 'pending' ? 'warning' : 'neutral'} />
+        {!isLargeText && (
+          <IconTile icon={Laptop} tone={task.state === 'pending' ? 'warning' : 'neutral'} />
+        )}
         <View style={styles.grow}>
           <AppText variant="rowTitle">{task.description}</AppText>
           <AppText variant="detail" color="tertiary">{`${task.computerName} · ${time}`}</AppText>
@@ -98,7 +101,5 @@ const useStyles = createThemedStyles(colors => ({
   summary: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md },
   grow: { flex: 1 },
-  buttons: { flexWrap: 'wrap' },
-  button: { flexGrow: 1, minWidth: '45%' },
   action: { gap: 2, padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.muted },
 }));

@@ -25,7 +25,7 @@ export function formatDayOffset(dayOffset: number): string {
   return dayOffset === 0 ? '' : `${sign}${formatCount(Math.abs(dayOffset), 'day')}`;
 }
 
-/** Says in what `flight` is the best of `flights`. Prices in different currencies are not compared. */
+/** Lists the criteria by which `flight` ranks first in `flights`. Prices in different currencies are not compared. */
 export function listDistinctions(
   flight: FlightOption,
   flights: FlightOption[],

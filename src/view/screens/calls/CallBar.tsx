@@ -21,7 +21,7 @@ function getStatusLabel({ phase, outcome }: CallSliceState): string | undefined 
   return outcome ? OUTCOME_DISPLAY[outcome].label : undefined;
 }
 
-/** Leads back to a minimised call. */
+/** Reopens a minimised call when it is pressed. */
 export function CallBar({ session }: { session: CallSession }) {
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();

@@ -28,7 +28,7 @@ export function CallControl({ label, icon, variant, isOn, onPress }: CallControl
           onPress={onPress}
         />
       </View>
-      <AppText aria-hidden maxFontSizeMultiplier={1.4} color="onHero" align="center">
+      <AppText aria-hidden color="onHero" align="center">
         {label}
       </AppText>
     </View>
@@ -40,7 +40,7 @@ export function CallControls({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around', gap: spacing.md },
   handsetDown: { transform: [{ rotate: '135deg' }] },
-  control: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  control: { alignItems: 'center', gap: spacing.sm },
 });

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, sizes, spacing, useBottomInset } from '../../../design-system';
+import { AppText, sizes, spacing, useBottomInset, useIsCompact } from '../../../design-system';
 import { CallerAvatar } from './CallerAvatar';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 interface CallLayoutProps {
   customerName: string;
@@ -25,7 +23,7 @@ export function CallLayout({
 }: CallLayoutProps) {
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   const margin = isCompact ? 0 : spacing.xxl;
 
   return (
@@ -45,7 +43,6 @@ export function CallLayout({
           variant={isCompact ? 'section' : 'title'}
           color="onHero"
           align="center"
-          numberOfLines={2}
         >
           {customerName}
         </AppText>
@@ -73,5 +70,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.sm,
   },
-  footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.xl },
+  footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.screen },
 });

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     marginTop: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 6,
-    borderRadius: radius.pill,
+    borderRadius: radius.hero,
     backgroundColor: brandColors.gold,
   },
   label: { flexShrink: 1 },

@@ -3,6 +3,7 @@ import { useEnsurePermission } from '../../../hooks/useEnsurePermission';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { useServices } from '../../../shared/context/ServicesContext';
 import { useSession } from '../../../shared/context/SessionContext';
+import { useOfferFullScreenRing } from '../calls/useOfferFullScreenRing';
 
 const REFUSAL_MESSAGES = {
   microphone: "You're still off duty. Answering calls needs the microphone.",
@@ -39,9 +40,13 @@ export function OnDutyToggle() {
   const { backend } = useServices();
   const { user } = useSession();
   const prepareForDuty = usePrepareForDuty();
+  const offerFullScreenRing = useOfferFullScreenRing();
   const { submit, isSubmitting } = useSubmit(async (onDuty: boolean) => {
     if (!onDuty || (await prepareForDuty())) {
       await backend.callAction('setOnDuty', { onDuty });
+      if (onDuty) {
+        await offerFullScreenRing();
+      }
     }
   });
 

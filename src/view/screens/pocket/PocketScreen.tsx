@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ListSkeleton, SectionHeader, spacing } from '../../../design-system';
+import { CompactContext, ListSkeleton, SectionHeader, spacing } from '../../../design-system';
 import { GroupedList } from '../../elements/GroupedList';
 import { LoadableView } from '../../elements/LoadableView';
 import { OfflineBanner } from '../../elements/OfflineBanner';
@@ -25,18 +25,20 @@ export function PocketScreen() {
         }
         ListEmptyComponent={
           <View style={styles.state}>
-            <LoadableView
-              loadable={savedItems}
-              hasBanner={false}
-              skeleton={<ListSkeleton rowCount={3} />}
-              empty={{
-                illustration: 'document',
-                title: 'Nothing saved yet',
-                text: 'Deliveries, minutes and documents show up here.',
-              }}
-            >
-              {() => null}
-            </LoadableView>
+            <CompactContext value>
+              <LoadableView
+                loadable={savedItems}
+                hasBanner={false}
+                skeleton={<ListSkeleton rowCount={3} hasAvatars={false} />}
+                empty={{
+                  illustration: 'document',
+                  title: 'Nothing saved yet',
+                  text: 'Deliveries, minutes and documents show up here.',
+                }}
+              >
+                {() => null}
+              </LoadableView>
+            </CompactContext>
           </View>
         }
       />

@@ -13,10 +13,10 @@ import {
   HeroGradient,
   Icon,
   IconButton,
-  IconTile,
   ListGroup,
   ListRow,
   spacing,
+  useIsLargeText,
   type Tone,
 } from '../../../design-system';
 import { useStartIntake } from './intakes/useStartIntake';
@@ -27,20 +27,21 @@ interface ToolCardProps {
   title: string;
   subtitle: string;
   icon: LucideIcon;
-  tone: Tone;
+  iconTone: Tone;
   onPress(): void;
 }
 
-function ToolCard({ icon, tone, ...rowProps }: ToolCardProps) {
+function ToolCard(rowProps: ToolCardProps) {
   return (
     <ListGroup>
-      <ListRow {...rowProps} hasChevron leading={<IconTile icon={icon} tone={tone} />} />
+      <ListRow {...rowProps} hasChevron />
     </ListGroup>
   );
 }
 
 function ScanStockCard() {
   const start = useStartIntake();
+  const isLargeText = useIsLargeText();
   return (
     <HeroGradient style={styles.hero}>
       <View style={styles.heroContent}>
@@ -64,9 +65,11 @@ function ScanStockCard() {
           />
         </View>
       </View>
-      <View style={styles.heroIcon}>
-        <Icon icon={ScanText} size={72} color="onHero" />
-      </View>
+      {!isLargeText && (
+        <View style={styles.heroIcon}>
+          <Icon icon={ScanText} size={72} color="onHero" />
+        </View>
+      )}
     </HeroGradient>
   );
 }
@@ -82,14 +85,14 @@ export function PocketTools() {
         title="Meeting minutes"
         subtitle="Record, then get the action points"
         icon={Mic}
-        tone="ai"
+        iconTone="ai"
         onPress={() => navigation.navigate('RecordMeeting')}
       />
       <ToolCard
         title="Handwriting"
         subtitle="Turn a page into a document"
         icon={PenLine}
-        tone="teal"
+        iconTone="teal"
         onPress={() => setIsSheetVisible(true)}
       />
       <PhotoSourceSheet
@@ -106,6 +109,12 @@ const styles = StyleSheet.create({
   tools: { gap: spacing.md },
   hero: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   heroContent: { flex: 1, gap: spacing.xs },
-  heroActions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  heroActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
   heroIcon: { opacity: 0.35 },
 });

@@ -1,7 +1,7 @@
 import type { PagedLoadable } from '../../../hooks/data/useLiveQuery';
 
 /**
- * Merges lists that are each sorted by descending `timeMs`. It holds back the items that are older
+ * Merges lists that are each sorted by descending `timeMs`. It omits the items that are older
  * than the end of a list that has further pages, so that a later page never inserts above them.
  */
 export function mergePagedLists<Item extends { timeMs: number }>(

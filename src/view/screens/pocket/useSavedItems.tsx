@@ -44,7 +44,7 @@ export function useSavedItems(): PagedLoadable<SavedItem> {
       <SavedRow
         icon={Package}
         title={getIntakeTitle(supplierName)}
-        subtitle={`${formatCount(lines.length, 'line')} · ${formatRecentTime(createdAtMs)}`}
+        subtitle={`${lines.length === 0 ? 'Not read yet' : formatCount(lines.length, 'line')} · ${formatRecentTime(createdAtMs)}`}
         badge={{ label: 'To check', tone: 'warning' }}
         onPress={() => navigation.navigate('IntakeReview', { intakeId: id })}
       />

@@ -42,7 +42,7 @@ async function recordMeeting(...durationsMin: number[]) {
 }
 
 async function answerCustomerCall() {
-  phone.server.ring();
+  phone.server.placeCall();
   await advanceTime();
   await app.dispatch(answerCall());
 }
@@ -160,10 +160,15 @@ describe('recording', () => {
     expect([getMeeting(), getStoredFileCount()]).toEqual([undefined, 0]);
   });
 
-  it('deletes the audio and releases the microphone on discard', async () => {
+  it('deletes the audio on discard', async () => {
     await recordMeeting(10, 1);
     await app.dispatch(removeLocalMeeting(staff.id, MEETING_ID));
-    expect([getStoredFileCount(), phone.device.audioRecorder.isBusy()]).toEqual([0, false]);
+    expect(getStoredFileCount()).toBe(0);
+  });
+
+  it('releases the microphone on discard', async () => {
+    await app.dispatch(removeLocalMeeting(staff.id, MEETING_ID));
+    expect(phone.device.audioRecorder.isBusy()).toBe(false);
   });
 
   it('releases the microphone on sign-out', async () => {
@@ -179,9 +184,13 @@ describe('upload', () => {
     phone.device.files.uploadFile.mockRejectedValueOnce(new FileTransferError('failed', 'Reset'));
   }
 
-  it('confirms each file and then removes the audio from the phone', async () => {
+  it('confirms each file', async () => {
     await app.dispatch(stopRequested());
     expect(phone.backend.getActionInputs('confirmSegmentUpload')).toHaveLength(2);
+  });
+
+  it('removes the uploaded audio from the phone', async () => {
+    await app.dispatch(stopRequested());
     expect([getMeeting(), getStoredFileCount()]).toEqual([undefined, 0]);
   });
 

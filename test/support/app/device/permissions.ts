@@ -16,6 +16,8 @@ export function createFakePermissions() {
     }),
     requestHeadsetAccess: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
+    isFullScreenRingBlocked: jest.fn(async () => false),
+    openFullScreenRingSettings: jest.fn(async () => {}),
     setStatus: (permission: Permission, status: PermissionStatus) => {
       statuses.set(permission, status);
     },

@@ -139,6 +139,7 @@ export const meetingsSlice = createSlice({
       const meeting = findMeeting(state, payload.id);
       if (meeting) {
         meeting.uploadError = payload.error;
+        delete state.uploadFractionsById[payload.id];
       }
     },
   },

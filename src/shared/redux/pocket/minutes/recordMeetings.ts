@@ -21,14 +21,14 @@ import { LIMIT_MESSAGE, PAUSE_MESSAGES, type RecorderMessage } from './recorderM
 
 const NOTIFICATION_ID = 'meeting-recorder';
 
-/** Keeps the recorder, the foreground service and the pause notification in step with the active meeting. */
+/** Keeps the recorder, the foreground service and the pause notification synchronised with the active meeting. */
 export const recordMeetings: SessionTask = context => {
   const { device, store, userId } = context;
   const recorder = createSegmentRecorder(context, scheduleSync);
-  let isSessionOver = false;
+  let isStopped = false;
   let lastSync = Promise.resolve();
 
-  const getMeeting = () => (isSessionOver ? undefined : selectActiveMeeting(store.getState()));
+  const getMeeting = () => (isStopped ? undefined : selectActiveMeeting(store.getState()));
 
   async function openFile(meeting: LocalMeeting): Promise<void> {
     if (meeting.segments.length >= MAX_SEGMENT_COUNT) {
@@ -94,7 +94,7 @@ export const recordMeetings: SessionTask = context => {
     });
   }
 
-  /** A phone that lies locked on the table must not stop recording unnoticed. */
+  /** Displays a pause that the user cannot see: one in the background or behind a call. */
   function notifyPause(): void {
     const meeting = getMeeting();
     const message = meeting?.pauseReason && PAUSE_MESSAGES[meeting.pauseReason];
@@ -115,7 +115,7 @@ export const recordMeetings: SessionTask = context => {
     watchState(store, state => selectActiveMeeting(state)?.pauseReason, notifyPause),
   ];
   return () => {
-    isSessionOver = true;
+    isStopped = true;
     unsubscribers.forEach(unsubscribe => unsubscribe());
     scheduleSync();
   };

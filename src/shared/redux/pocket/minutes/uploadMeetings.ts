@@ -67,17 +67,17 @@ async function uploadMeeting(
 }
 
 /**
- * Uploads stopped meetings, one at a time. An upload that broke off continues when the connection
+ * Uploads stopped meetings, one at a time. An interrupted upload continues when the connection
  * resumes. One that was refused, or attempted offline, waits for the user's Retry.
  */
 export const uploadMeetings: SessionTask = context => {
   const { store } = context;
   let isUploading = false;
-  let isSessionOver = false;
+  let isStopped = false;
 
-  async function uploadNext(): Promise<void> {
+  async function uploadNextMeeting(): Promise<void> {
     const meeting = selectNextUpload(store.getState());
-    if (!meeting || isUploading || isSessionOver) {
+    if (!meeting || isUploading || isStopped) {
       return;
     }
     isUploading = true;
@@ -85,7 +85,7 @@ export const uploadMeetings: SessionTask = context => {
       store.dispatch(uploadErrorChanged({ id: meeting.id, error: toErrorDetails(error) })),
     );
     isUploading = false;
-    await uploadNext();
+    await uploadNextMeeting();
   }
 
   function clearTransientErrors(): void {
@@ -95,11 +95,11 @@ export const uploadMeetings: SessionTask = context => {
   }
 
   const unsubscribers = [
-    watchState(store, selectNextUpload, uploadNext),
+    watchState(store, selectNextUpload, uploadNextMeeting),
     watchState(store, selectResumeCount, clearTransientErrors),
   ];
   return () => {
-    isSessionOver = true;
+    isStopped = true;
     unsubscribers.forEach(unsubscribe => unsubscribe());
   };
 };

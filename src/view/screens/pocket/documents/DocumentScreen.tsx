@@ -7,6 +7,7 @@ import {
   AppText,
   BottomBar,
   Button,
+  ButtonRow,
   Card,
   IconButton,
   inputTypography,
@@ -45,8 +46,8 @@ function DocumentSkeleton() {
 function DocumentContent({ id: documentId, title, text }: HandwrittenDocument) {
   const { backend } = useServices();
   const getUrl = () => backend.callAction('getDocumentUrl', { documentId });
-  const open = useExportDocx('viewer', getUrl);
-  const share = useExportDocx('shareSheet', getUrl);
+  const opening = useExportDocx('viewer', getUrl);
+  const sharing = useExportDocx('shareSheet', getUrl);
 
   return (
     <>
@@ -60,22 +61,22 @@ function DocumentContent({ id: documentId, title, text }: HandwrittenDocument) {
           </AppText>
         </Card>
       </ScreenScrollView>
-      <BottomBar style={styles.actions}>
-        <Button
-          label="Open"
-          icon={FileText}
-          variant="secondary"
-          isLoading={open.isSubmitting}
-          onPress={() => open.submit(title)}
-          style={styles.action}
-        />
-        <Button
-          label="Share"
-          icon={Share}
-          isLoading={share.isSubmitting}
-          onPress={() => share.submit(title)}
-          style={styles.action}
-        />
+      <BottomBar>
+        <ButtonRow hasEqualWidths>
+          <Button
+            label="Open"
+            icon={FileText}
+            variant="secondary"
+            isLoading={opening.isSubmitting}
+            onPress={() => opening.submit(title)}
+          />
+          <Button
+            label="Share"
+            icon={Share}
+            isLoading={sharing.isSubmitting}
+            onPress={() => sharing.submit(title)}
+          />
+        </ButtonRow>
       </BottomBar>
     </>
   );
@@ -87,7 +88,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
   const { formatDay, formatTime } = useFormatter();
   const confirm = useConfirm();
   const showToast = useToast();
-  const remove = useAction('deleteDocument');
+  const deletion = useAction('deleteDocument');
   const savedDocument = useLiveDocument(getHandwrittenDocumentSource(business.id, documentId));
   const { data } = savedDocument;
 
@@ -98,7 +99,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await remove.submit({ documentId }))) {
+    if (isConfirmed && (await deletion.submit({ documentId }))) {
       showToast('Document deleted');
       navigation.goBack();
     }
@@ -113,13 +114,21 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
           <IconButton
             icon={Trash}
             label="Delete document"
-            isLoading={remove.isSubmitting}
+            isLoading={deletion.isSubmitting}
             onPress={deleteDocument}
           />
         )
       }
     >
-      <LoadableView loadable={savedDocument} skeleton={<DocumentSkeleton />}>
+      <LoadableView
+        loadable={savedDocument}
+        skeleton={<DocumentSkeleton />}
+        empty={{
+          illustration: 'document',
+          title: 'Document not found',
+          text: 'It may have been deleted.',
+        }}
+      >
         {content => <DocumentContent {...content} />}
       </LoadableView>
     </StackScreen>
@@ -129,6 +138,4 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>) {
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: spacing.md },
   text: { ...inputTypography, lineHeight: 26 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
-  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -8,14 +8,7 @@ import {
   documentContentSchema,
   type DocumentContent,
 } from '../../../../../contracts/pocket/fields';
-import {
-  BottomBar,
-  Button,
-  FormScrollView,
-  IconButton,
-  spacing,
-  useToast,
-} from '../../../../design-system';
+import { Button, FormScrollView, IconButton, spacing, useToast } from '../../../../design-system';
 import { useAction } from '../../../../hooks/useAction';
 import { useConfirmLeave } from '../../../../hooks/useConfirmLeave';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -37,7 +30,7 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
     resolver: zodResolver(documentContentSchema),
     defaultValues: { title: '', text: '' },
   });
-  const leave = useConfirmLeave(formState.isDirty);
+  const leaveScreen = useConfirmLeave(formState.isDirty);
   const pages = useHandwritingPages(route.params.photo, pageText =>
     reset(appendPageText(getValues(), pageText), { keepDefaultValues: true }),
   );
@@ -45,7 +38,7 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
   const saveDocument = handleSubmit(async content => {
     if (await save.submit({ documentId, ...content })) {
       showToast('Document saved', 'success');
-      leave();
+      leaveScreen();
     }
   });
 
@@ -63,7 +56,18 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
       }
     >
       <PagePreview uri={pages.photo.uri} aspectRatio={pages.photo.aspectRatio} />
-      <FormScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.content}>
+      <FormScrollView
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        footer={
+          <Button
+            label="Save as document"
+            isDisabled={pages.isReading}
+            isLoading={save.isSubmitting}
+            onPress={saveDocument}
+          />
+        }
+      >
         {pages.isReading && <ExtractionProgress label="Reading the page…" />}
         {pages.error && (
           <ExtractionFailure
@@ -75,14 +79,6 @@ export function HandwritingScreen({ route }: ScreenProps<'Handwriting'>) {
         )}
         <DocumentEditor control={control} uncertainWords={pages.uncertainWords} />
       </FormScrollView>
-      <BottomBar>
-        <Button
-          label="Save as document"
-          isDisabled={pages.isReading}
-          isLoading={save.isSubmitting}
-          onPress={saveDocument}
-        />
-      </BottomBar>
       <PhotoSourceSheet
         title="Add a page"
         isVisible={isSheetVisible}

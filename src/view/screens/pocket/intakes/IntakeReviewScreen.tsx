@@ -1,13 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  BottomBar,
-  Button,
-  FormScrollView,
-  Screen,
-  SectionHeader,
-  spacing,
-} from '../../../../design-system';
+import { Button, FormScrollView, Screen, SectionHeader, spacing } from '../../../../design-system';
 import type { ScreenProps } from '../../../../navigation/types';
 import { useServices } from '../../../../shared/context/ServicesContext';
 import { formatCount } from '../../../../shared/utils/formatText';
@@ -77,6 +70,17 @@ function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewP
       <FormScrollView
         keyboardDismissMode="on-drag"
         contentContainerStyle={[styles.content, post.isSubmitting && styles.locked]}
+        footer={
+          <>
+            <TotalCheck draft={draft} />
+            <Button
+              label="Add to stock"
+              isDisabled={!canPost}
+              isLoading={post.isSubmitting}
+              onPress={post.submit}
+            />
+          </>
+        }
       >
         {unresolvedCount > 1 && (
           <SectionHeader
@@ -103,15 +107,6 @@ function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewP
           onDiscard={onDiscard}
         />
       </FormScrollView>
-      <BottomBar>
-        <TotalCheck draft={draft} />
-        <Button
-          label="Add to stock"
-          isDisabled={!canPost}
-          isLoading={post.isSubmitting}
-          onPress={post.submit}
-        />
-      </BottomBar>
       {(editedLine || sheet?.kind === 'add') && (
         <LineSheet line={editedLine} edits={edits} onClose={closeSheet} />
       )}
@@ -119,6 +114,10 @@ function IntakeReview({ draft, changeDraft, onPosted, onDiscard }: IntakeReviewP
         <MatchSheet
           lineName={matchedLine.name}
           onClose={closeSheet}
+          onAddAsNew={() => {
+            edits.resolveLine(matchedLine, 'create');
+            closeSheet();
+          }}
           onSelect={match => {
             edits.matchLine(matchedLine, match);
             closeSheet();
@@ -156,7 +155,7 @@ export function IntakeReviewScreen({ navigation, route }: ScreenProps<'IntakeRev
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: spacing.xl },
+  content: { gap: spacing.sm },
   /** An edit made while the request is in flight would not be posted. */
   locked: { pointerEvents: 'none' },
   bulkAction: { marginTop: 0, marginBottom: -spacing.xs },

@@ -8,6 +8,7 @@ import {
   DetailRow,
   ListGroup,
   ListRow,
+  ListSkeleton,
   SectionHeader,
   spacing,
 } from '../../../../design-system';
@@ -79,7 +80,9 @@ export function IntakeScreen({ route }: ScreenProps<'Intake'>) {
         />
       }
     >
-      <LoadableView loadable={intake}>{posted => <PostedIntake intake={posted} />}</LoadableView>
+      <LoadableView loadable={intake} skeleton={<ListSkeleton hasAvatars={false} />}>
+        {posted => <PostedIntake intake={posted} />}
+      </LoadableView>
     </StackScreen>
   );
 }

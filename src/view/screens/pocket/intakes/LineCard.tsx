@@ -7,6 +7,7 @@ import {
   createThemedStyles,
   PressableScale,
   spacing,
+  useIsLargeText,
 } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { describeLine } from './describeLine';
@@ -25,6 +26,7 @@ interface LineCardProps {
 export function LineCard({ line, edits, onEdit, onMatch }: LineCardProps) {
   const styles = useStyles();
   const { formatMoney } = useFormatter();
+  const isLargeText = useIsLargeText();
   const { name, match } = line;
   const isSkipped = line.resolution === 'skip';
   const details = describeLine(line, formatMoney);
@@ -32,7 +34,11 @@ export function LineCard({ line, edits, onEdit, onMatch }: LineCardProps) {
   return (
     <Card style={[styles.card, isUnresolved(line) && styles.unresolved]}>
       <View style={styles.row}>
-        <PressableScale accessibilityHint="Edit or delete" onPress={onEdit} style={styles.texts}>
+        <PressableScale
+          accessibilityHint="Edit or delete"
+          onPress={onEdit}
+          style={[styles.texts, isLargeText && styles.fullWidth]}
+        >
           <AppText variant="rowTitle" color={isSkipped ? 'tertiary' : 'primary'}>
             {name}
           </AppText>
@@ -80,6 +86,7 @@ export function LineCard({ line, edits, onEdit, onMatch }: LineCardProps) {
             variant="secondary"
             size="small"
             onPress={onMatch}
+            style={styles.action}
           />
           <Button
             label="Skip"
@@ -87,6 +94,7 @@ export function LineCard({ line, edits, onEdit, onMatch }: LineCardProps) {
             variant="secondary"
             size="small"
             onPress={() => edits.resolveLine(line, 'skip')}
+            style={styles.action}
           />
         </View>
       )}
@@ -99,6 +107,8 @@ const useStyles = createThemedStyles(colors => ({
   unresolved: { borderColor: colors.text.warning },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  fullWidth: { flexBasis: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  mainAction: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1 },
+  mainAction: { flexGrow: 100, paddingHorizontal: spacing.sm },
 }));

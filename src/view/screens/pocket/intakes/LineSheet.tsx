@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { Business } from '../../../../../contracts/account/models';
@@ -7,10 +7,18 @@ import { getCurrencyDecimals } from '../../../../../contracts/money';
 import { formatDecimalInput } from '../../../../../contracts/parseDecimal';
 import { createLineFormSchema, QUANTITY_DECIMALS } from '../../../../../contracts/pocket/lineForm';
 import type { LineField, LineValues } from '../../../../../contracts/pocket/models';
-import { Button, ListGroup, ListRow, Sheet, spacing, useConfirm } from '../../../../design-system';
-import { DISCARD_CHANGES_PROMPT } from '../../../../hooks/useConfirmLeave';
+import {
+  Button,
+  ButtonRow,
+  ListGroup,
+  ListRow,
+  spacing,
+  useConfirm,
+  useIsLargeText,
+} from '../../../../design-system';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { FormField } from '../../../elements/FormField';
+import { FormSheet } from '../FormSheet';
 import { isUnresolved, type DraftLine } from './intakeDraft';
 import type { IntakeLines } from './useIntakeLines';
 
@@ -48,6 +56,7 @@ function LineForm({
 }: LineSheetProps & { onDirtyChange(isDirty: boolean): void }) {
   const { business } = useSession();
   const confirm = useConfirm();
+  const isLargeText = useIsLargeText();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createLineFormSchema(business)),
     defaultValues: getFormText(line, business),
@@ -58,9 +67,9 @@ function LineForm({
   const getHint = (field: LineField) =>
     line?.uncertainFields.includes(field) ? 'Check against the photo' : undefined;
 
-  const createSubmitHandler = (apply: (values: LineValues) => void) =>
+  const createSubmitHandler = (applyValues: (values: LineValues) => void) =>
     handleSubmit(values => {
-      apply(values);
+      applyValues(values);
       onClose();
     });
 
@@ -83,14 +92,14 @@ function LineForm({
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.stack : styles.row}>
         <FormField
           control={control}
           name="quantity"
           label="Quantity"
           hint={getHint('quantity')}
           inputMode="decimal"
-          containerStyle={styles.column}
+          containerStyle={!isLargeText && styles.column}
         />
         <FormField
           control={control}
@@ -99,7 +108,7 @@ function LineForm({
           placeholder="Optional"
           hint={getHint('unitCost')}
           inputMode="decimal"
-          containerStyle={styles.column}
+          containerStyle={!isLargeText && styles.column}
         />
       </View>
       {line && !isUnresolved(line) && (
@@ -112,7 +121,7 @@ function LineForm({
           />
         </ListGroup>
       )}
-      <View style={[styles.row, styles.buttons]}>
+      <ButtonRow>
         {line && (
           <Button label="Delete line" variant="dangerOutline" onPress={() => deleteLine(line)} />
         )}
@@ -121,39 +130,22 @@ function LineForm({
           onPress={createSubmitHandler(values =>
             line ? edits.saveLine(line, values) : edits.addLine(values),
           )}
-          style={styles.mainButton}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
 
 export function LineSheet(props: LineSheetProps) {
-  const { line, onClose } = props;
-  const confirm = useConfirm();
-  const [isDirty, setIsDirty] = useState(false);
-
-  async function closeUnlessDirty() {
-    if (!isDirty || (await confirm(DISCARD_CHANGES_PROMPT))) {
-      onClose();
-    }
-  }
-
   return (
-    <Sheet
-      isVisible
-      title={line ? 'Edit line' : 'Add a line'}
-      hasUnsavedChanges={isDirty}
-      onClose={closeUnlessDirty}
-    >
-      <LineForm {...props} onDirtyChange={setIsDirty} />
-    </Sheet>
+    <FormSheet title={props.line ? 'Edit line' : 'Add a line'} onClose={props.onClose}>
+      {onDirtyChange => <LineForm {...props} onDirtyChange={onDirtyChange} />}
+    </FormSheet>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.md },
   column: { flex: 1 },
-  buttons: { flexWrap: 'wrap' },
-  mainButton: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { StockMatch } from '../../../../../contracts/pocket/models';
 import { getLongestWord } from '../../../../../contracts/search';
 import { MAX_ITEM_NAME_LENGTH } from '../../../../../contracts/shop/stock';
@@ -9,6 +10,7 @@ import {
   ListSkeleton,
   SearchField,
   Sheet,
+  spacing,
 } from '../../../../design-system';
 import { useActionQuery } from '../../../../hooks/data/useActionQuery';
 import { useDebouncedValue } from '../../../../hooks/useDebouncedValue';
@@ -18,10 +20,11 @@ import { LoadableView } from '../../../elements/LoadableView';
 interface MatchSheetProps {
   lineName: string;
   onSelect(match: StockMatch): void;
+  onAddAsNew(): void;
   onClose(): void;
 }
 
-function MatchSearch({ lineName, onSelect }: Omit<MatchSheetProps, 'onClose'>) {
+function MatchSearch({ lineName, onSelect, onAddAsNew }: Omit<MatchSheetProps, 'onClose'>) {
   const { formatQuantity } = useFormatter();
   // The whole name has already failed to match, so the search starts from one word of it.
   const [searchText, setSearchText] = useState(() => getLongestWord(lineName.split(' ')));
@@ -40,11 +43,12 @@ function MatchSearch({ lineName, onSelect }: Omit<MatchSheetProps, 'onClose'>) {
       <LoadableView
         loadable={matches}
         hasBanner={false}
-        skeleton={<ListSkeleton rowCount={3} />}
+        skeleton={<ListSkeleton rowCount={3} hasAvatars={false} style={styles.skeleton} />}
         empty={{
           illustration: 'search',
           title: text ? 'No item found' : 'Find the item',
           text: 'Type the start of its name or SKU.',
+          action: { label: 'Add as a new item', onPress: onAddAsNew },
         }}
       >
         {items => (
@@ -74,3 +78,6 @@ export function MatchSheet({ onClose, ...searchProps }: MatchSheetProps) {
     </Sheet>
   );
 }
+
+// The sheet and LoadableView each apply the screen margin.
+const styles = StyleSheet.create({ skeleton: { marginHorizontal: -spacing.screen } });

@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, spacing } from '../../../../design-system';
+import { AppText, Icon, spacing, useIsLargeText } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import type { IntakeDraft } from './intakeDraft';
 import { getPrintedTotal, sumLineAmounts } from './intakeTotals';
@@ -9,6 +9,7 @@ import { getPrintedTotal, sumLineAmounts } from './intakeTotals';
 /** Compares the lines with the printed total, which reveals a line that was missed or misread. */
 export function TotalCheck({ draft }: { draft: IntakeDraft }) {
   const { formatMoney } = useFormatter();
+  const isLargeText = useIsLargeText();
   const sumMinor = sumLineAmounts(draft.lines);
   if (sumMinor === undefined) {
     return null;
@@ -26,18 +27,20 @@ export function TotalCheck({ draft }: { draft: IntakeDraft }) {
   }
 
   return (
-    <View accessible style={styles.row}>
-      <AppText variant="subtitle" color="secondary" style={styles.label}>
+    <View accessible style={!isLargeText && styles.row}>
+      <AppText variant="subtitle" color="secondary" style={!isLargeText && styles.label}>
         {getLabel()}
       </AppText>
-      {printedMinor !== undefined && (
-        <Icon
-          icon={isEqual ? CircleCheck : TriangleAlert}
-          size={16}
-          color={isEqual ? 'success' : 'warning'}
-        />
-      )}
-      <AppText variant="rowTitle">{formatMoney(sumMinor)}</AppText>
+      <View style={styles.row}>
+        {printedMinor !== undefined && (
+          <Icon
+            icon={isEqual ? CircleCheck : TriangleAlert}
+            size={16}
+            color={isEqual ? 'success' : 'warning'}
+          />
+        )}
+        <AppText variant="rowTitle">{formatMoney(sumMinor)}</AppText>
+      </View>
     </View>
   );
 }

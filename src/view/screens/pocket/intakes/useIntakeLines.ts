@@ -14,7 +14,7 @@ export function useIntakeLines(changeDraft: ChangeDraft) {
     changeDraft(draft => updateLine(draft, lineId, changes));
   }
 
-  /** If the request fails, the line keeps its buttons for matching by hand. */
+  /** If the request fails, the line keeps its buttons for manual matching. */
   async function suggestMatch(lineId: string, { name, sku }: LineValues) {
     const result = await backend.callAction('findStockMatch', { name, sku }).catch(() => undefined);
     changeDraft(draft =>

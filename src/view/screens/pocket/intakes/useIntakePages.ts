@@ -13,7 +13,7 @@ import {
   type DraftPage,
   type IntakeDraft,
 } from './intakeDraft';
-import { keepPage } from './keepPage';
+import { storeDraftPage } from './storeDraftPage';
 import type { ChangeDraft } from './useIntakeDraft';
 
 export type IntakePages = ReturnType<typeof useIntakePages>;
@@ -52,7 +52,7 @@ export function useIntakePages(draft: IntakeDraft, changeDraft: ChangeDraft) {
 
   /** Replaces the page that could not be read, if there is one. */
   async function addPage(photo: PickedPage) {
-    const page = await keepPage(files, getDraftDirectory(user.id, draft.id), photo);
+    const page = await storeDraftPage(files, getDraftDirectory(user.id, draft.id), photo);
     if (unreadPage) {
       discardPage(unreadPage);
     }

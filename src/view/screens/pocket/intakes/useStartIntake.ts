@@ -6,7 +6,7 @@ import { draftChanged } from '../../../../shared/redux/draftsSlice';
 import { useAppDispatch } from '../../../../shared/redux/hooks';
 import { usePickPage } from '../usePickPage';
 import { getDraftDirectory, getDraftKey, type IntakeDraft } from './intakeDraft';
-import { keepPage } from './keepPage';
+import { storeDraftPage } from './storeDraftPage';
 
 /** Picks the first page, stores a draft with it and opens the review. */
 export function useStartIntake() {
@@ -21,7 +21,7 @@ export function useStartIntake() {
       id: intakeId,
       createdAtMs: backend.getServerTimeMs(),
       supplierName: '',
-      pages: [await keepPage(device.files, getDraftDirectory(user.id, intakeId), photo)],
+      pages: [await storeDraftPage(device.files, getDraftDirectory(user.id, intakeId), photo)],
       lines: [],
     };
     dispatch(draftChanged({ key: getDraftKey(intakeId), value: draft }));

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { Controller, useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import {
   actionPointSchema,
@@ -10,7 +10,7 @@ import {
   type ActionPoint,
   type Decision,
 } from '../../../../../contracts/pocket/minutes/models';
-import { Button, spacing } from '../../../../design-system';
+import { Button, ButtonRow } from '../../../../design-system';
 import { DateTimeField } from '../../../elements/DateTimeField';
 import { FormField } from '../../../elements/FormField';
 import { OwnerField } from './OwnerField';
@@ -48,10 +48,10 @@ function ItemButtons({
   onDone(): void;
 }) {
   return (
-    <View style={styles.buttons}>
+    <ButtonRow>
       {!isNew && <Button variant="dangerOutline" label="Remove" onPress={onRemove} />}
-      <Button label="Done" onPress={onDone} style={styles.done} />
-    </View>
+      <Button label="Done" onPress={onDone} />
+    </ButtonRow>
   );
 }
 
@@ -123,6 +123,4 @@ export function ActionPointForm(props: EditFormProps<ActionPoint, ActionPoint | 
 const styles = StyleSheet.create({
   summary: { minHeight: 160 },
   task: { minHeight: 76 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  done: { flexGrow: 1 },
 });

@@ -1,6 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,12 +8,10 @@ import {
   AppText,
   Badge,
   Icon,
-  ListGroup,
-  ListRow,
   PressableScale,
-  SectionHeader,
   sizes,
   spacing,
+  useIsLargeText,
 } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { PlayButton } from './PlayButton';
@@ -22,26 +19,6 @@ import type { MeetingPlayback } from './useMeetingPlayback';
 import { useOwnerOptions } from './useOwnerOptions';
 
 const DUE_DATE_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' } as const;
-
-interface ItemSectionProps {
-  title: string;
-  addLabel: string;
-  onAdd(): void;
-  children: ReactNode[];
-}
-
-export function ItemSection({ title, addLabel, onAdd, children }: ItemSectionProps) {
-  const isEmpty = children.length === 0;
-  const action = { label: 'Add', 'aria-label': addLabel, onPress: onAdd };
-  return (
-    <>
-      <SectionHeader title={title} action={isEmpty ? undefined : action} />
-      <ListGroup>
-        {isEmpty ? <ListRow icon={Plus} title={addLabel} onPress={onAdd} /> : children}
-      </ListGroup>
-    </>
-  );
-}
 
 interface ItemRowProps<Item> {
   item: Item;
@@ -55,12 +32,13 @@ function ItemRow({
   onPress,
   children,
 }: ItemRowProps<Decision> & { children: ReactNode }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.item, !isLargeText && styles.row]}>
       <PressableScale
         accessibilityHint="Edits this line"
         onPress={() => onPress()}
-        style={styles.main}
+        style={[styles.main, !isLargeText && styles.fill]}
       >
         {children}
       </PressableScale>
@@ -74,7 +52,7 @@ export function DecisionRow(props: ItemRowProps<Decision>) {
     <ItemRow {...props}>
       <View style={styles.decision}>
         <Icon icon={CircleCheck} color="success" />
-        <AppText style={styles.text}>{props.item.text}</AppText>
+        <AppText style={styles.fill}>{props.item.text}</AppText>
       </View>
     </ItemRow>
   );
@@ -104,9 +82,10 @@ export function ActionPointRow(props: ItemRowProps<ActionPoint>) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: 14, gap: spacing.sm },
-  main: { flex: 1, gap: 6, minHeight: sizes.touchTarget, paddingVertical: spacing.md },
+  item: { paddingHorizontal: 14 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  main: { gap: 6, minHeight: sizes.touchTarget, paddingVertical: spacing.md },
   decision: { flexDirection: 'row', gap: 10 },
-  text: { flex: 1 },
+  fill: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { Minutes } from '../../../../../contracts/pocket/minutes/models';
 import {
@@ -18,8 +18,10 @@ import { useAction } from '../../../../hooks/useAction';
 import { useExportDocx } from '../../../../hooks/useExportDocx';
 import type { Submission } from '../../../../hooks/useSubmit';
 import { useServices } from '../../../../shared/context/ServicesContext';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { EditSheet, type EditTarget } from './EditSheet';
-import { ActionPointRow, DecisionRow, ItemSection } from './ItemRows';
+import { ActionPointRow, DecisionRow } from './ItemRows';
+import { ItemSection } from './ItemSection';
 import { FAILURE_MESSAGES } from './labels';
 import { MinutesBar } from './MinutesBar';
 import { applyEdits, hasEdits, NO_EDITS, type MinutesEdits } from './minutesEdits';
@@ -60,7 +62,7 @@ export function MinutesEditor({ minutes, edits, onEditsChange, deletion }: Minut
 
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScreenScrollView>
         {failure && (
           <Banner
             tone="warning"
@@ -118,7 +120,7 @@ export function MinutesEditor({ minutes, edits, onEditsChange, deletion }: Minut
             Words can be misheard. Tap a time to listen, or a line to correct it.
           </AppText>
         )}
-      </ScrollView>
+      </ScreenScrollView>
       <MinutesBar deletion={deletion} isSaved={state === 'saved'}>
         {state === 'saved' && !hasEdits(edits) ? (
           <Button
@@ -143,6 +145,5 @@ export function MinutesEditor({ minutes, edits, onEditsChange, deletion }: Minut
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   note: { marginTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

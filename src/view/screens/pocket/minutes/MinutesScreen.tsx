@@ -10,7 +10,7 @@ import { useAppSelector } from '../../../../shared/redux/hooks';
 import { selectLocalMeeting } from '../../../../shared/redux/pocket/minutes/meetingsSlice';
 import { LoadableView } from '../../../elements/LoadableView';
 import { StackScreen } from '../../../elements/StackScreen';
-import { formatMeetingLength } from './labels';
+import { formatMeetingLength, MINUTES_NOT_FOUND } from './labels';
 import { MinutesEditor } from './MinutesEditor';
 import { hasEdits, NO_EDITS } from './minutesEdits';
 import { MinutesSkeleton } from './MinutesSkeleton';
@@ -26,9 +26,9 @@ export function MinutesScreen({ navigation, route }: ScreenProps<'Minutes'>) {
   const meeting = useAppSelector(state => selectLocalMeeting(state, minutesId));
   // Held here, so that edits survive the progress view during a Retry.
   const [edits, setEdits] = useState(NO_EDITS);
-  const leave = useConfirmLeave(hasEdits(edits));
+  const leaveScreen = useConfirmLeave(hasEdits(edits));
   const { data } = loadable;
-  const deletion = useDeleteMinutes(minutesId, data?.state === 'saved', leave);
+  const deletion = useDeleteMinutes(minutesId, data?.state === 'saved', leaveScreen);
   const isRecording = meeting !== undefined && meeting.status !== 'stopped';
 
   // The notification of a pause names the meeting, and opens this route.
@@ -53,15 +53,7 @@ export function MinutesScreen({ navigation, route }: ScreenProps<'Minutes'>) {
       {meeting ? (
         <UploadProgress meeting={meeting} deletion={deletion} />
       ) : (
-        <LoadableView
-          loadable={loadable}
-          skeleton={<MinutesSkeleton />}
-          empty={{
-            illustration: 'minutes',
-            title: 'Minutes not found',
-            text: 'They may have been deleted.',
-          }}
-        >
+        <LoadableView loadable={loadable} skeleton={<MinutesSkeleton />} empty={MINUTES_NOT_FOUND}>
           {minutes =>
             minutes.state === 'processing' ? (
               <TranscriptionProgress minutes={minutes} deletion={deletion} />

@@ -2,16 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Minutes } from '../../../../../contracts/pocket/minutes/models';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  ListGroup,
-  spacing,
-  useAnnouncement,
-} from '../../../../design-system';
+import { Banner, Button, EmptyState, ListGroup, useAnnouncement } from '../../../../design-system';
 import type { Submission } from '../../../../hooks/useSubmit';
 import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '../../../../shared/redux/hooks';
@@ -41,18 +33,16 @@ function Steps({ title, text, stepIndex, fraction, banner }: StepsProps) {
     <ScreenScrollView>
       {banner}
       <EmptyState illustration="minutes" title={title} text={text} />
-      <View style={styles.steps}>
-        <ListGroup>
-          {STEP_TITLES.map((stepTitle, index) => (
-            <ProcessingStep
-              key={stepTitle}
-              title={stepTitle}
-              isDone={index < stepIndex}
-              fraction={index === stepIndex ? fraction : null}
-            />
-          ))}
-        </ListGroup>
-      </View>
+      <ListGroup>
+        {STEP_TITLES.map((stepTitle, index) => (
+          <ProcessingStep
+            key={stepTitle}
+            title={stepTitle}
+            isDone={index < stepIndex}
+            fraction={index === stepIndex ? fraction : null}
+          />
+        ))}
+      </ListGroup>
     </ScreenScrollView>
   );
 }
@@ -75,7 +65,11 @@ export function UploadProgress({
     <>
       <Steps
         title={uploadError ? 'Not uploaded yet' : 'Uploading your recording'}
-        text="It stays on this phone until the upload has finished."
+        text={
+          uploadError
+            ? 'The recording is safe on this phone. Tap Retry to get your minutes.'
+            : 'It stays on this phone until the upload has finished.'
+        }
         stepIndex={0}
         fraction={uploadError ? null : fraction}
         banner={
@@ -137,5 +131,3 @@ export function TranscriptionProgress({
     </>
   );
 }
-
-const styles = StyleSheet.create({ steps: { paddingBottom: spacing.sm } });

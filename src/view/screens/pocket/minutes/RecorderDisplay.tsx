@@ -21,7 +21,7 @@ import { formatMeetingLength } from './labels';
 
 const METER_HEIGHT = 72;
 const BAR_WIDTH = 4;
-const ENDING_SOON_MS = 10 * MINUTE_MS;
+const LIMIT_WARNING_MS = 10 * MINUTE_MS;
 
 const STATUS_LABELS: Record<LocalMeeting['status'], string> = {
   recording: 'Recording',
@@ -32,9 +32,9 @@ const STATUS_LABELS: Record<LocalMeeting['status'], string> = {
 
 function getRecordingHint(elapsedMs: number): string {
   const remainingMs = MAX_MEETING_DURATION_MS - elapsedMs;
-  return remainingMs <= ENDING_SOON_MS
+  return remainingMs <= LIMIT_WARNING_MS
     ? `Recording stops by itself in ${formatMeetingLength(remainingMs)}.`
-    : 'You can lock the screen or leave this page.';
+    : 'You can lock the phone or use the rest of Tillside.';
 }
 
 function LevelMeter({ isRecording }: { isRecording: boolean }) {
@@ -52,7 +52,7 @@ function LevelMeter({ isRecording }: { isRecording: boolean }) {
   );
 }
 
-/** The status, timer and level meter. They are apart from the controls because they update at 10 Hz. */
+/** The status, timer and level meter. A separate component, because they render at 10 Hz. */
 export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) {
   const styles = useStyles();
   const elapsedMs = useAppSelector(selectElapsedMs);
@@ -70,14 +70,18 @@ export function RecorderDisplay({ status }: { status: LocalMeeting['status'] }) 
         role="timer"
         variant="display"
         color="onHero"
-        maxFontSizeMultiplier={1.2}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.timer}
       >
         {formatTimer(elapsedMs)}
       </AppText>
       <LevelMeter isRecording={isRecording} />
       <AppText variant="subtitle" color="onHeroMuted" align="center">
-        {isRecording ? getRecordingHint(elapsedMs) : 'Stop to get your minutes.'}
+        {isRecording
+          ? getRecordingHint(elapsedMs)
+          : 'Resume to carry on, or stop to get your minutes.'}
       </AppText>
     </HeroGradient>
   );
@@ -96,7 +100,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: colors.heroBorder },
   liveDot: { backgroundColor: colors.gold },
-  timer: { fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },
+  timer: { alignSelf: 'stretch', fontSize: 56, lineHeight: 64, fontVariant: ['tabular-nums'] },
   meter: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -4,14 +4,7 @@ import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote';
 import Mic from 'lucide-react-native/icons/mic';
 import { v4 as createUuid } from 'uuid';
 import { MAX_MEETING_DURATION_MS } from '../../../../../contracts/pocket/minutes/limits';
-import {
-  BottomBar,
-  Button,
-  EmptyState,
-  IconTile,
-  ListGroup,
-  ListRow,
-} from '../../../../design-system';
+import { BottomBar, Button, EmptyState, ListGroup, ListRow } from '../../../../design-system';
 import { useEnsurePermission } from '../../../../hooks/useEnsurePermission';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { useServices } from '../../../../shared/context/ServicesContext';
@@ -46,17 +39,20 @@ export function RecorderIntro() {
         />
         <ListGroup>
           <ListRow
-            leading={<IconTile icon={MessageSquareQuote} tone="ai" />}
+            icon={MessageSquareQuote}
+            iconTone="ai"
             title="Say who and when"
             subtitle="“Sam, can you order cups by Friday?”"
           />
           <ListRow
-            leading={<IconTile icon={Bookmark} tone="warning" />}
+            icon={Bookmark}
+            iconTone="warning"
             title="Mark what matters"
             subtitle="Each mark becomes an action point."
           />
           <ListRow
-            leading={<IconTile icon={Lock} tone="teal" />}
+            icon={Lock}
+            iconTone="teal"
             title="Lock the screen if you like"
             subtitle={`Recording carries on for up to ${formatMeetingLength(MAX_MEETING_DURATION_MS)}.`}
           />

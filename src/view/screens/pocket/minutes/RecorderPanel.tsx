@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_BOOKMARK_COUNT } from '../../../../../contracts/pocket/minutes/limits';
 import {
   AppText,
@@ -11,6 +11,7 @@ import {
   Banner,
   BottomBar,
   Button,
+  ButtonRow,
   Card,
   spacing,
   useChangeAnnouncement,
@@ -27,6 +28,7 @@ import {
 } from '../../../../shared/redux/pocket/minutes/meetingsSlice';
 import { PAUSE_MESSAGES } from '../../../../shared/redux/pocket/minutes/recorderMessages';
 import { formatCount, formatTimer } from '../../../../shared/utils/formatText';
+import { ScreenScrollView } from '../../../elements/ScreenScrollView';
 import { RecorderDisplay } from './RecorderDisplay';
 
 const VISIBLE_BOOKMARK_COUNT = 8;
@@ -72,11 +74,11 @@ export function RecorderPanel({ meeting }: { meeting: LocalMeeting }) {
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScreenScrollView gap={spacing.md}>
         {pauseMessage && <Banner tone="warning" icon={CircleAlert} {...pauseMessage} />}
         <RecorderDisplay status={status} />
         <BookmarksCard bookmarksMs={bookmarksMs} />
-      </ScrollView>
+      </ScreenScrollView>
       <BottomBar>
         <Button
           variant="gold"
@@ -85,37 +87,27 @@ export function RecorderPanel({ meeting }: { meeting: LocalMeeting }) {
           isDisabled={!isRecording || bookmarksMs.length >= MAX_BOOKMARK_COUNT}
           onPress={() => dispatch(actionMarked())}
         />
-        <View style={styles.buttons}>
+        <ButtonRow hasEqualWidths>
           <Button
             variant="secondary"
             icon={status === 'paused' ? Mic : Pause}
             label={status === 'paused' ? 'Resume' : 'Pause'}
             isDisabled={isInCall || isStopping}
             onPress={isRecording ? () => dispatch(meetingPaused('user')) : resumeMeeting}
-            style={styles.button}
           />
           <Button
             icon={Square}
             label="Stop"
             isLoading={isStopping}
             onPress={() => dispatch(stopRequested())}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </BottomBar>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.lg,
-  },
   card: { gap: spacing.xs },
   bookmarks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
 });

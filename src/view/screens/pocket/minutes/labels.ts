@@ -1,6 +1,13 @@
 import { HOUR_MS, MINUTE_MS } from '../../../../../contracts/durations';
 import type { MinutesFailure } from '../../../../../contracts/pocket/minutes/models';
+import type { EmptyStateProps } from '../../../../design-system';
 import { formatDuration } from '../../../../shared/utils/formatText';
+
+export const MINUTES_NOT_FOUND: EmptyStateProps = {
+  illustration: 'minutes',
+  title: 'Minutes not found',
+  text: 'They may have been deleted.',
+};
 
 export const FAILURE_MESSAGES: Record<MinutesFailure, { title: string; text: string }> = {
   no_speech: {

@@ -7,7 +7,7 @@ import type {
 /** Changed and added items by id. Null marks a removed one. */
 type ItemEdits<Item> = Record<string, Item | null>;
 
-/** Unsaved changes. They are kept apart from the draft, so that they also apply to a retried one. */
+/** Unsaved changes. They are stored separately from the minutes, so that they still apply after Retry. */
 export interface MinutesEdits {
   title?: string;
   summary?: string;

@@ -6,7 +6,7 @@ import { useServices } from '../../../../shared/context/ServicesContext';
 import { selectIsOnline } from '../../../../shared/redux/connectionSlice';
 import { useAppSelector } from '../../../../shared/redux/hooks';
 
-/** Playback starts this much early, so that the first word is not clipped. */
+/** Playback starts this long before `positionMs`, so that the first word is not clipped. */
 const LEAD_IN_MS = 700;
 
 export interface MeetingPlayback {

@@ -71,7 +71,7 @@ export function useMinutesListItems(): PagedLoadable<MinutesListItem> {
     .filter(minutes => !localMeetings.some(meeting => meeting.id === minutes.id))
     .map(convertMinutes);
   const items = [...localMeetings.map(convertLocalMeeting), ...serverItems].sort(
-    (a, b) => b.timeMs - a.timeMs,
+    (first, second) => second.timeMs - first.timeMs,
   );
   return { ...query, data: query.data || items.length > 0 ? items : undefined };
 }

@@ -4,7 +4,7 @@ import type { PickedPage } from '../usePickPage';
 import type { DraftPage } from './intakeDraft';
 
 /** Copies the picker's temporary file into `directory`, so that the draft survives a restart. */
-export async function keepPage(
+export async function storeDraftPage(
   files: Files,
   directory: string,
   { uri, contentType, byteCount }: PickedPage,
