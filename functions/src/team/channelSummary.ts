@@ -17,7 +17,7 @@ function compareNewestFirst(first: MessageHeader<Timestamp>, second: MessageHead
 }
 
 /** Returns `channel` with `message` added. The result does not depend on the order of additions. */
-export function addToSummary(
+function addToSummary(
   channel: StoredTeamChannel | undefined,
   message: StoredTeamMessage,
 ): StoredTeamChannel {
@@ -37,7 +37,14 @@ export function addToSummary(
   };
 }
 
-/** Returns undefined if `messages` is empty. */
-export function createSummary(messages: StoredTeamMessage[]): StoredTeamChannel | undefined {
-  return messages.reduce<StoredTeamChannel | undefined>(addToSummary, undefined);
+/** Returns `previous` with `messages` added, or undefined if there is neither. */
+export function createSummary(
+  messages: StoredTeamMessage[],
+  previous?: StoredTeamChannel,
+): StoredTeamChannel | undefined {
+  return messages.reduce<StoredTeamChannel | undefined>(addToSummary, previous);
+}
+
+export function hasMessage(channel: StoredTeamChannel | undefined, messageId: string): boolean {
+  return channel?.recentMessages.some(({ id }) => id === messageId) ?? false;
 }

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../../contracts/durations';
+import { MINUTE_MS, SECOND_MS } from '../../../contracts/durations';
 import { SHOP_CHANNEL_ID } from '../../../contracts/team/channelIds';
 import { MAX_RECENT_MESSAGE_COUNT, type TeamChannel } from '../../../contracts/team/models';
 import { requireData } from '../../../functions/src/database/documents';
@@ -11,14 +11,12 @@ import { createTestShop, type TestShop } from '../../support/backend/testShop';
 import { createRandom } from '../../support/soak/random';
 
 const MESSAGE_COUNT = 200;
-/** Colliding transactions take seconds on the emulator, so only this many triggers run at once. */
-const CONCURRENT_TRIGGER_COUNT = 3;
 
 let shop: TestShop;
 let messages: MessageIds[];
 let channel: TeamChannel;
 
-// Two members alternate, one second apart. Their triggers run in random order, and some twice.
+// Two members alternate, one second apart. All triggers start at once, and some run twice.
 beforeAll(async () => {
   shop = await createTestShop();
   messages = await Promise.all(
@@ -27,15 +25,12 @@ beforeAll(async () => {
     ),
   );
   const random = createRandom(1);
-  const runTrigger = ({ messageId }: MessageIds) =>
-    recordTeamMessage(shop.context, SHOP_CHANNEL_ID, messageId);
-
-  const earlierMessages = messages.slice(0, -CONCURRENT_TRIGGER_COUNT);
-  const repeatedMessages = earlierMessages.filter(() => random.hasChance(10));
-  await Promise.all(messages.slice(-CONCURRENT_TRIGGER_COUNT).map(runTrigger));
-  for (const message of random.shuffle([...earlierMessages, ...repeatedMessages])) {
-    await runTrigger(message);
-  }
+  const repeatedMessages = messages.filter(() => random.hasChance(10));
+  await Promise.all(
+    random
+      .shuffle([...messages, ...repeatedMessages])
+      .map(({ messageId }) => recordTeamMessage(shop.context, SHOP_CHANNEL_ID, messageId)),
+  );
 
   const stored = requireData(await getTeamChannels(shop.context).doc(SHOP_CHANNEL_ID).get());
   channel = {
@@ -45,7 +40,7 @@ beforeAll(async () => {
       sentAt: header.sentAt.toMillis(),
     })),
   };
-});
+}, 3 * MINUTE_MS);
 
 it('previews the newest message', () => {
   expect(channel.lastMessagePreview).toBe(`Text ${MESSAGE_COUNT}`);
@@ -67,4 +62,10 @@ it("counts only the colleague's messages after an author's read marker", () => {
   const readMarkers = { [SHOP_CHANNEL_ID]: START_TIME_MS + (MESSAGE_COUNT - 30) * SECOND_MS };
 
   expect(countUnreadMessages(channel, shop.staff.id, readMarkers)).toBe(15);
+});
+
+it('enqueues a notification of every message', async () => {
+  const payloads = (await shop.listJobs()).map(job => JSON.stringify(job.payload));
+
+  expect(new Set(payloads).size).toBe(MESSAGE_COUNT);
 });

@@ -28,11 +28,13 @@ async function runRound(soak: SoakShop, id: string) {
     ]);
   await Promise.all(soak.phones.map(phone => phone.waitUntilSent()));
 
-  // The message trigger arrives out of order, and sometimes twice.
+  // The message triggers run concurrently, in random order and some twice.
   const repeatedMessages = messages.filter(() => soak.random.hasChance(25));
-  for (const message of soak.random.shuffle([...messages, ...repeatedMessages])) {
-    await recordTeamMessage(soak.shop.context, SHOP_CHANNEL_ID, message.id);
-  }
+  await Promise.all(
+    soak.random
+      .shuffle([...messages, ...repeatedMessages])
+      .map(message => recordTeamMessage(soak.shop.context, SHOP_CHANNEL_ID, message.id)),
+  );
   return { id, messages, conversation, call, notice, approval, stockChangeMilli, receiptTotals };
 }
 
