@@ -134,6 +134,11 @@ describe('a new message', () => {
     await assertFails(createAsStaff(message));
   });
 
+  it('cannot have an id with a dot', async () => {
+    const path = `${getTeamMessagesPath(BUSINESS_ID, SHOP_CHANNEL_ID)}/a.b`;
+    await assertFails(setDoc(doc(getFirestoreAs('staff'), path), { ...text, id: 'a.b' }));
+  });
+
   it.each([
     ['of another pair', getDirectChannelId('manager', 'owner')],
     ['with a member of another business', getDirectChannelId('otherBusiness', 'staff')],
@@ -159,6 +164,11 @@ describe('a read marker', () => {
   it('cannot move backwards', async () => {
     await seedDocuments({ [MARKER_PATH]: { readUntilMs: 2000 } });
     await assertFails(setDoc(doc(getFirestoreAs('staff'), MARKER_PATH), { readUntilMs: 1000 }));
+  });
+
+  it("cannot be for another pair's channel", async () => {
+    const path = `${getReadMarkersPath('staff')}/${getDirectChannelId('manager', 'owner')}`;
+    await assertFails(setDoc(doc(getFirestoreAs('staff'), path), { readUntilMs: 1000 }));
   });
 
   it.each([{ readUntilMs: 'now' }, { readUntilMs: 1, note: 'x' }])('cannot be %j', async data => {

@@ -7,14 +7,14 @@ import {
 } from '../../../contracts/team/channelIds';
 import { getMessagePreview } from '../../../contracts/team/messagePreview';
 import { MAX_RECENT_MESSAGE_COUNT } from '../../../contracts/team/models';
-import { listMembers, StoredUser } from '../account/collections';
+import { listMembers, type StoredUser } from '../account/collections';
 import type { BusinessContext } from '../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { createSummary, hasMessage } from './channelSummary';
 import {
   getTeamChannels,
   getTeamMessages,
-  StoredTeamChannel,
+  type StoredTeamChannel,
   type StoredTeamMessage,
 } from './collections';
 

@@ -1,5 +1,5 @@
 import { getCenterY, getHorizontalOverlap } from './boxes';
-import { type Segment } from './segment';
+import type { Segment } from './segment';
 import { getMean } from './statistics';
 import { getLineHeight, getRowY } from './words';
 

@@ -3,7 +3,7 @@ import { AppError } from '../../../../contracts/errors';
 import type { AudioSegment } from '../../../../contracts/pocket/minutes/models';
 import type { ActionContext } from '../../actions/actionHandler';
 import { requireData } from '../../database/documents';
-import { StoredMinutes, getMinutesRef } from './collections';
+import { type StoredMinutes, getMinutesRef } from './collections';
 
 /** Returns the caller's minutes. Those of another user are `not_found`, as absent ones are. */
 export function requireOwnMinutes(
