@@ -1,5 +1,4 @@
 import { browserLocalPersistence } from 'firebase/auth';
-import { getFirestore, terminate } from 'firebase/firestore';
 import { AppRegistry } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { APP_NAME, registerApp } from '../../src/registerApp';
@@ -19,6 +18,3 @@ registerApp({
   device: createBrowserDevice(),
 });
 AppRegistry.runApplication(APP_NAME, { rootTag: document.getElementById('root') });
-
-// The emulator would keep a closed page's listeners, and run their queries again at every write.
-addEventListener('pagehide', () => void terminate(getFirestore()));

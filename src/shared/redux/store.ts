@@ -21,8 +21,10 @@ export function createAppStore(services: AppServices) {
       })
         .prepend(createListenerMiddleware().middleware)
         .concat(serverApi.middleware),
+    // One Firestore snapshot reaches each listener in its own timer, and all of them share one render.
     // The default batches on animation frames, which stop in the background.
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }
 
