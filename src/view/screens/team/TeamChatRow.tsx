@@ -5,10 +5,10 @@ import Store from 'lucide-react-native/icons/store';
 import { StyleSheet } from 'react-native';
 import { getColleagueId, SHOP_CHANNEL_NAME } from '../../../../contracts/team/channelIds';
 import { Avatar, Badge, spacing, type BadgeProps } from '../../../design-system';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useSession } from '../../../shared/context/SessionContext';
 import { getFirstName } from '../../../shared/utils/formatText';
 import { ChatRow } from '../../elements/ChatRow';
+import { memoizeRow } from '../../elements/memoizeRow';
 import type { Chat } from './chatList';
 
 const UNSENT_BADGES: Record<NonNullable<Chat['unsentState']>, BadgeProps> = {
@@ -16,10 +16,19 @@ const UNSENT_BADGES: Record<NonNullable<Chat['unsentState']>, BadgeProps> = {
   failed: { label: 'Not sent', tone: 'error', icon: CircleAlert },
 };
 
-export function TeamChatRow({ chat, getName }: { chat: Chat; getName(userId: string): string }) {
+interface TeamChatRowProps {
+  chat: Chat;
+  getName(userId: string): string;
+  timeLabel?: string;
+}
+
+export const TeamChatRow = memoizeRow(function TeamChatRowContent({
+  chat,
+  getName,
+  timeLabel,
+}: TeamChatRowProps) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const { formatRecentTime } = useFormatter();
   const { id: channelId, lastMessage, unreadCount, unsentState } = chat;
   const colleagueId = getColleagueId(channelId, user.id);
   const title = colleagueId ? getName(colleagueId) : SHOP_CHANNEL_NAME;
@@ -40,13 +49,13 @@ export function TeamChatRow({ chat, getName }: { chat: Chat; getName(userId: str
       avatar={colleagueId ? <Avatar name={title} /> : <Avatar name="" icon={Store} tone="info" />}
       title={title}
       preview={getPreview()}
-      timeLabel={lastMessage && formatRecentTime(lastMessage.timeMs)}
+      timeLabel={timeLabel}
       unreadCount={unreadCount}
       onPress={() => navigation.navigate('TeamThread', { channelId })}
     >
       {unsentState && <Badge {...UNSENT_BADGES[unsentState]} style={styles.badge} />}
     </ChatRow>
   );
-}
+});
 
 const styles = StyleSheet.create({ badge: { alignSelf: 'flex-start', marginTop: spacing.xs } });

@@ -15,7 +15,6 @@ import { OfflineBanner } from '../../elements/OfflineBanner';
 import { ChatNotFound } from './ChatNotFound';
 import { TeamComposer } from './composer/TeamComposer';
 import { TeamMessageBubble } from './messages/TeamMessageBubble';
-import { VoicePlaybackProvider } from './messages/VoicePlaybackProvider';
 import { buildThreadItems, type ThreadItem } from './threadItems';
 import { useUnreadMarker } from './useUnreadMarker';
 
@@ -50,7 +49,7 @@ export function TeamThread({ channelId, getName, hasColleagueLeft }: TeamThreadP
     return <ChatNotFound />;
   }
   return (
-    <VoicePlaybackProvider>
+    <>
       <OfflineBanner loadable={loadable} />
       <ThreadLayout>
         <LoadableView
@@ -105,6 +104,6 @@ export function TeamThread({ channelId, getName, hasColleagueLeft }: TeamThreadP
           <TeamComposer channelId={channelId} />
         )}
       </ThreadLayout>
-    </VoicePlaybackProvider>
+    </>
   );
 }

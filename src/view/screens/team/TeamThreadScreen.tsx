@@ -11,6 +11,7 @@ import { formatCount } from '../../../shared/utils/formatText';
 import { ROLE_LABELS } from '../../elements/ColleagueRow';
 import { StackScreen } from '../../elements/StackScreen';
 import { ChatNotFound } from './ChatNotFound';
+import { VoicePlaybackProvider } from './messages/VoicePlaybackProvider';
 import { TeamThread } from './TeamThread';
 
 function describeShop(members: User[]): string | undefined {
@@ -43,11 +44,13 @@ export function TeamThreadScreen({ route }: ScreenProps<'TeamThread'>) {
       title={colleagueId ? getName(colleagueId) : SHOP_CHANNEL_NAME}
       subtitle={colleagueId ? colleague && describeColleague(colleague) : describeShop(members)}
     >
-      <TeamThread
-        channelId={channelId}
-        getName={getName}
-        hasColleagueLeft={colleagueId !== undefined && query.data !== undefined && !colleague}
-      />
+      <VoicePlaybackProvider>
+        <TeamThread
+          channelId={channelId}
+          getName={getName}
+          hasColleagueLeft={colleagueId !== undefined && query.data !== undefined && !colleague}
+        />
+      </VoicePlaybackProvider>
     </StackScreen>
   );
 }

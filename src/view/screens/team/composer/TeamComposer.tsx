@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { MAX_FILE_NAME_LENGTH, MAX_TEAM_TEXT_LENGTH } from '../../../../../contracts/team/models';
 import { ActionSheet, useConfirm } from '../../../../design-system';
 import { usePickImage } from '../../../../hooks/usePickImage';
@@ -16,7 +16,12 @@ import { useRecordGesture } from './useRecordGesture';
 import { useTeamDraft } from './useTeamDraft';
 import { useVoiceRecorder } from './useVoiceRecorder';
 
-export function TeamComposer({ channelId }: { channelId: string }) {
+/** Does not render again with its thread, which renders for each message and read marker. */
+export const TeamComposer = memo(function TeamComposerContent({
+  channelId,
+}: {
+  channelId: string;
+}) {
   const { documentPicker } = useServices().device;
   const confirm = useConfirm();
   const pickImage = usePickImage();
@@ -105,4 +110,4 @@ export function TeamComposer({ channelId }: { channelId: string }) {
       />
     </>
   );
-}
+});
