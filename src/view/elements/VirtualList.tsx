@@ -5,6 +5,9 @@ import { View, type ViewProps } from 'react-native';
 /** The distance in points beyond each edge of the viewport for which rows are rendered. */
 const DRAW_DISTANCE = 250;
 
+/** By default the viewport is filled 2 rows at a time, with a layout pass for each step. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+
 interface ListCellProps extends ViewProps {
   ref?: Ref<View>;
   index?: number;
@@ -33,6 +36,7 @@ export function VirtualList<Item>(props: FlashListProps<Item> & { ref?: Ref<Flas
       CellRendererComponent={ListCell}
       drawDistance={drawDistance}
       keyboardShouldPersistTaps="handled"
+      overrideProps={OVERRIDE_PROPS}
       tabIndex={0}
       {...props}
     />
