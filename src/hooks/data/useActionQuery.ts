@@ -22,17 +22,25 @@ export function useActionQuery<Name extends ActionName>(
   const resumeCount = useAppSelector(selectResumeCount);
   const mirrorKey = input && isMirrored ? JSON.stringify({ action, input }) : undefined;
   const mirrored = useMirrorEntry(mirrorKey);
-  const { currentData, error, isFetching, isUninitialized, refetch } =
-    serverApi.useFetchActionQuery(
-      input ? { userId, action, input: input as ActionInput<ActionName>, mirrorKey } : skipToken,
-    );
+  const hasInput = input !== undefined;
+  const { currentData, error, isFetching, refetch } = serverApi.useFetchActionQuery(
+    input ? { userId, action, input: input as ActionInput<ActionName>, mirrorKey } : skipToken,
+    {
+      // The start of the first request changes none of these, so it causes no render.
+      selectFromResult: result => ({
+        currentData: result.currentData,
+        error: result.error,
+        isFetching: result.isFetching || (hasInput && result.isUninitialized),
+      }),
+    },
+  );
 
   // RTK Query merges this with a request that is already in flight.
   useEffect(() => {
-    if (!isUninitialized) {
+    if (hasInput) {
       void refetch();
     }
-  }, [isUninitialized, refetch, resumeCount, mirrorKey]);
+  }, [hasInput, refetch, resumeCount, mirrorKey]);
 
   const entry = currentData ?? mirrored;
   return {
@@ -41,6 +49,6 @@ export function useActionQuery<Name extends ActionName>(
     updatedAtMs: entry?.updatedAtMs,
     isFromServer: currentData !== undefined,
     isFetching,
-    retry: () => !isUninitialized && refetch(),
+    retry: () => hasInput && refetch(),
   };
 }

@@ -1,3 +1,7 @@
+import {
+  setImmediate as waitForImmediate,
+  setTimeout as waitForTimeout,
+} from 'node:timers/promises';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { User } from '../../../contracts/account/models';
 import { App } from '../../../src/App';
@@ -33,7 +37,7 @@ export function createTestApp() {
       stop();
       await act(async () => store.dispatch(serverApi.util.resetApiState()));
     });
-    await act(async () => {});
+    await applyChange(() => {});
   }
 
   return {
@@ -50,7 +54,7 @@ export function createTestApp() {
       await screen.findByRole('heading', { name: 'Inbox' });
     },
     setOnline: (isOnline: boolean) =>
-      act(async () => {
+      applyChange(() => {
         backend.setReachable(isOnline);
         device.connectivity.setOnline(isOnline);
       }),
@@ -66,7 +70,7 @@ export async function launchTestApp(user = staff): Promise<TestApp> {
 /** Waits for a control, presses it, and lets the promises that it starts resolve. */
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => {
+  await applyChange(() => {
     // The handler's promise is not awaited: it can wait for a dialog.
     fireEvent.press(control);
   });
@@ -87,5 +91,8 @@ export async function sendText(text: string): Promise<void> {
 export function applyChange(change: () => unknown): Promise<void> {
   return act(async () => {
     await change();
+    // The store notifies React of server data in a timer, which the change's promises start.
+    await waitForImmediate();
+    await waitForTimeout(0);
   });
 }
