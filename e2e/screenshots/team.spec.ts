@@ -6,20 +6,23 @@ import { setFaults } from '../../dev/simulator/client';
 import { NO_FAULTS } from '../../dev/simulator/models';
 import { getUsers } from '../../functions/src/account/collections';
 import {
-  captureDenied,
-  captureLoadingAndError,
-  restartWithoutMirror,
-} from '../support/captureLoadStates';
-import {
   captureLargeText,
+  captureLoadStates,
   captureOffline,
   captureScreen,
   captureWithText,
 } from '../support/captureScreen';
-import { getButton, getVisibleText, openTab } from '../support/controls';
+import { getButton, getVisibleText, goBack, openTab } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { restartWithoutMirror } from '../support/mirror';
 import { getNotificationButton, notifyOfMissingDocument } from '../support/notifications';
-import { LONG_NAME, NARROW_VIEWPORT, setOffline, stallBackend } from '../support/states';
+import {
+  expireListeners,
+  LONG_NAME,
+  NARROW_VIEWPORT,
+  setOffline,
+  stallBackend,
+} from '../support/states';
 import { attachFile, holdRecordButton, openChat, sendText } from '../support/team';
 
 const largeFile = {
@@ -37,12 +40,11 @@ test('team list and thread with data', async ({ shop, openApp }) => {
   await expect(getButton(page, /Jo Kowalski/)).toBeVisible();
   await captureScreen(page, 'team', 'content');
   await captureLargeText(page, 'team');
-  await captureDenied(page, 'team', 'teamChannels');
   await getButton(page, 'New direct chat').click();
   await captureScreen(page, 'new-chat', 'content');
   await captureLargeText(page, 'new-chat');
   await captureOffline(page, 'new-chat');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await getButton(page, /Whole shop/).click();
   await expect(getVisibleText(page, 'New messages')).toBeVisible();
@@ -52,7 +54,6 @@ test('team list and thread with data', async ({ shop, openApp }) => {
   await getButton(page, 'Open photo').click();
   await captureScreen(page, 'photo', 'content');
   await getButton(page, 'Close photo').click();
-  await captureDenied(page, 'team-thread', 'teamChannels');
   await sendText(page, 'Thanks Ben');
   await expect(getVisibleText(page, 'Pending')).toBeHidden();
   await holdRecordButton(page);
@@ -65,7 +66,7 @@ test('team list and thread with data', async ({ shop, openApp }) => {
   await setOffline(page);
   await sendText(page, "I'll scan the note when I'm up from the cellar");
   await captureScreen(page, 'team-thread', 'offline');
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await captureScreen(page, 'team', 'offline');
 });
 
@@ -80,27 +81,33 @@ test('team list and thread without data', async ({ shop, openApp }) => {
   await getButton(page, 'Attach').click();
   await captureScreen(page, 'team-thread', 'attach');
   await getButton(page, 'Dismiss').last().click();
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await notifyOfMissingDocument(page, shop.ben, 'teamChannel');
   await getNotificationButton(page).click();
   await captureWithText(page, 'Chat not found', 'team-thread', 'not-found');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await getButton(page, 'New direct chat').click();
   await page.getByPlaceholder('Search colleagues').fill('zoe');
   await captureScreen(page, 'new-chat', 'no-match');
   await page.getByPlaceholder('Search colleagues').fill('pri');
-  await stallBackend(page);
-  await getButton(page, /Priya Shah/).click();
-  await captureLoadingAndError(page, 'team-thread');
+  const collectionId = 'teamChannels';
+  await captureLoadStates(page, { screen: 'team-thread', collectionId }, () =>
+    getButton(page, /Priya Shah/).click(),
+  );
 
-  await restartWithoutMirror(page);
-  await openTab(page, 'Team');
-  await captureLoadingAndError(page, 'team');
-  await restartWithoutMirror(page);
-  await openTab(page, 'Team');
+  async function restartAtTeamTab() {
+    await restartWithoutMirror(page);
+    await openTab(page, 'Team');
+  }
+  await captureLoadStates(page, { screen: 'team', collectionId }, restartAtTeamTab);
+  // A user who may not list the members is signed out, so this screen has no denied state.
+  await stallBackend(page);
+  await restartAtTeamTab();
   await getButton(page, 'New direct chat').click();
-  await captureLoadingAndError(page, 'new-chat');
+  await captureScreen(page, 'new-chat', 'loading');
+  await expireListeners(page);
+  await captureWithText(page, "Couldn't load this", 'new-chat', 'error');
 });
 
 test('team of one member', async ({ shop, openApp }) => {
@@ -111,7 +118,7 @@ test('team of one member', async ({ shop, openApp }) => {
   await openTab(page, 'Team');
   await getButton(page, 'New direct chat').click();
   await captureWithText(page, 'No colleagues yet', 'new-chat', 'empty');
-  await getButton(page, 'Back').click();
+  await goBack(page);
   await getButton(page, 'New notice').click();
   await captureWithText(page, /this shop has none yet/, 'new-notice', 'no-staff');
 });
@@ -132,7 +139,7 @@ test('team list and thread on a narrow phone', async ({ shop, openApp }) => {
   await captureScreen(page, 'team', 'narrow');
   await getButton(page, 'New direct chat').click();
   await captureWithText(page, 'Daniel Reyes', 'new-chat', 'narrow');
-  await getButton(page, 'Back').click();
+  await goBack(page);
 
   await openChat(page, /Alexandra/);
   await setFaults({ ...NO_FAULTS, media: 'refuse' });

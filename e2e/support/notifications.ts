@@ -9,6 +9,8 @@ import {
 } from '../../contracts/notifications/models';
 import type { Member } from '../../dev/seed/account';
 import { localDependencies } from '../../dev/seed/admin';
+import { captureLoadStates, captureWithText } from './captureScreen';
+import { goBack } from './controls';
 
 export function getNotificationButton(page: Page): Locator {
   return page.getByRole('region', { name: 'Notification' }).getByRole('button');
@@ -32,4 +34,19 @@ export async function notifyOfMissingDocument(
   const path = `${getNotificationsPath(member.id)}/${notification.id}`;
   await localDependencies.firestore.doc(path).set(notification);
   await getNotificationButton(page).waitFor();
+}
+
+/** Captures `not-found` and the load states of the screen that a notification of `type` opens. */
+export async function captureNotificationTarget(
+  page: Page,
+  member: Member,
+  target: { type: NotificationTarget['type']; screen: string; collectionId: string },
+): Promise<void> {
+  await notifyOfMissingDocument(page, member, target.type);
+  await getNotificationButton(page).click();
+  await captureWithText(page, /not found$/, target.screen, 'not-found');
+  await goBack(page);
+
+  await notifyOfMissingDocument(page, member, target.type);
+  await captureLoadStates(page, target, () => getNotificationButton(page).click());
 }

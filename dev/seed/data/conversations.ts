@@ -84,10 +84,10 @@ export const CAFE_CONVERSATIONS: SeedConversation[] = [
     customerHandle: 'dan.hughes@example.com',
     unreadCount: 2,
     entries: [
-      createCallEntry(18, 'Has a table for four at 3:15 and wants to bring two more people.'),
+      createCallEntry(18, 'Has booked a table for four and wants to bring two more people.'),
       createEventEntry(17, 'call_missed'),
       createAiEntry(17, CALLBACK_REPLY),
-      createCustomerEntry(16, '07700 900733, any time before 2'),
+      createCustomerEntry(16, '07700 900733. Any time is fine'),
     ],
   },
   {

@@ -1,11 +1,15 @@
 import type { Tone } from '../tokens';
 
+const HASH_MODULUS = 65_521;
 const nameTones: readonly Tone[] = ['teal', 'info', 'error', 'warning', 'success', 'ai'];
 
 /** Returns the same tone for the same name on every screen. */
 export function getNameTone(name: string): Tone {
-  const codeSum = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return nameTones[codeSum % nameTones.length] ?? 'info';
+  const hash = Array.from(name).reduce(
+    (previousHash, character) => (previousHash * 31 + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
+  return nameTones[hash % nameTones.length] ?? 'info';
 }
 
 /** Returns the first letters of the first and last word, or '' if name has no letter. */

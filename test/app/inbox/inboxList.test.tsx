@@ -87,6 +87,13 @@ it('finds a customer beyond the first page of matches for the longest word', asy
   expect(await screen.findByText('Hannah Webb')).toBeOnTheScreen();
 });
 
+it('warns at sign-out that the user has assigned conversations', async () => {
+  await launchWithConversations(assignedConversation);
+  await pressControl('Settings');
+  await pressControl('Sign out');
+  expect(await screen.findByText(/other staff can't answer/)).toBeOnTheScreen();
+});
+
 it('shows the mirrored list with a banner after an offline restart', async () => {
   const app = await launchWithConversations(waitingConversation);
   await screen.findByText('Hannah Webb');

@@ -28,13 +28,16 @@ interface PhotoThumbnailProps {
 }
 
 /** A photo in a message. A tap opens it full screen. */
-export function PhotoThumbnail({
-  uri,
-  width,
-  height,
-  hasError = false,
-  onRetry,
-}: PhotoThumbnailProps) {
+export function PhotoThumbnail(props: PhotoThumbnailProps) {
+  // Yoga applies aspectRatio before maxWidth, so the two are on separate views.
+  return (
+    <View style={useStyles().container}>
+      <PhotoFrame {...props} />
+    </View>
+  );
+}
+
+function PhotoFrame({ uri, width, height, hasError = false, onRetry }: PhotoThumbnailProps) {
   const styles = useStyles();
   const [failedUri, setFailedUri] = useState<string>();
   const [viewedUri, setViewedUri] = useState<string>();
@@ -82,13 +85,12 @@ export function PhotoThumbnail({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  container: { width: THUMBNAIL_WIDTH, maxWidth: '100%', marginVertical: 3 },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    width: THUMBNAIL_WIDTH,
-    maxWidth: '100%',
-    marginVertical: 3,
+    width: '100%',
     overflow: 'hidden',
     borderRadius: radius.tile,
     backgroundColor: colors.muted,

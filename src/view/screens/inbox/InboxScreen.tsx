@@ -36,8 +36,8 @@ const EMPTY_STATES: Record<InboxFilter | 'search', EmptyStateProps> = {
   },
   mine: {
     illustration: 'conversations',
-    title: 'Nothing with you',
-    text: 'Conversations that you take over show up here.',
+    title: 'You have no conversations',
+    text: 'Those that you take over, or that a colleague transfers to you, show up here.',
   },
   search: {
     illustration: 'search',

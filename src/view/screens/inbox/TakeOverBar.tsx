@@ -36,7 +36,7 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
     ai: {
       icon: Sparkles,
       tone: 'ai',
-      title: 'The AI is replying',
+      title: 'With the AI',
       text: 'Take over to answer yourself.',
     },
     needs_person: {

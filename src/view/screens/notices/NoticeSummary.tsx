@@ -28,7 +28,9 @@ function TrailingStatus({ notice }: { notice: Notice }) {
   if (notice.state !== 'active') {
     return <NoticeStateBadge state={notice.state} />;
   }
-  return notice.ackUserIds.includes(user.id) && <Badge label="Read" tone="success" icon={Check} />;
+  return (
+    notice.ackUserIds.includes(user.id) && <Badge label="You got it" tone="success" icon={Check} />
+  );
 }
 
 /** A notice as a row of a grouped list. */

@@ -49,7 +49,7 @@ export function NoticesSection() {
       <SectionHeader
         title="Notices"
         action={{
-          label: activeCount > 1 ? `See all ${activeCount}` : 'See all',
+          label: activeCount > 1 ? `See all (${activeCount})` : 'See all',
           onPress: () => navigation.navigate('Notices'),
         }}
       />

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DAY_MS } from '../../../../../contracts/durations';
 import { addDays } from '../../../../../contracts/wallClock';
 import {
   AppText,
@@ -22,17 +23,20 @@ interface WeekStripProps {
   onChange(date: string): void;
 }
 
-function getMonday(date: string): string {
-  return addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
+/** Weeks start on the weekday before `today`, so that the current one shows the coming days. */
+function getWeekStart(date: string, today: string): string {
+  const yesterday = addDays(today, -1);
+  const dayCount = (Date.parse(date) - Date.parse(yesterday)) / DAY_MS;
+  return addDays(yesterday, Math.floor(dayCount / 7) * 7);
 }
 
-/** The week of `date`. A swipe shows the neighbouring weeks. */
+/** Seven days that include `date`. A swipe shows the neighbouring weeks. */
 export function WeekStrip({ date, today, onChange }: WeekStripProps) {
   const styles = useStyles();
   const { formatCalendarDate } = useFormatter();
   const scrollRef = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const monday = getMonday(date);
+  const weekStart = getWeekStart(date, today);
   // On a narrow phone the margin shrinks, so that each day stays a full touch target.
   const spareWidth = Math.max(0, width - DAY_OFFSETS.length * sizes.touchTarget);
   const paddingHorizontal = Math.min(spacing.screen - DAY_MARGIN, spareWidth / 2);
@@ -76,7 +80,7 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps) {
       style={styles.strip}
     >
       <ScrollView
-        key={monday}
+        key={weekStart}
         ref={scrollRef}
         horizontal
         pagingEnabled
@@ -87,7 +91,9 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps) {
       >
         {WEEK_OFFSETS.map(weekOffset => (
           <View key={weekOffset} style={[styles.week, { width, paddingHorizontal }]}>
-            {DAY_OFFSETS.map(dayOffset => renderDay(addDays(monday, weekOffset * 7 + dayOffset)))}
+            {DAY_OFFSETS.map(dayOffset =>
+              renderDay(addDays(weekStart, weekOffset * 7 + dayOffset)),
+            )}
           </View>
         ))}
       </ScrollView>
