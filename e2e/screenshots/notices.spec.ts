@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   captureContent,
   captureLargeText,
@@ -11,11 +10,7 @@ import { getButton, getTextbox, getVisibleText, goBack, openTab } from '../suppo
 import { expect, test } from '../support/fixtures';
 import { captureNotificationTarget } from '../support/notifications';
 import { NARROW_VIEWPORT, setOffline } from '../support/states';
-
-async function openNotices(page: Page) {
-  await openTab(page, 'Team');
-  await getButton(page, 'See all').click();
-}
+import { openNotices } from '../support/team';
 
 test('notices of a staff member', async ({ cafe, openApp }) => {
   const page = await openApp(cafe.ben);

@@ -11,7 +11,7 @@ import { getButton, getTextbox, goBack, openTab } from '../support/controls';
 import { test } from '../support/fixtures';
 import { openRecorder } from '../support/minutes';
 import { openSetting, openSettings, submitDeletionForm } from '../support/settings';
-import { NARROW_VIEWPORT, setOffline } from '../support/states';
+import { LONG_NAME, NARROW_VIEWPORT, setOffline } from '../support/states';
 
 test('settings', async ({ shop, openApp }) => {
   const page = await openApp(shop.owner, { permissions: { notifications: 'granted' } });
@@ -60,9 +60,7 @@ test('deletion', async ({ shop, openApp }) => {
 
 test('settings on a narrow phone', async ({ shop, openApp }) => {
   const { firestore } = shop.context;
-  await firestore
-    .doc(getUserPath(shop.ben.id))
-    .update({ displayName: 'Alexandra Featherstonehaugh-Montgomery' });
+  await firestore.doc(getUserPath(shop.ben.id)).update({ displayName: LONG_NAME });
   await firestore.doc(getBusinessPath(shop.businessId)).update({
     name: 'The Old Harbourmaster’s Coffee House and Delicatessen',
     deletionRequestedAt: Timestamp.now(),

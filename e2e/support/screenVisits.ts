@@ -7,7 +7,7 @@ import { openRecorder, openSeededMinutes } from './minutes';
 import { openSavedItem, pickPhoto, scanHandwriting, stubOcrOutput } from './pocket';
 import { openSetting, openSettings } from './settings';
 import { openShopSection } from './shopTab';
-import { openChat } from './team';
+import { openChat, openNotices } from './team';
 
 type RouteName = Exclude<keyof RootStackParams | keyof TabParams, 'Tabs'>;
 
@@ -25,11 +25,6 @@ export async function leaveScreen(page: Page, name: string | RegExp): Promise<vo
   const button = await getButton(page, name).elementHandle();
   await button?.click();
   await button?.waitForElementState('hidden');
-}
-
-async function openNotices(page: Page): Promise<void> {
-  await openTab(page, 'Team');
-  await getButton(page, 'See all').click();
 }
 
 /** Returns a visit that calls `openParent` and then taps the button `name`. */

@@ -28,3 +28,8 @@ export async function holdRecordButton(page: Page): Promise<void> {
   await page.mouse.down();
   await page.getByRole('timer').filter({ hasNotText: '0:00' }).waitFor();
 }
+
+export async function openNotices(page: Page): Promise<void> {
+  await openTab(page, 'Team');
+  await getButton(page, 'See all').click();
+}

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   },
   compact: { padding: spacing.md },
   title: { marginTop: spacing.sm },
-  text: { maxWidth: 320 },
+  text: { width: '100%', maxWidth: 320 },
   action: { minWidth: 160, marginTop: spacing.md },
 });

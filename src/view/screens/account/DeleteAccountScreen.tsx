@@ -66,7 +66,7 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
             <ListRow
               icon={User}
               iconTone="error"
-              title="Your account is erased"
+              title="Your account will be erased"
               subtitle="Your sign-in, name, team messages, minutes, documents and assistant chat."
             />
           )}
@@ -77,7 +77,7 @@ export function DeleteAccountScreen({ navigation, route }: ScreenProps<'DeleteAc
               title={
                 scope === 'account'
                   ? `You're the only owner, so ${business.name} goes too`
-                  : `${business.name} is erased`
+                  : `${business.name} will be erased`
               }
               subtitle="Everyone's accounts, and all conversations, chats, receipts, bookings and stock."
             />

@@ -39,9 +39,9 @@ export function ForgotPasswordScreen({
       <FormScrollView>
         {recipient ? (
           <EmptyState
-            illustration="notifications"
+            illustration="locked"
             title="Check your e-mail"
-            text={`If ${recipient} has an account, a link to choose a new password is on its way.`}
+            text={`A link to choose a new password is on its way to ${recipient} if that address has an account.`}
             action={{ label: 'Back to sign-in', onPress: navigation.goBack }}
           />
         ) : (

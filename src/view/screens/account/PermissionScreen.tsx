@@ -22,7 +22,7 @@ const EXPLANATIONS: Record<Permission, { title: string; blockedTitle: string; te
   notifications: {
     title: 'Know when you are needed',
     blockedTitle: 'Notifications are turned off',
-    text: 'Tillside tells you about calls, waiting customers, team messages and till requests.',
+    text: 'Tillside tells you about calls, waiting customers and messages from your team.',
   },
 };
 

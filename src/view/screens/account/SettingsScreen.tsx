@@ -13,6 +13,7 @@ import {
   SectionHeader,
   spacing,
   Spinner,
+  useIsCompact,
 } from '../../../design-system';
 import type { ScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../shared/context/ServicesContext';
@@ -31,6 +32,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { business, user } = useSession();
   const pendingDeletions = usePendingDeletions();
   const signOut = useSignOut();
+  const isCompact = useIsCompact();
+  const roleBadge = <Badge label={ROLE_LABELS[user.role]} tone="info" />;
 
   return (
     <StackScreen title="Settings">
@@ -40,8 +43,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             leading={<Avatar name={user.displayName} />}
             title={user.displayName}
             subtitle={business.name}
-            trailing={<Badge label={ROLE_LABELS[user.role]} tone="info" />}
-          />
+            trailing={!isCompact && roleBadge}
+          >
+            {isCompact && roleBadge}
+          </ListRow>
         </ListGroup>
         {pendingDeletions.map(deletion => (
           <DeletionCard key={deletion.scope} deletion={deletion} />

@@ -4,7 +4,6 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm } from 'react-hook-form';
 import { StatusBar, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import { emailSchema } from '../../../../contracts/account/models';
 import {
@@ -12,8 +11,6 @@ import {
   Button,
   createThemedStyles,
   FormScrollView,
-  HeroGradient,
-  Logo,
   radius,
   spacing,
   useBottomInset,
@@ -25,6 +22,7 @@ import { signIn } from '../../../shared/redux/session/sessionThunks';
 import { ErrorBanner } from '../../elements/ErrorBanner';
 import { FormField } from '../../elements/FormField';
 import { EMAIL_FIELD_PROPS } from './emailFieldProps';
+import { SignInHero } from './SignInHero';
 
 const signInSchema = z.object({
   email: emailSchema,
@@ -33,7 +31,6 @@ const signInSchema = z.object({
 
 export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackParams, 'SignIn'>) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
@@ -51,15 +48,7 @@ export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackPara
   return (
     <FormScrollView bounces={false} contentContainerStyle={styles.page}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      <HeroGradient style={[styles.hero, { paddingTop: top + 56 }]}>
-        <Logo />
-        <AppText role="heading" variant="display" color="onHero" style={styles.name}>
-          Tillside
-        </AppText>
-        <AppText color="onHeroMuted" style={styles.tagline}>
-          Your customers, your team and your till, in one pocket.
-        </AppText>
-      </HeroGradient>
+      <SignInHero />
 
       <View style={[styles.form, { paddingBottom: bottomInset + spacing.md }]}>
         <AppText role="heading" variant="section">
@@ -103,13 +92,6 @@ export function SignInScreen({ navigation }: StackScreenProps<SignedOutStackPara
 
 const useStyles = createThemedStyles(colors => ({
   page: { gap: 0, paddingHorizontal: 0, paddingTop: 0, paddingBottom: 0 },
-  hero: {
-    borderRadius: 0,
-    paddingHorizontal: spacing.xl,
-    paddingBottom: radius.sheet + spacing.xxl,
-  },
-  name: { marginTop: spacing.xl },
-  tagline: { maxWidth: 300, marginTop: spacing.sm, fontSize: 17, lineHeight: 24 },
   form: {
     flexGrow: 1,
     gap: spacing.lg,

@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(colors => ({
   endpoint: { flexShrink: 1 },
   path: { flex: 1, minWidth: 30 },
   labelledPath: { minWidth: 64 },
-  line: { flex: 1, height: 1, backgroundColor: colors.border },
+  line: { flex: 1, height: 1, backgroundColor: colors.controlTrack },
   footer: { flexWrap: 'wrap' },
   price: { flexGrow: 1 },
 }));

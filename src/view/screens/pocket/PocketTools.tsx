@@ -19,6 +19,8 @@ import {
   useIsLargeText,
   type Tone,
 } from '../../../design-system';
+import { useAppSelector } from '../../../shared/redux/hooks';
+import { selectActiveMeeting } from '../../../shared/redux/pocket/minutes/meetingsSlice';
 import { useStartIntake } from './intakes/useStartIntake';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { usePickPage } from './usePickPage';
@@ -77,13 +79,16 @@ function ScanStockCard() {
 export function PocketTools() {
   const navigation = useNavigation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const hasActiveMeeting = useAppSelector(state => selectActiveMeeting(state) !== undefined);
   const pickHandwriting = usePickPage(photo => navigation.navigate('Handwriting', { photo }));
   return (
     <View style={styles.tools}>
       <ScanStockCard />
       <ToolCard
         title="Meeting minutes"
-        subtitle="Record, then get the action points"
+        subtitle={
+          hasActiveMeeting ? 'Back to your recording' : 'Record, then get the action points'
+        }
         icon={Mic}
         iconTone="ai"
         onPress={() => navigation.navigate('RecordMeeting')}

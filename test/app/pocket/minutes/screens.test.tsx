@@ -226,7 +226,7 @@ it('filters the transcript by a search', async () => {
   };
   backend.putDocuments(getTranscriptsPath(business.id, minutesId), transcript);
   await pressControl('Transcript and audio');
-  await enterText('Find words', 'CUPS');
+  await enterText('Search the transcript', 'CUPS');
   expect(await screen.findByText('Cups are low')).toBeOnTheScreen();
   expect(screen.queryByText('Sales are up')).toBeNull();
 });

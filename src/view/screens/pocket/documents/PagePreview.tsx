@@ -5,6 +5,7 @@ import {
   createThemedStyles,
   IconButton,
   radius,
+  sizes,
   spacing,
   useIsKeyboardVisible,
 } from '../../../../design-system';
@@ -23,10 +24,10 @@ export function PagePreview({ uri, aspectRatio }: PagePreviewProps) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   const fraction = useIsKeyboardVisible() ? HEIGHT_FRACTION_WITH_KEYBOARD : HEIGHT_FRACTION;
-  const height = useWindowDimensions().height * fraction;
+  const maxHeight = useWindowDimensions().height * fraction;
 
   return (
-    <View style={[styles.frame, { height }]}>
+    <View style={[styles.frame, { maxHeight }]}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="always">
         <Image
           accessibilityLabel="Photo of the page"
@@ -47,6 +48,7 @@ export function PagePreview({ uri, aspectRatio }: PagePreviewProps) {
 
 const useStyles = createThemedStyles(colors => ({
   frame: {
+    minHeight: sizes.touchTarget + 2 * spacing.md,
     marginHorizontal: spacing.screen,
     marginBottom: spacing.sm,
     overflow: 'hidden',

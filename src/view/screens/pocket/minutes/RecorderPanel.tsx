@@ -96,6 +96,7 @@ export function RecorderPanel({ meeting }: { meeting: LocalMeeting }) {
             onPress={isRecording ? () => dispatch(meetingPaused('user')) : resumeMeeting}
           />
           <Button
+            variant="danger"
             icon={Square}
             label="Stop"
             isLoading={isStopping}

@@ -59,7 +59,11 @@ function TranscriptView({ minutes, transcripts }: { minutes: Minutes; transcript
     <>
       {lines.length > 0 && (
         <View style={styles.search}>
-          <SearchField placeholder="Find words" value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            placeholder="Search the transcript"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
       )}
       {matches.length > 0 ? (

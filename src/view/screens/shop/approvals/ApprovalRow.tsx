@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TillApproval } from '../../../../../contracts/shop/approvals';
-import { IconTile, ListRow } from '../../../../design-system';
+import { ListRow } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { getFirstName } from '../../../../shared/utils/formatText';
 import { ApprovalBadges } from './ApprovalBadges';
@@ -22,7 +22,8 @@ export function ApprovalRow({ approval, nowMs, getName }: ApprovalRowProps) {
     <ListRow
       title={amountMinor === null ? label : `${label} · ${formatMoney(amountMinor, currency)}`}
       subtitle={`${getName(requestedBy)} · ${tillName}`}
-      leading={<IconTile icon={icon} tone={tone} />}
+      icon={icon}
+      iconTone={tone}
       trailing={formatRecentTime(approval.decidedAt ?? approval.createdAt)}
       onPress={() => navigation.navigate('TillApproval', { approvalId: id })}
     >

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Receipt } from '../../../../../contracts/shop/takings';
-import { AppText, IconTile, ListRow } from '../../../../design-system';
+import { AppText, ListRow } from '../../../../design-system';
 import { useFormatter } from '../../../../hooks/useFormatter';
 import { formatCount } from '../../../../shared/utils/formatText';
 import { memoizeRow } from '../../../elements/memoizeRow';
@@ -17,7 +17,8 @@ export const ReceiptRow = memoizeRow(function ReceiptRowContent({ receipt }: { r
     <ListRow
       title={`#${number}`}
       subtitle={`${formatTime(createdAt)} · ${label} · ${formatCount(countItems(lines), 'item')}`}
-      leading={<IconTile icon={icon} tone={tone} />}
+      icon={icon}
+      iconTone={tone}
       trailing={
         <AppText variant="bodyStrong" color={totalMinor < 0 ? 'error' : 'primary'}>
           {formatMoney(totalMinor, currency)}
