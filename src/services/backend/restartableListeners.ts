@@ -9,25 +9,25 @@ export function createRestartableListeners() {
     observer: Observer<Value>,
   ): Unsubscribe {
     let unsubscribe: Unsubscribe;
-    function start() {
-      failedListeners.delete(start);
+    function startListener() {
+      failedListeners.delete(startListener);
       unsubscribe = subscribe({
         onValue: value => observer.onValue(value),
         onError(error) {
-          failedListeners.add(start);
+          failedListeners.add(startListener);
           observer.onError?.(error);
         },
       });
     }
-    start();
+    startListener();
     return () => {
-      failedListeners.delete(start);
+      failedListeners.delete(startListener);
       unsubscribe();
     };
   }
 
   function restartFailed(): void {
-    [...failedListeners].forEach(start => start());
+    [...failedListeners].forEach(startListener => startListener());
   }
 
   return { add, restartFailed };

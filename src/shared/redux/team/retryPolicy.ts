@@ -10,7 +10,7 @@ const CONNECTION_ERROR_CODES: ErrorDetails['code'][] = [
   'unavailable',
   'unauthenticated',
 ];
-/** These may pass. If they do not, the message fails, so that later ones are not held up for ever. */
+/** These can be transient. If they persist, the message fails, so that it does not block later ones. */
 const SERVER_ERROR_CODES: ErrorDetails['code'][] = ['internal', 'upload_failed'];
 
 /**

@@ -18,7 +18,7 @@ import { getTeamMedia } from './teamMedia';
 
 /**
  * Sends the outbox. Each channel has one message in flight, which keeps its order, and channels are
- * independent, so a slow upload holds up only its own chat.
+ * independent, so a slow upload blocks only its own channel.
  */
 export const sendOutbox: SessionTask = context => {
   const { backend, device, store, userId } = context;
