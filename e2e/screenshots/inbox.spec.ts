@@ -32,7 +32,7 @@ test('inbox with data', async ({ cafe, openApp }) => {
   await page.getByRole('searchbox').fill('aisha');
   await captureConversation(page, /Aisha Noor/, /^Closed by/, 'closed');
   await page.getByRole('searchbox').fill('marcus');
-  await captureConversation(page, /Marcus Bell/, /^The reply window has closed.$/, 'window-closed');
+  await captureConversation(page, /Marcus Bell/, /within 24 hours/, 'window-closed');
   await getButton(page, /Marcus Bell/).click();
   await captureLargeText(page, 'conversation', 'window-closed-large-text');
   await goBack(page);

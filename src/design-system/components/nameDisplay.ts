@@ -1,12 +1,14 @@
 import type { Tone } from '../tokens';
 
+const HASH_MULTIPLIER = 131;
 const HASH_MODULUS = 65_521;
 const nameTones: readonly Tone[] = ['teal', 'info', 'error', 'warning', 'success', 'ai'];
 
 /** Returns the same tone for the same name on every screen. */
 export function getNameTone(name: string): Tone {
   const hash = Array.from(name).reduce(
-    (previousHash, character) => (previousHash * 31 + character.charCodeAt(0)) % HASH_MODULUS,
+    (previousHash, character) =>
+      (previousHash * HASH_MULTIPLIER + character.charCodeAt(0)) % HASH_MODULUS,
     0,
   );
   return nameTones[hash % nameTones.length] ?? 'info';

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useIsLargeText } from '../accessibility/textScale';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const VERY_COMPACT_SCALED_HEIGHT = 400;
 
 /** Provide true around content that has only a part of the screen, as in a sheet. */
 export const CompactContext = createContext(false);
@@ -12,4 +13,10 @@ export function useIsCompact(): boolean {
   const isLargeText = useIsLargeText();
   const isShortWindow = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return use(CompactContext) || isShortWindow || isLargeText;
+}
+
+/** Returns true if large text in a short window leaves no height for controls that have an alternative. */
+export function useIsVeryCompact(): boolean {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < VERY_COMPACT_SCALED_HEIGHT;
 }

@@ -49,7 +49,6 @@ export function ReplyComposer({ conversation, reply, nowMs }: ReplyComposerProps
               <Banner
                 tone="warning"
                 icon={Clock}
-                title="The reply window has closed."
                 text="The messaging app only allows replies within 24 hours. You can send again when they write."
               />
             )}

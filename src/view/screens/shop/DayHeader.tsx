@@ -26,6 +26,12 @@ export function DayHeader({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isLargeText = useIsLargeText();
 
+  const heading = (
+    <AppText role="heading" variant={isLargeText ? 'rowTitle' : 'headline'}>
+      {title}
+    </AppText>
+  );
+
   function handleChange(nextDate: string) {
     setIsPickerOpen(false);
     onChangeDate(nextDate);
@@ -33,11 +39,10 @@ export function DayHeader({
 
   return (
     <View style={styles.header}>
+      {isLargeText && heading}
       <View style={styles.row}>
-        <View style={isLargeText ? styles.fullWidthTexts : styles.texts}>
-          <AppText role="heading" variant="headline">
-            {title}
-          </AppText>
+        <View style={styles.texts}>
+          {!isLargeText && heading}
           <AppText variant="detail" color="tertiary">
             {subtitle}
           </AppText>
@@ -66,7 +71,6 @@ export function DayHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1 },
-  fullWidthTexts: { width: '100%' },
 });

@@ -1,12 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { IconButton } from '../../../design-system';
+import { IconButton, ListSkeleton, SectionHeader } from '../../../design-system';
 import { LoadableView } from '../../elements/LoadableView';
 import { ScreenScrollView } from '../../elements/ScreenScrollView';
 import { TabScreen } from '../../elements/TabScreen';
 import { NoticesSection } from '../notices/NoticesSection';
 import { ChatsSection } from './ChatsSection';
 import { useTeamChannels } from './useTeamChannels';
+
+function TeamSkeleton() {
+  return (
+    <>
+      <SectionHeader title="Notices" />
+      <ListSkeleton rowCount={1} />
+      <SectionHeader title="Chats" />
+      <ListSkeleton rowCount={3} />
+    </>
+  );
+}
 
 export function TeamScreen() {
   const navigation = useNavigation();
@@ -18,7 +29,7 @@ export function TeamScreen() {
       title="Team"
       actions={<IconButton icon={SquarePen} label="New direct chat" onPress={openNewChat} />}
     >
-      <LoadableView loadable={loadable}>
+      <LoadableView loadable={loadable} skeleton={<TeamSkeleton />}>
         {channels => (
           <ScreenScrollView>
             <NoticesSection />

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { IconButton, spacing, type EmptyStateProps } from '../../../../design-system';
+import {
+  IconButton,
+  spacing,
+  useIsVeryCompact,
+  type EmptyStateProps,
+} from '../../../../design-system';
 import { useLiveQuery } from '../../../../hooks/data/useLiveQuery';
 import { useContentBottomInset } from '../../../../hooks/useContentBottomInset';
 import { useFormatter } from '../../../../hooks/useFormatter';
@@ -23,6 +28,7 @@ export function BookingsSection() {
   const { date, today, selectDate } = useBookingDate();
   const bookings = useLiveQuery(getBookingsSource(business.id, date));
   const paddingBottom = useContentBottomInset();
+  const isVeryCompact = useIsVeryCompact();
   const isPast = date < today;
   const openNewBooking = () => navigation.navigate('NewBooking', { date: isPast ? today : date });
 
@@ -45,7 +51,7 @@ export function BookingsSection() {
       >
         <IconButton icon={Plus} label="New booking" variant="primary" onPress={openNewBooking} />
       </DayHeader>
-      <WeekStrip date={date} today={today} onChange={selectDate} />
+      {!isVeryCompact && <WeekStrip date={date} today={today} onChange={selectDate} />}
       <LoadableView loadable={bookings} empty={empty} skeleton={<BookingsSkeleton />}>
         {items => (
           <VirtualList
