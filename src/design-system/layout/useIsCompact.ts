@@ -15,7 +15,7 @@ export function useIsCompact(): boolean {
   return use(CompactContext) || isShortWindow || isLargeText;
 }
 
-/** Returns true if large text in a short window leaves no height for controls that have an alternative. */
+/** Returns true if large text in a short window leaves no height for anything optional. */
 export function useIsVeryCompact(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < VERY_COMPACT_SCALED_HEIGHT;

@@ -13,6 +13,7 @@ import {
   IconTile,
   spacing,
   useChangeAnnouncement,
+  useIsVeryCompact,
 } from '../../../design-system';
 import { useAction } from '../../../hooks/useAction';
 import { useSession } from '../../../shared/context/SessionContext';
@@ -30,6 +31,7 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
   const { user } = useSession();
   const takeOver = useAction('takeOverConversation');
   const close = useCloseConversation(conversation);
+  const isVeryCompact = useIsVeryCompact();
   const canManage = canManageConversation(conversation, user);
 
   const summaries = {
@@ -69,9 +71,11 @@ export function TakeOverBar({ conversation, getName, nowMs }: TakeOverBarProps) 
         <IconTile icon={icon} tone={tone} />
         <View style={styles.wide}>
           <AppText variant="rowTitle">{title}</AppText>
-          <AppText variant="detail" color="tertiary">
-            {text}
-          </AppText>
+          {!isVeryCompact && (
+            <AppText variant="detail" color="tertiary">
+              {text}
+            </AppText>
+          )}
         </View>
       </View>
       <ButtonRow>

@@ -2,7 +2,14 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { getApprovalState, type TillApproval } from '../../../../../contracts/shop/approvals';
-import { AppText, Banner, BottomBar, Button, ButtonRow } from '../../../../design-system';
+import {
+  AppText,
+  Banner,
+  BottomBar,
+  Button,
+  ButtonRow,
+  useIsVeryCompact,
+} from '../../../../design-system';
 import { useSession } from '../../../../shared/context/SessionContext';
 import { getErrorMessage } from '../../../../shared/errors/getErrorMessage';
 import { useDecision } from './useDecision';
@@ -17,6 +24,7 @@ interface DecisionBarProps {
 export function DecisionBar({ approval, nowMs, onDone }: DecisionBarProps) {
   const { user } = useSession();
   const { submitDecision, decisionInProgress, isRefused, errorMessage } = useDecision(approval);
+  const isVeryCompact = useIsVeryCompact();
   const state = getApprovalState(approval, nowMs);
 
   if (state !== 'pending' || isRefused) {
@@ -38,9 +46,8 @@ export function DecisionBar({ approval, nowMs, onDone }: DecisionBarProps) {
 
   return (
     <BottomBar>
-      {errorMessage ? (
-        <Banner tone="error" icon={CircleAlert} text={errorMessage} />
-      ) : (
+      {errorMessage !== undefined && <Banner tone="error" icon={CircleAlert} text={errorMessage} />}
+      {errorMessage === undefined && !isVeryCompact && (
         <AppText variant="detail" color="tertiary" align="center">
           You'll confirm with your face, fingerprint or passcode.
         </AppText>
