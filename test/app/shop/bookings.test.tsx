@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { getBookingsPath, type Booking } from '../../../contracts/shop/bookings';
 import { addDays } from '../../../contracts/wallClock';
 import { business, owner } from '../../support/app/members';
@@ -38,6 +38,12 @@ async function saveOverNewerEdit() {
   await pressControl('Save booking');
   return app;
 }
+
+it('shows today as the second day of the week strip', async () => {
+  await openShopSection(createShopApp(), /Bookings/);
+  const days = within(screen.getByLabelText('Day')).getAllByRole('radio');
+  expect(days.indexOf(screen.getByRole('radio', { name: /^Today, / })) % 7).toBe(1);
+});
 
 it('rejects a start date of yesterday', async () => {
   const { backend } = await openBooking();
