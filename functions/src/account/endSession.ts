@@ -1,7 +1,6 @@
 import type { ActionHandler } from '../actions/actionHandler';
-import { releaseCallsJob } from '../calls/releaseCalls';
-import { enqueueJob } from '../jobs/job';
-import { getPushTokens, getUsers } from './collections';
+import { getPushTokens } from './collections';
+import { endDuty } from './setOnDuty';
 import { unregisterPushToken } from './syncPushToken';
 
 /** Sets the caller off duty and stops their notifications to the installation `pushToken`. */
@@ -11,6 +10,5 @@ export const endSession: ActionHandler<'endSession'> = ({ pushToken }, context) 
     if (registration?.userId === context.user.id) {
       unregisterPushToken(context, transaction, pushToken);
     }
-    transaction.update(getUsers(context).doc(context.user.id), { onDuty: false });
-    enqueueJob(context, transaction, releaseCallsJob, { userId: context.user.id });
+    endDuty(context, transaction, context.user.id);
   });

@@ -59,6 +59,26 @@ describe('registerPushToken', () => {
 
     expect(shop.pushGateway.registrationsByToken.get(token)?.userId).toBe(shop.staff.id);
   });
+
+  it('sets the previous user off duty if this was their only phone', async () => {
+    await registerToken(shop.manager);
+    await shop.callAction(shop.manager, 'setOnDuty', { onDuty: true });
+
+    await registerToken(shop.staff);
+
+    expect(await isOnDuty(shop.manager)).toBe(false);
+  });
+
+  it('keeps the previous user on duty if they have another phone', async () => {
+    await registerToken(shop.manager);
+    const otherPhone = { token: `other-${token}`, platform: 'ios' } as const;
+    await shop.callAction(shop.manager, 'registerPushToken', otherPhone);
+    await shop.callAction(shop.manager, 'setOnDuty', { onDuty: true });
+
+    await registerToken(shop.staff);
+
+    expect(await isOnDuty(shop.manager)).toBe(true);
+  });
 });
 
 describe('endSession', () => {
