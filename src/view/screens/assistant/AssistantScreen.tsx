@@ -1,22 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import Eraser from 'lucide-react-native/icons/eraser';
-import {
-  MAX_ASSISTANT_MESSAGE_LENGTH,
-  SUGGESTED_PROMPTS,
-} from '../../../../contracts/assistant/models';
-import {
-  IconButton,
-  ThreadSkeleton,
-  useIsKeyboardVisible,
-  useIsLargeText,
-} from '../../../design-system';
+import { SUGGESTED_PROMPTS } from '../../../../contracts/assistant/models';
+import { IconButton, ThreadSkeleton, useIsKeyboardVisible } from '../../../design-system';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { selectIsOnline } from '../../../shared/redux/connectionSlice';
-import { useAppSelector } from '../../../shared/redux/hooks';
 import { LoadableView } from '../../elements/LoadableView';
-import { Composer, MessageList, ThreadLayout } from '../../elements/messages';
+import { MessageList, ThreadLayout } from '../../elements/messages';
 import { OfflineBanner } from '../../elements/OfflineBanner';
 import { TabScreen } from '../../elements/TabScreen';
+import { AssistantComposer } from './AssistantComposer';
 import { ChatExchange } from './ChatExchange';
 import { SuggestionChips } from './SuggestionChips';
 import { TaskApprovalsLink } from './TaskApprovalsLink';
@@ -26,10 +17,8 @@ const getKey = (message: ChatMessage) => message.id;
 const getTimeMs = (message: ChatMessage) => message.sentAt;
 
 export function AssistantScreen() {
-  const { messages, clear, sendSuggestion, ...chat } = useAssistantChat();
+  const { messages, clear, send } = useAssistantChat();
   const { formatDay } = useFormatter();
-  const isOnline = useAppSelector(selectIsOnline);
-  const isLargeText = useIsLargeText();
   const isKeyboardVisible = useIsKeyboardVisible();
   const clearButton = Boolean(messages.data?.length) && (
     <IconButton
@@ -59,7 +48,7 @@ export function AssistantScreen() {
                 <SuggestionChips
                   isCentered
                   suggestions={SUGGESTED_PROMPTS}
-                  onSelect={sendSuggestion}
+                  onSelect={send.submit}
                 />
               ),
             }}
@@ -78,7 +67,7 @@ export function AssistantScreen() {
                   <ChatExchange
                     message={message}
                     onSelectSuggestion={
-                      message === items[items.length - 1] ? sendSuggestion : undefined
+                      message === items[items.length - 1] ? send.submit : undefined
                     }
                   />
                 )}
@@ -86,16 +75,7 @@ export function AssistantScreen() {
             )}
           </LoadableView>
         </BottomTabBarHeightContext>
-        <Composer
-          isAboveTabBar
-          placeholder={isLargeText ? 'Ask here' : 'Ask about flights'}
-          text={chat.draftText}
-          maxLength={MAX_ASSISTANT_MESSAGE_LENGTH}
-          isSendDisabled={!isOnline}
-          isSending={chat.isSending}
-          onChangeText={chat.setDraftText}
-          onSend={chat.sendDraft}
-        />
+        <AssistantComposer send={send} />
       </ThreadLayout>
     </TabScreen>
   );

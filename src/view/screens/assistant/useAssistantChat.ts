@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import type { AssistantMessage } from '../../../../contracts/assistant/models';
 import { useConfirm } from '../../../design-system';
 import { usePagedQuery } from '../../../hooks/data/useLiveQuery';
-import { useDraft } from '../../../hooks/useDraft';
 import { useRequestId } from '../../../hooks/useRequestId';
 import { useSubmit } from '../../../hooks/useSubmit';
 import { getAssistantMessagesSource } from '../../../services/backend/assistant';
@@ -17,7 +16,6 @@ export function useAssistantChat() {
   const confirm = useConfirm();
   const { getId, resetId } = useRequestId();
   const query = usePagedQuery(getAssistantMessagesSource(useSession().user.id));
-  const [draftText = '', updateDraft] = useDraft<string>('assistant');
   const [outgoing, setOutgoing] = useState<ChatMessage>();
 
   const isOutgoingStored = query.data?.some(({ id }) => id === outgoing?.id);
@@ -29,20 +27,14 @@ export function useAssistantChat() {
     [outgoing, query.data],
   );
 
-  const send = useSubmit(async (text: string, isDraft: boolean) => {
+  const send = useSubmit(async (text: string) => {
     const id = getId(text);
     setOutgoing({ id, text, sentAt: backend.getServerTimeMs() });
-    if (isDraft) {
-      updateDraft(() => undefined);
-    }
     try {
       await backend.callAction('askAssistant', { messageId: id, text });
       resetId();
     } catch (error) {
       setOutgoing(undefined);
-      if (isDraft) {
-        updateDraft(typedSince => (typedSince ? `${text} ${typedSince}` : text));
-      }
       throw error;
     }
   });
@@ -62,11 +54,7 @@ export function useAssistantChat() {
   return {
     /** Oldest first. */
     messages: { ...query, data: messages },
-    draftText,
-    setDraftText: (text: string) => updateDraft(() => text || undefined),
-    isSending: send.isSubmitting,
-    sendDraft: () => send.submit(draftText.trim(), true),
-    sendSuggestion: (text: string) => send.submit(text, false),
+    send,
     clear,
   };
 }
