@@ -1,12 +1,21 @@
-let quitRunningApp: (() => Promise<void>) | undefined;
+interface RunningApp {
+  getState(): unknown;
+  quit(): Promise<void>;
+}
 
-export function setRunningApp(quit: () => Promise<void>): void {
-  quitRunningApp = quit;
+let runningApp: RunningApp | undefined;
+
+export function setRunningApp(app: RunningApp): void {
+  runningApp = app;
+}
+
+export function getAppState(): unknown {
+  return runningApp?.getState();
 }
 
 export async function quitApp(): Promise<void> {
-  await quitRunningApp?.();
-  quitRunningApp = undefined;
+  await runningApp?.quit();
+  runningApp = undefined;
 }
 
 // Jest loads this file before each test file, so this hook precedes Testing Library's cleanup. That

@@ -12,7 +12,7 @@ import { startApp } from '../../../src/startApp';
 import { createFakeBackend } from './backend';
 import { createFakeDevice } from './device';
 import { business, colleague, manager, owner, staff } from './members';
-import { quitApp, setRunningApp } from './runningApp';
+import { getAppState, quitApp, setRunningApp } from './runningApp';
 
 // A first render also loads the screen's modules, which can exceed the default of 1 s.
 configure({ asyncUtilTimeout: 15_000 });
@@ -32,10 +32,13 @@ export function createTestApp() {
     const services = { backend, device };
     const { store, stop } = startApp(services);
     const { unmount } = render(<App services={services} store={store} />);
-    setRunningApp(async () => {
-      unmount();
-      stop();
-      await act(async () => store.dispatch(serverApi.util.resetApiState()));
+    setRunningApp({
+      getState: store.getState,
+      async quit() {
+        unmount();
+        stop();
+        await act(async () => store.dispatch(serverApi.util.resetApiState()));
+      },
     });
     await applyChange(() => {});
   }
@@ -87,12 +90,22 @@ export async function sendText(text: string): Promise<void> {
   await pressControl('Send');
 }
 
-/** Applies a change from outside the app, such as a server write, and lets the app react to it. */
-export function applyChange(change: () => unknown): Promise<void> {
-  return act(async () => {
+/** Lets promises resolve, and then the timer in which the store notifies React of server data. */
+async function flushStoreUpdates(): Promise<void> {
+  await waitForImmediate();
+  await waitForTimeout(0);
+}
+
+/** Applies a change from outside the app, such as a server write, and waits until the state is stable. */
+export async function applyChange(change: () => unknown): Promise<void> {
+  await act(async () => {
     await change();
-    // The store notifies React of server data in a timer, which the change's promises start.
-    await waitForImmediate();
-    await waitForTimeout(0);
+    await flushStoreUpdates();
   });
+  // A render can start listeners, whose first snapshots cause another render.
+  let previousState;
+  while (previousState !== getAppState()) {
+    previousState = getAppState();
+    await act(flushStoreUpdates);
+  }
 }
