@@ -1,6 +1,7 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { createFirestore } from '../../../functions/src/database/createFirestore';
+import { getProjectId } from './projectId';
 
 // Without these variables the Admin SDK would connect to Google's servers.
 if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
@@ -8,7 +9,7 @@ if (!process.env.FIRESTORE_EMULATOR_HOST || !process.env.FIREBASE_AUTH_EMULATOR_
 }
 process.env.METADATA_SERVER_DETECTION = 'none';
 
-const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT });
+const app = initializeApp({ projectId: getProjectId() });
 
 export const auth = getAuth(app);
 export const firestore = createFirestore(app);

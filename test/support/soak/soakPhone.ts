@@ -15,6 +15,7 @@ import { sendOutbox } from '../../../src/shared/redux/team/sendOutbox';
 import { createFakeFiles } from '../app/device/files';
 import { createFakeStorage } from '../app/device/storage';
 import { uploadFile } from '../backend/media';
+import { getProjectId } from '../backend/projectId';
 import type { TestMember, TestShop } from '../backend/testShop';
 import type { FaultyNetwork } from './faultyNetwork';
 import type { Random } from './random';
@@ -33,7 +34,7 @@ export async function createSoakPhone(
   random: Random,
   { sendOnce }: FaultyNetwork,
 ) {
-  const app = initializeApp({ projectId: process.env.GCLOUD_PROJECT }, member.id);
+  const app = initializeApp({ projectId: getProjectId() }, member.id);
   const firestore = getFirestore(app);
   const { hostname, port } = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
   connectFirestoreEmulator(firestore, hostname, Number(port), {

@@ -39,16 +39,15 @@ export const eraseFormerMemberDataJob: Job<FormerMember> = {
 
 /**
  * Enqueues the job for the end of a grace period that starts now, or at the member's own deletion
- * request. It replaces the job of an earlier removal. Call it before the transaction's other writes.
+ * request. It replaces the job of an earlier removal.
  */
 export async function scheduleFormerMemberErasure(
   context: BusinessContext,
   transaction: Transaction,
   { id, deletionRequestedAt }: StoredUser,
 ): Promise<void> {
-  const earlierJobs = await transaction.get(
-    getJobs(context).where('payload.formerMemberId', '==', id),
-  );
+  // Read without a lock: only a removal of this member creates these jobs.
+  const earlierJobs = await getJobs(context).where('payload.formerMemberId', '==', id).get();
   earlierJobs.docs
     .filter(job => job.data().businessId === context.businessId)
     .forEach(job => transaction.delete(job.ref));
